@@ -1,0 +1,18 @@
+CREATE TYPE notification_category AS ENUM
+  ('schedule', 'callout', 'request', 'decision', 'reminder', 'message', 'news', 'safety');
+
+CREATE TABLE notifications (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  employee_id uuid NOT NULL REFERENCES employees,
+  category notification_category NOT NULL,
+  title text NOT NULL,
+  body text NOT NULL,
+  target text NOT NULL,
+  read boolean NOT NULL DEFAULT false,
+  deduplication_key text,
+  emailed_at timestamptz(3),
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  UNIQUE (employee_id, deduplication_key)
+);
+CREATE INDEX ON notifications (employee_id, created_at DESC, id DESC);
+CREATE INDEX ON notifications (employee_id) WHERE NOT read;

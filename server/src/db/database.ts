@@ -1,0 +1,52 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { ConfigurationError } from '../config.ts';
+import type { DB } from './tables.ts';
+
+export type Database = Kysely<DB>;
+
+const { builtins } = pg.types;
+const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
+
+// dev/generate-table-types.ts declares the same mapping to the type generator.
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(builtins.DATE, (value) => value);
+typeParsers.setTypeParser(builtins.TIME, (value) => value.slice(0, 'HH:mm'.length));
+typeParsers.setTypeParser(builtins.TIMESTAMPTZ, (value) => parseTimestamp(value).toISOString());
+typeParsers.setTypeParser(builtins.INT8, Number);
+
+export function createPool(databaseUrl: string, onConnectionError: (error: Error) => void): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    types: typeParsers,
+    connectionTimeoutMillis: 10_000,
+    // JIT compilation costs more than any query here takes to run.
+    options: '-c TimeZone=UTC -c jit=off',
+  });
+  // An 'error' event without a listener ends the process. The pool emits it for idle clients only.
+  pool.on('error', onConnectionError);
+  pool.on('connect', (client) => client.on('error', onConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+export async function connectClient(databaseUrl: string): Promise<pg.Client> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    return client;
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new ConfigurationError(
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${message || code}). ` +
+        'Start it, or set DATABASE_URL to postgres://user:password@host:port/database.',
+    );
+  }
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraintName;
+}

@@ -1,0 +1,13 @@
+interface JsonRequest {
+  baseUrl: string;
+  path: string;
+  query: Record<string, string>;
+  timeoutMs: number;
+}
+
+export async function fetchJson({ baseUrl, path, query, timeoutMs }: JsonRequest): Promise<unknown> {
+  const url = `${baseUrl.replace(/\/$/, '')}${path}?${new URLSearchParams(query)}`;
+  const response = await fetch(url, { headers: { 'User-Agent': 'Ridgecap' }, signal: AbortSignal.timeout(timeoutMs) });
+  if (!response.ok) throw new Error(`GET ${path} returned status ${response.status}`);
+  return response.json();
+}

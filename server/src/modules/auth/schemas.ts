@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { emailSchema } from '../../http/fields.ts';
+
+export const requestCodeSchema = z.object({ email: emailSchema });
+
+export const verifyCodeSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string({ error: 'Enter the 6-digit code.' })
+    .trim()
+    .regex(/^\d{6}$/),
+});
+
+export const refreshTokenSchema = z.object({ refreshToken: z.string().max(200) });
+
+export const tokenPairSchema = z
+  .object({ accessToken: z.string(), refreshToken: z.string() })
+  .meta({ id: 'TokenPair' });
+
+export type TokenPair = z.output<typeof tokenPairSchema>;

@@ -1,0 +1,32 @@
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { createFieldError } from '../../http/errors.ts';
+
+const MAX_INPUT_PIXELS = 64_000_000;
+const MAX_EDGE_PIXELS = 4096;
+const THUMBNAIL_EDGE_PIXELS = 480;
+
+export const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+// A decoded image takes far more memory than its file, so few are decoded at a time and none is cached.
+const runWithDecoder = pLimit(2);
+sharp.cache(false);
+
+/** Re-encodes an image upright, in its own format and without metadata, and builds its thumbnail. */
+export function processImage(filePath: string) {
+  return runWithDecoder(async () => {
+    try {
+      const { data, info } = await resizeImage(filePath, MAX_EDGE_PIXELS).toBuffer({ resolveWithObject: true });
+      const thumbnail = await resizeImage(data, THUMBNAIL_EDGE_PIXELS).toBuffer();
+      return { original: data, thumbnail, width: info.width, height: info.height };
+    } catch {
+      throw createFieldError('file', 'This picture is damaged or larger than 64 megapixels.', 'invalid_image');
+    }
+  });
+}
+
+function resizeImage(input: string | Buffer, edgePixels: number) {
+  return sharp(input, { limitInputPixels: MAX_INPUT_PIXELS, failOn: 'error' })
+    .autoOrient()
+    .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true });
+}

@@ -1,0 +1,16 @@
+import { deleteExpiredSessionsTask } from './delete-expired-sessions.ts';
+import { geocodeAddressTask } from './geocode-address.ts';
+import { equipmentReminderTasks } from './equipment-reminders.ts';
+import { hoursReminderTasks } from './hours-reminders.ts';
+import { notificationEmailTasks } from './notification-emails.ts';
+import { openRoofAlertTasks } from './open-roof-alerts.ts';
+import type { Task } from './task.ts';
+
+export const tasks: Task[] = [
+  deleteExpiredSessionsTask,
+  geocodeAddressTask,
+  ...equipmentReminderTasks,
+  ...hoursReminderTasks,
+  ...notificationEmailTasks,
+  ...openRoofAlertTasks,
+];
