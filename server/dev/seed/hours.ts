@@ -1,0 +1,3 @@
+import type { SeedStep } from './sample-company.ts';
+
+export const seedHours: SeedStep = async () => {};

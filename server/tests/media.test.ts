@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { describe, expect, it, vi } from 'vitest';
+import { createEmployee } from './factories/employees.ts';
+import { createImage, uploadFile, uploadPhoto } from './factories/media.ts';
+import { listRows, requestAs, setUpTestServer, testServer } from './support/test-server.ts';
+
+setUpTestServer();
+
+describe('POST /media', () => {
+  it.each([
+    [10_485_760, 201],
+    [10_485_761, 422],
+    [0, 422],
+  ])('for %i bytes returns %i', async (byteSize, expectedStatus) => {
+    const response = await requestAs(await createEmployee())
+      .post('/media')
+      .attach('file', Buffer.alloc(byteSize), 'a.bin');
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it('stores an image upright and without EXIF data', async () => {
+    const employee = await createEmployee();
+    const rotatedImage = await createImage({ width: 40, height: 30 }).withMetadata({ orientation: 6 }).toBuffer();
+    const { url } = await uploadFile(employee, rotatedImage, 'photo.jpg');
+    const { width, height, exif } = await sharp((await requestAs(employee).get(url)).body).metadata();
+    expect({ width, height, exif }).toEqual({ width: 30, height: 40, exif: undefined });
+  });
+
+  it('takes the file type from the content', async () => {
+    const media = await uploadFile(await createEmployee(), Buffer.from('<script></script>'), 'photo.jpg');
+    expect(media.kind).toBe('file');
+  });
+
+  it('stores one row for concurrent uploads of one id', async () => {
+    const [employee, id] = [await createEmployee(), randomUUID()];
+    const sendUpload = () =>
+      requestAs(employee).post('/media').field('id', id).attach('file', Buffer.from('a'), 'a.txt');
+    await Promise.all([sendUpload(), sendUpload(), sendUpload()]);
+    expect(await listRows('media')).toHaveLength(1);
+  });
+
+  it('returns 503 when storage fails', async () => {
+    vi.spyOn(testServer.context.fileStorage, 'putStream').mockRejectedValue(new Error('Storage is down'));
+    const response = await requestAs(await createEmployee())
+      .post('/media')
+      .attach('file', Buffer.from('a'), 'a.txt');
+    expect(response.status).toBe(503);
+  });
+});
+
+describe('GET /media/{id}', () => {
+  it('returns 404 for the unattached upload of another employee', async () => {
+    const { url } = await uploadPhoto(await createEmployee());
+    expect((await requestAs(await createEmployee({ role: 'admin' })).get(url)).status).toBe(404);
+  });
+
+  it('serves a thumbnail of 480 px', async () => {
+    const employee = await createEmployee();
+    const { url } = await uploadFile(employee, await createImage({ width: 2000, height: 1000 }).toBuffer());
+    const response = await requestAs(employee).get(`${url}?size=thumbnail`);
+    expect(await sharp(response.body).metadata()).toMatchObject({ width: 480, height: 240 });
+  });
+
+  it('serves a non-image as a download under its name', async () => {
+    const employee = await createEmployee();
+    const { url } = await uploadFile(employee, Buffer.from('%PDF-1.7'), 'Devis façade n°2.pdf');
+    const { headers } = await requestAs(employee).get(url);
+    expect(decodeURIComponent(headers['content-disposition'])).toMatch(/^attachment;.*Devis façade n°2\.pdf/);
+  });
+});
