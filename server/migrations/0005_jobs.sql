@@ -15,12 +15,15 @@ CREATE TABLE jobs (
   -- NULL while the roof is covered.
   roof_opened_at timestamptz(3),
   created_by_id uuid NOT NULL REFERENCES employees,
+  search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(title || ' ' || address)) STORED,
   CHECK (end_at > start_at)
 );
 CREATE INDEX ON jobs (start_at, id);
 CREATE INDEX ON jobs USING gist (tstzrange(start_at, end_at));
 CREATE INDEX ON jobs (client_id, start_at);
 CREATE INDEX ON jobs (property_id, start_at);
+CREATE INDEX ON jobs (status, start_at, id);
+CREATE INDEX ON jobs USING gin (search_text gin_trgm_ops);
 CREATE INDEX ON jobs (address) WHERE lat IS NULL;
 
 CREATE TABLE job_assignees (
