@@ -4,7 +4,7 @@ import { fetchJson } from './fetch-json.ts';
 import type { Coordinates } from './geocoder.ts';
 
 const CACHE_TTL_MS = 15 * 60_000;
-const FORECAST_DAY_COUNT = 16;
+export const FORECAST_DAY_COUNT = 16;
 
 /** Speeds are whole numbers, so a displayed speed agrees with its high-wind flag. Null means not reported. */
 export interface WeatherReading {

@@ -1,0 +1,47 @@
+import { getIsoWeekday, listDates, toInstant, type DateRange } from '../../time/calendar.ts';
+import type { Company } from '../company/schemas.ts';
+import type { Period } from './conditions.ts';
+
+export interface CalendarDay {
+  date: string;
+  isWorkingDay: boolean;
+  wholeDay: Period;
+  workingHours: Period;
+}
+
+export interface WorkPeriod extends Period {
+  date: string;
+}
+
+/** Converts the company's hours once, because a time-zone conversion for each job is slow. */
+export function listCalendarDays(
+  {
+    timeZone,
+    workingDays,
+    workdayStart,
+    workdayEnd,
+  }: Pick<Company, 'timeZone' | 'workingDays' | 'workdayStart' | 'workdayEnd'>,
+  dateRange: DateRange,
+): CalendarDay[] {
+  return listDates(dateRange).map((date) => ({
+    date,
+    isWorkingDay: workingDays.includes(getIsoWeekday(date)),
+    wholeDay: { start: toInstant(date, '00:00', timeZone), end: toInstant(date, '24:00', timeZone) },
+    workingHours: { start: toInstant(date, workdayStart, timeZone), end: toInstant(date, workdayEnd, timeZone) },
+  }));
+}
+
+/** When the crew is on site on each of `days`. A job of several days pauses outside the company's working hours. */
+export function listWorkPeriods(job: Period, days: CalendarDay[]): WorkPeriod[] {
+  return days.flatMap(({ date, isWorkingDay, wholeDay, workingHours }) => {
+    if (job.end <= wholeDay.start || job.start >= wholeDay.end) return [];
+    const isFirstDay = job.start >= wholeDay.start;
+    const isLastDay = job.end <= wholeDay.end;
+    if (!isWorkingDay && !isFirstDay && !isLastDay) return [];
+
+    // A night job starts after the working hours or ends before them, and runs through midnight.
+    const resumeTime = job.end > workingHours.start ? workingHours.start : wholeDay.start;
+    const pauseTime = job.start < workingHours.end ? workingHours.end : wholeDay.end;
+    return [{ date, start: isFirstDay ? job.start : resumeTime, end: isLastDay ? job.end : pauseTime }];
+  });
+}
