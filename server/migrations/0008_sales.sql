@@ -14,6 +14,7 @@ CREATE TABLE appointments (
   CHECK (end_time > start_time)
 );
 CREATE INDEX ON appointments (owner_id, date, start_time, id);
+CREATE INDEX ON appointments (date, start_time, id);
 CREATE INDEX ON appointments (client_id, date);
 
 CREATE TABLE appointment_attendees (
@@ -21,7 +22,7 @@ CREATE TABLE appointment_attendees (
   employee_id uuid NOT NULL REFERENCES employees,
   PRIMARY KEY (appointment_id, employee_id)
 );
-CREATE INDEX ON appointment_attendees (employee_id);
+CREATE INDEX ON appointment_attendees (employee_id, appointment_id);
 
 CREATE TYPE call_direction AS ENUM ('in', 'out');
 CREATE TYPE call_outcome AS ENUM ('reached', 'voicemail', 'no_answer');
@@ -35,8 +36,10 @@ CREATE TABLE call_logs (
   duration_min integer NOT NULL CHECK (duration_min >= 0),
   outcome call_outcome NOT NULL,
   notes text NOT NULL DEFAULT '',
-  follow_up_date date
+  follow_up_date date,
+  search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(notes)) STORED
 );
+CREATE INDEX ON call_logs (at DESC, id DESC);
 CREATE INDEX ON call_logs (owner_id, at DESC, id DESC);
 CREATE INDEX ON call_logs (client_id, at DESC, id DESC);
 CREATE INDEX ON call_logs (owner_id, follow_up_date) WHERE follow_up_date IS NOT NULL;
