@@ -1,9 +1,28 @@
+import { addMinutes } from 'date-fns';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { NotificationCategory } from '../../db/tables.ts';
 import { publishEvent } from '../../realtime/events.ts';
+import { sendSafetyEmailsTask } from '../../tasks/notification-emails.ts';
 import { getNow } from '../../time/calendar.ts';
 import type { Actor } from '../employees/access.ts';
 import { notificationChannel } from './events.ts';
+
+const DIGEST_DELAY_MINUTES = 10;
+
+/** A closed app receives nothing over its socket, so e-mail carries what cannot wait for its next start. */
+const EMAIL_MODES: Record<NotificationCategory, 'immediate' | 'digest' | 'none'> = {
+  safety: 'immediate',
+  schedule: 'digest',
+  callout: 'digest',
+  request: 'digest',
+  decision: 'digest',
+  reminder: 'digest',
+  message: 'digest',
+  news: 'none',
+};
+
+type SenderContext = Context & { actor?: Actor };
 
 interface NotificationInput {
   employeeIds: string[];
@@ -12,28 +31,64 @@ interface NotificationInput {
   body: string;
   /** The path of the app screen to open, such as `/jobs/{id}`. */
   target: string;
-  /** An employee gets at most one notification for each key, ever. */
+  /** An employee has at most one notification for each key, ever. */
   deduplicationKey?: string;
 }
 
 /** Call it in the transaction that causes the notification. The actor, if any, is not notified of their own action. */
-export async function sendNotifications(
-  context: Context & { actor?: Actor },
-  { employeeIds, ...content }: NotificationInput,
-): Promise<void> {
-  const recipientIds = [...new Set(employeeIds)].filter((employeeId) => employeeId !== context.actor?.id);
-  if (recipientIds.length === 0) return;
+export async function sendNotifications(context: SenderContext, input: NotificationInput): Promise<void> {
+  const rows = buildRows(context, input);
+  if (rows.length === 0) return;
 
-  const createdAt = getNow(context);
   const insertedRows = await context.database
     .insertInto('notifications')
-    .values(recipientIds.map((employeeId) => ({ ...content, employeeId, createdAt })))
+    .values(rows)
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .execute();
-  await publishEvent(
-    context,
-    notificationChannel,
-    insertedRows.map(({ id }) => id),
-  );
+  await deliverNotifications(context, input.category, insertedRows);
+}
+
+/** Like `sendNotifications`, but a notification with the same key takes the new text and becomes unread. */
+export async function replaceNotifications(context: SenderContext, input: Required<NotificationInput>): Promise<void> {
+  const rows = buildRows(context, input);
+  if (rows.length === 0) return;
+
+  const upsertedRows = await context.database
+    .insertInto('notifications')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['employeeId', 'deduplicationKey']).doUpdateSet({
+        title: input.title,
+        body: input.body,
+        read: false,
+        createdAt: getNow(context),
+        // While it stays unread, a replacement neither postpones its e-mail nor causes a second one.
+        digestDueAt: sql`case when notifications.read then excluded.digest_due_at else notifications.digest_due_at end`,
+      }),
+    )
+    .returning('id')
+    .execute();
+  await deliverNotifications(context, input.category, upsertedRows);
+}
+
+function buildRows(context: SenderContext, { employeeIds, ...content }: NotificationInput) {
+  const createdAt = getNow(context);
+  const digestDueAt =
+    EMAIL_MODES[content.category] === 'digest' ? addMinutes(createdAt, DIGEST_DELAY_MINUTES).toISOString() : null;
+  // Sorted, so concurrent transactions lock rows in the same order.
+  const recipientIds = [...new Set(employeeIds)].filter((employeeId) => employeeId !== context.actor?.id).sort();
+  return recipientIds.map((employeeId) => ({ ...content, employeeId, createdAt, digestDueAt }));
+}
+
+async function deliverNotifications(
+  context: Context,
+  category: NotificationCategory,
+  rows: { id: string }[],
+): Promise<void> {
+  const notificationIds = rows.map(({ id }) => id);
+  await publishEvent(context, notificationChannel, notificationIds);
+  if (EMAIL_MODES[category] === 'immediate' && notificationIds.length > 0) {
+    await context.taskQueue.enqueue(context, sendSafetyEmailsTask, { notificationIds });
+  }
 }
