@@ -1,4 +1,5 @@
 import { deleteExpiredSessionsTask } from './delete-expired-sessions.ts';
+import { deleteStoredFilesTask, deleteUnattachedUploadsTask } from './delete-unattached-uploads.ts';
 import { geocodeAddressTask } from './geocode-address.ts';
 import { equipmentReminderTasks } from './equipment-reminders.ts';
 import { hoursReminderTasks } from './hours-reminders.ts';
@@ -8,6 +9,8 @@ import type { Task } from './task.ts';
 
 export const tasks: Task[] = [
   deleteExpiredSessionsTask,
+  deleteUnattachedUploadsTask,
+  deleteStoredFilesTask,
   geocodeAddressTask,
   ...equipmentReminderTasks,
   ...hoursReminderTasks,
