@@ -3,14 +3,19 @@ CREATE TYPE equipment_condition AS ENUM ('in_service', 'in_maintenance', 'out_of
 CREATE TABLE equipment (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
+  sort_name text NOT NULL GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
   reference text NOT NULL,
   category text NOT NULL,
   photo_id uuid REFERENCES media,
   condition equipment_condition NOT NULL DEFAULT 'in_service',
+  -- Copied from the latest maintenance record.
+  next_due date,
   archived boolean NOT NULL DEFAULT false,
   created_by_id uuid NOT NULL REFERENCES employees
 );
 CREATE UNIQUE INDEX equipment_reference_key ON equipment (lower(reference));
+CREATE INDEX ON equipment (sort_name, id);
+CREATE INDEX ON equipment (next_due);
 
 CREATE TYPE reservation_status AS ENUM ('pending', 'approved', 'rejected', 'cancelled', 'returned');
 
@@ -31,7 +36,12 @@ CREATE TABLE reservations (
     WHERE (status = 'approved')
 );
 CREATE INDEX ON reservations (requester_id, from_date DESC, id DESC);
+CREATE INDEX ON reservations (equipment_id, from_date DESC, id DESC);
+CREATE INDEX ON reservations (from_date DESC, id DESC);
 CREATE INDEX ON reservations (job_id);
+-- Pending and approved rows stay few while the history grows.
+CREATE INDEX ON reservations (equipment_id, from_date) WHERE status = 'pending';
+CREATE INDEX ON reservations (equipment_id, from_date) WHERE status = 'approved';
 
 CREATE TYPE incident_severity AS ENUM ('low', 'medium', 'high');
 
@@ -45,6 +55,8 @@ CREATE TABLE incidents (
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON incidents (equipment_id, created_at DESC, id DESC);
+CREATE INDEX ON incidents (created_at DESC, id DESC);
+CREATE INDEX ON incidents (equipment_id) WHERE NOT resolved;
 
 CREATE TABLE maintenance_records (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -53,6 +65,14 @@ CREATE TABLE maintenance_records (
   description text NOT NULL,
   next_due date,
   done_by text NOT NULL,
-  created_by_id uuid NOT NULL REFERENCES employees
+  -- Orders the records of one date.
+  sequence_number integer NOT NULL GENERATED ALWAYS AS IDENTITY,
+  created_by_id uuid NOT NULL REFERENCES employees,
+  CHECK (next_due > date)
 );
-CREATE INDEX ON maintenance_records (equipment_id, date DESC, id DESC);
+CREATE INDEX ON maintenance_records (equipment_id, date DESC, sequence_number DESC);
+CREATE INDEX ON maintenance_records (date DESC, sequence_number DESC);
+
+-- NULL while the incident is open, and when a manager resolved it without a record.
+ALTER TABLE incidents ADD maintenance_record_id uuid REFERENCES maintenance_records;
+CREATE INDEX ON incidents (maintenance_record_id);

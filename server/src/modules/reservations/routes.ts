@@ -1,3 +1,125 @@
-import type { Route } from '../../http/route.ts';
+import { idParamsSchema } from '../../http/fields.ts';
+import { createPageSchema } from '../../http/pagination.ts';
+import { defineRoute } from '../../http/route.ts';
+import { swapReservation } from './job-changes.ts';
+import { getReservation, listJobEquipment, listReservations } from './queries.ts';
+import { createReservation, updateReservation } from './requests.ts';
+import {
+  cancelReservationSchema,
+  createReservationSchema,
+  listReservationsQuerySchema,
+  rejectReservationSchema,
+  reservationSchema,
+  reservationSummarySchema,
+  swapReservationSchema,
+  updateReservationSchema,
+} from './schemas.ts';
+import { approveReservation, cancelReservation, rejectReservation, returnReservation } from './transitions.ts';
 
-export const reservationRoutes: Route[] = [];
+export const reservationRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/reservations',
+    operationId: 'listReservations',
+    summary: "List the caller's and their team's reservations, latest start first",
+    access: 'field',
+    query: listReservationsQuerySchema,
+    response: createPageSchema(reservationSchema),
+    handle: ({ context, query }) => listReservations(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/reservations/{id}',
+    operationId: 'getReservation',
+    summary: 'Get a reservation',
+    access: 'field',
+    params: idParamsSchema,
+    response: reservationSchema,
+    handle: ({ context, params }) => getReservation(context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/reservations',
+    operationId: 'createReservation',
+    summary: 'Request a reservation',
+    access: 'field',
+    kind: 'create',
+    body: createReservationSchema,
+    response: reservationSchema,
+    handle: ({ context, body }) => createReservation(context, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/reservations/{id}',
+    operationId: 'updateReservation',
+    summary: "Change the dates or the job of one's own pending request",
+    access: 'field',
+    params: idParamsSchema,
+    body: updateReservationSchema,
+    response: reservationSchema,
+    handle: ({ context, params, body }) => updateReservation(context, params.id, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/reservations/{id}/approve',
+    operationId: 'approveReservation',
+    summary: 'Approve a pending request',
+    access: 'manager',
+    params: idParamsSchema,
+    response: reservationSchema,
+    handle: ({ context, params }) => approveReservation(context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/reservations/{id}/reject',
+    operationId: 'rejectReservation',
+    summary: 'Reject a pending request',
+    access: 'manager',
+    params: idParamsSchema,
+    body: rejectReservationSchema,
+    response: reservationSchema,
+    handle: ({ context, params, body }) => rejectReservation(context, params.id, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/reservations/{id}/cancel',
+    operationId: 'cancelReservation',
+    summary: 'Cancel a reservation',
+    access: 'field',
+    params: idParamsSchema,
+    body: cancelReservationSchema,
+    response: reservationSchema,
+    handle: ({ context, params, body }) => cancelReservation(context, params.id, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/reservations/{id}/return',
+    operationId: 'returnReservation',
+    summary: 'Record the return of the item',
+    access: 'field',
+    params: idParamsSchema,
+    response: reservationSchema,
+    handle: ({ context, params }) => returnReservation(context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/reservations/{id}/swap',
+    operationId: 'swapReservation',
+    summary: 'Move a reservation to another item',
+    access: 'manager',
+    params: idParamsSchema,
+    body: swapReservationSchema,
+    response: reservationSummarySchema,
+    handle: ({ context, params, body }) => swapReservation(context, params.id, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/jobs/{id}/equipment',
+    operationId: 'listJobEquipment',
+    summary: "List a job's equipment, without the requesters",
+    access: 'field',
+    params: idParamsSchema,
+    response: createPageSchema(reservationSummarySchema),
+    handle: ({ context, params }) => listJobEquipment(context, params.id),
+  }),
+];
