@@ -1,7 +1,7 @@
 import { idParamsSchema } from '../../http/fields.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
-import { swapReservation } from './job-changes.ts';
+import { swapReservation } from './job-reservations.ts';
 import { getReservation, listJobEquipment, listReservations } from './queries.ts';
 import { createReservation, updateReservation } from './requests.ts';
 import {
