@@ -14,6 +14,7 @@ CREATE TYPE employee_role AS ENUM ('field', 'sales', 'manager', 'admin');
 CREATE TABLE employees (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
+  sort_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
   email text NOT NULL UNIQUE,
   phone text NOT NULL DEFAULT '',
   role employee_role NOT NULL,

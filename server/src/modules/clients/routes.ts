@@ -1,6 +1,7 @@
 import { idParamsSchema } from '../../http/fields.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
+import { defineArchiveRoutes } from '../directory/archive.ts';
 import { clientSchema, createClientSchema, listClientsQuerySchema, updateClientSchema } from './schemas.ts';
 import { createClient, getClient, listClients, updateClient } from './service.ts';
 
@@ -46,5 +47,12 @@ export const clientRoutes = [
     body: updateClientSchema,
     response: clientSchema,
     handle: ({ context, params, body }) => updateClient(context, params.id, body),
+  }),
+  ...defineArchiveRoutes({
+    table: 'clients',
+    collectionPath: '/clients',
+    typeName: 'Client',
+    response: clientSchema,
+    getRecord: getClient,
   }),
 ];

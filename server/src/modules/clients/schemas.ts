@@ -1,15 +1,6 @@
 import { z } from 'zod';
-import {
-  addressSchema,
-  createIdSchema,
-  createTextSchema,
-  emailSchema,
-  idSchema,
-  nameSchema,
-  phoneSchema,
-  searchQuerySchema,
-} from '../../http/fields.ts';
-import { createPageQuerySchema } from '../../http/pagination.ts';
+import { addressSchema, createIdSchema, emailSchema, idSchema, nameSchema } from '../../http/fields.ts';
+import { citySchema, directoryQuerySchema, locationShape, optionalPhoneSchema } from '../directory/schemas.ts';
 
 const clientTypeSchema = z.enum(['person', 'company'], { error: 'Choose person or company.' });
 
@@ -18,8 +9,7 @@ export const clientSchema = z
     id: z.string(),
     name: z.string(),
     type: clientTypeSchema,
-    address: z.string(),
-    city: z.string(),
+    ...locationShape,
     phone: z.string().nullable(),
     email: z.string().nullable(),
     legalEntityId: z.string().nullable(),
@@ -33,17 +23,15 @@ export const createClientSchema = z.object({
   name: nameSchema,
   type: clientTypeSchema,
   address: addressSchema,
-  city: createTextSchema(100).optional(),
-  phone: phoneSchema.nullish(),
+  city: citySchema.optional(),
+  phone: optionalPhoneSchema,
   email: emailSchema.nullish(),
   legalEntityId: idSchema.nullish(),
 });
 
 export const updateClientSchema = createClientSchema.omit({ id: true }).partial();
 
-export const listClientsQuerySchema = createPageQuerySchema(z.tuple([createTextSchema(1000), idSchema])).extend({
-  q: searchQuerySchema.optional(),
-});
+export const listClientsQuerySchema = directoryQuerySchema.extend({ legalEntityId: idSchema.optional() });
 
 export type CreateClientInput = z.output<typeof createClientSchema>;
 export type UpdateClientInput = z.output<typeof updateClientSchema>;

@@ -1,9 +1,8 @@
-import { sql } from 'kysely';
 import type { Context, RequestContext } from '../../context.ts';
 import { createIdempotently } from '../../db/idempotent-create.ts';
-import { containsSearchText } from '../../db/search.ts';
 import { createNotFoundError } from '../../http/errors.ts';
-import { buildPage, isAfterCursor } from '../../http/pagination.ts';
+import { assertLinksCurrent } from '../directory/archive.ts';
+import { searchDirectory } from '../directory/search.ts';
 import type { CreateClientInput, ListClientsQuery, UpdateClientInput } from './schemas.ts';
 
 function selectClients({ database }: Context) {
@@ -14,18 +13,10 @@ function selectClients({ database }: Context) {
     .select('legalEntities.name as legalEntityName');
 }
 
-export async function listClients(context: Context, { q, cursor, limit }: ListClientsQuery) {
-  let query = selectClients(context)
-    .where('clients.archived', '=', false)
-    .where(isAfterCursor(['clients.sortName', 'clients.id'], 'asc', cursor));
-  if (q) query = query.where(containsSearchText(sql.ref('clients.searchText'), q));
-
-  const rows = await query
-    .orderBy('clients.sortName')
-    .orderBy('clients.id')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows, limit, (row) => [row.sortName, row.id]);
+export function listClients(context: Context, query: ListClientsQuery) {
+  return searchDirectory(context, { ...query, table: 'clients' }, (ids) =>
+    selectClients(context).where('clients.id', 'in', ids).execute(),
+  );
 }
 
 export function getClient(context: Context, id: string) {
@@ -34,21 +25,24 @@ export function getClient(context: Context, id: string) {
     .executeTakeFirstOrThrow(() => createNotFoundError('client'));
 }
 
-export function createClient(context: RequestContext, input: CreateClientInput) {
-  return createIdempotently(context, {
+export function createClient(outerContext: RequestContext, input: CreateClientInput) {
+  return createIdempotently(outerContext, {
     table: 'clients',
     authorColumn: 'createdById',
     id: input.id,
-    insert: ({ database, actor }, id) =>
-      database
+    async insert(context, id) {
+      await assertLinksCurrent(context, input);
+      await context.database
         .insertInto('clients')
-        .values({ ...input, id, createdById: actor.id })
-        .execute(),
+        .values({ ...input, id, createdById: context.actor.id })
+        .execute();
+    },
     load: getClient,
   });
 }
 
 export async function updateClient(context: Context, id: string, changes: UpdateClientInput) {
+  await assertLinksCurrent(context, changes, await getClient(context, id));
   // Setting `id` keeps the statement valid when `changes` is empty.
   await context.database
     .updateTable('clients')

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/route.ts';
-import { companySchema } from './schemas.ts';
-import { getCompany } from './service.ts';
+import { companySchema, updateCompanySchema } from './schemas.ts';
+import { getCompany, updateCompany } from './service.ts';
 
 export const companyRoutes = [
   defineRoute({
@@ -11,5 +11,15 @@ export const companyRoutes = [
     access: 'field',
     response: companySchema,
     handle: ({ context }) => getCompany(context),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/company',
+    operationId: 'updateCompany',
+    summary: 'Edit the company settings',
+    access: 'admin',
+    body: updateCompanySchema,
+    response: companySchema,
+    handle: ({ context, body }) => updateCompany(context, body),
   }),
 ];

@@ -2,9 +2,11 @@ import { z } from 'zod';
 import {
   createIdSchema,
   createRequiredTextSchema,
+  createTextSchema,
   emailSchema,
   flagSchema,
   idSchema,
+  instantSchema,
   nameSchema,
   phoneSchema,
 } from '../../http/fields.ts';
@@ -21,6 +23,7 @@ export const employeeSummarySchema = z
 export const employeeSchema = z
   .object({
     ...employeeSummarySchema.shape,
+    photoId: z.string().nullable(),
     email: z.string(),
     phone: z.string(),
     role: roleSchema,
@@ -36,11 +39,41 @@ export const createEmployeeSchema = z.object({
   phone: phoneSchema.optional(),
   role: roleSchema,
   team: createRequiredTextSchema(100, 'Enter a team.'),
+  photoId: idSchema.nullish(),
 });
 
-export const listEmployeesQuerySchema = createPageQuerySchema(z.tuple([nameSchema, idSchema])).extend({
+export const updateEmployeeSchema = createEmployeeSchema.omit({ id: true }).partial();
+
+export const handoverSchema = z
+  .object({
+    isLastAdmin: z.boolean().describe('The last active administrator cannot be deactivated.'),
+    jobs: z.array(
+      z.object({
+        id: z.string(),
+        title: z.string(),
+        address: z.string(),
+        start: instantSchema,
+        end: instantSchema,
+        isOnlyAssignee: z.boolean().describe('No other active employee is assigned.'),
+      }),
+    ),
+    reservations: z.array(
+      z.object({
+        id: z.string(),
+        equipmentName: z.string(),
+        equipmentReference: z.string(),
+        from: z.string(),
+        to: z.string(),
+        isHeld: z.boolean().describe('The reservation is approved and has started, so the item is to be returned.'),
+      }),
+    ),
+  })
+  .meta({ id: 'EmployeeHandover' });
+
+export const listEmployeesQuerySchema = createPageQuerySchema(z.tuple([createTextSchema(2000), idSchema])).extend({
   active: flagSchema.optional(),
 });
 
 export type CreateEmployeeInput = z.output<typeof createEmployeeSchema>;
+export type UpdateEmployeeInput = z.output<typeof updateEmployeeSchema>;
 export type ListEmployeesQuery = z.output<typeof listEmployeesQuerySchema>;

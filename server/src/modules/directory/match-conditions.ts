@@ -1,0 +1,61 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Context } from '../../context.ts';
+import { listCorrections } from './typos.ts';
+
+const PHONE_QUERY_PATTERN = /^[\d\s+()./-]*\d[\d\s+()./-]*$/;
+/** A short query that starts with 00 is more likely the end of a number than a country code. */
+const INTERNATIONAL_PHONE_PATTERN = /^(\+\d{3}|00\d{7})/;
+
+export interface SearchTerms {
+  /** The whole query, without case and accents. */
+  text: string;
+  words: string[];
+  /** Null unless the query looks like a phone number. */
+  phoneDigits: string | null;
+}
+
+export async function parseSearchTerms({ database }: Context, query: string): Promise<SearchTerms> {
+  const { text, nationalPhone } = await database
+    .selectNoFrom([
+      sql<string>`normalize_search_text(${query})`.as('text'),
+      sql<string>`to_national_phone(${query})`.as('nationalPhone'),
+    ])
+    .executeTakeFirstOrThrow();
+  const words = text.match(/[^\s,-]+/g) ?? [text];
+  if (!PHONE_QUERY_PATTERN.test(text)) return { text, words, phoneDigits: null };
+
+  const phone = text.replaceAll(/[^\d+]/g, '');
+  return { text, words, phoneDigits: INTERNATIONAL_PHONE_PATTERN.test(phone) ? nationalPhone : phone.replace('+', '') };
+}
+
+export function startsWithQuery({ text }: SearchTerms): RawBuilder<SqlBool> {
+  return sql`sort_name like ${`${escapeLikePattern(text)}%`}`;
+}
+
+export function containsQuery({ text, words, phoneDigits }: SearchTerms): RawBuilder<SqlBool> {
+  if (phoneDigits === null) return containsEachWord(words.map((word) => [word]));
+  // Pairs of digits occur in most addresses, so a number matches only as a whole.
+  return sql`(${containsEachWord([[text, phoneDigits]])} or phone_search_text like ${toSubstringPattern(phoneDigits)})`;
+}
+
+/** False when no word of the query has a correction. */
+export async function buildTypoCondition(context: Context, { words }: SearchTerms): Promise<RawBuilder<SqlBool>> {
+  const spellingsByWord: string[][] = [];
+  for (const word of words) spellingsByWord.push([word, ...(await listCorrections(context, word))]);
+  return spellingsByWord.some((spellings) => spellings.length > 1) ? containsEachWord(spellingsByWord) : sql`false`;
+}
+
+function containsEachWord(spellingsByWord: string[][]): RawBuilder<SqlBool> {
+  const conditions = spellingsByWord.map(
+    (spellings) => sql`search_text like any(${spellings.map(toSubstringPattern)})`,
+  );
+  return sql`(${sql.join(conditions, sql` and `)})`;
+}
+
+function toSubstringPattern(text: string): string {
+  return `%${escapeLikePattern(text)}%`;
+}
+
+function escapeLikePattern(text: string): string {
+  return text.replaceAll(/[%_\\]/g, '\\$&');
+}
