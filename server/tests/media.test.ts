@@ -55,11 +55,14 @@ describe('GET /media/{id}', () => {
     expect((await requestAs(await createEmployee({ role: 'admin' })).get(url)).status).toBe(404);
   });
 
-  it('serves a thumbnail of 480 px', async () => {
+  it.each([
+    ['thumbnail', 480],
+    ['print', 1000],
+  ])('serves size %s with a long edge of %i px', async (size, expectedWidth) => {
     const employee = await createEmployee();
     const { url } = await uploadFile(employee, await createImage({ width: 2000, height: 1000 }).toBuffer());
-    const response = await requestAs(employee).get(`${url}?size=thumbnail`);
-    expect(await sharp(response.body).metadata()).toMatchObject({ width: 480, height: 240 });
+    const response = await requestAs(employee).get(`${url}?size=${size}`);
+    expect(await sharp(response.body).metadata()).toMatchObject({ width: expectedWidth, height: expectedWidth / 2 });
   });
 
   it('serves a non-image as a download under its name', async () => {

@@ -1,9 +1,11 @@
+import { Readable } from 'node:stream';
 import type { Selectable } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import type { Media } from '../../db/tables.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import type { FileResponse } from '../../http/route.ts';
 import { hasRole } from '../employees/access.ts';
+import { buildPrintImage } from './images.ts';
 import type { MediaSize } from './schemas.ts';
 import { getStorageKey, runStorageOperation } from './storage.ts';
 
@@ -12,7 +14,12 @@ export async function downloadMedia(context: RequestContext, id: string, size: M
   if (!media || !(await canReadMedia(context, media))) throw createNotFoundError('file');
 
   const isImage = media.kind === 'image';
-  const storageKey = getStorageKey(media.storageId, isImage ? size : 'original');
+  const storageKey = getStorageKey(media.storageId, isImage && size === 'thumbnail' ? size : 'original');
+  if (isImage && size === 'print') {
+    const original = await runStorageOperation(context, () => context.fileStorage.getBytes(storageKey));
+    return { stream: Readable.from(await buildPrintImage(original)), contentType: 'image/jpeg', isImmutable: true };
+  }
+
   const stream = await runStorageOperation(context, async () => {
     // The disk driver opens its stream lazily, after the response headers would have been sent.
     await context.fileStorage.getMetaData(storageKey);

@@ -4,6 +4,7 @@ import { createFieldError } from '../../http/errors.ts';
 
 const MAX_INPUT_PIXELS = 64_000_000;
 const MAX_EDGE_PIXELS = 4096;
+const PRINT_EDGE_PIXELS = 1000;
 const THUMBNAIL_EDGE_PIXELS = 480;
 
 export const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
@@ -25,7 +26,14 @@ export function processImage(filePath: string) {
   });
 }
 
-function resizeImage(input: string | Buffer, edgePixels: number) {
+/** A JPEG small enough to inline in a PDF by the dozen, and about 300 dpi at half the width of an A4 page. */
+export function buildPrintImage(original: Uint8Array): Promise<Buffer> {
+  return runWithDecoder(() =>
+    resizeImage(original, PRINT_EDGE_PIXELS).flatten({ background: 'white' }).jpeg().toBuffer(),
+  );
+}
+
+function resizeImage(input: string | Uint8Array, edgePixels: number) {
   return sharp(input, { limitInputPixels: MAX_INPUT_PIXELS, failOn: 'error' })
     .autoOrient()
     .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true });

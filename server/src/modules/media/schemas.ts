@@ -37,7 +37,12 @@ export const uploadFieldsSchema = z.object({
   takenAt: instantSchema.optional(),
 });
 
-export const downloadQuerySchema = z.object({ size: z.enum(['original', 'thumbnail']).default('original') });
+export const downloadQuerySchema = z.object({
+  size: z
+    .enum(['original', 'print', 'thumbnail'])
+    .default('original')
+    .describe('`print` is a JPEG of 1000 px and `thumbnail` has 480 px. A non-image has only its original.'),
+});
 
 export type Photo = z.output<typeof photoSchema>;
 export type UploadFields = z.output<typeof uploadFieldsSchema>;

@@ -3,7 +3,7 @@ import { createUnavailableError } from '../../http/errors.ts';
 import type { MediaSize } from './schemas.ts';
 
 /** The two-character prefix keeps directories small on disk. */
-export function getStorageKey(storageId: string, size: MediaSize): string {
+export function getStorageKey(storageId: string, size: Exclude<MediaSize, 'print'>): string {
   return `${storageId.slice(0, 2)}/${storageId}-${size}`;
 }
 
