@@ -1,3 +1,97 @@
-import type { Route } from '../../http/route.ts';
+import { idParamsSchema } from '../../http/fields.ts';
+import { createPageSchema } from '../../http/pagination.ts';
+import { defineRoute } from '../../http/route.ts';
+import { getLeaveRequest, listLeaveRequests } from './queries.ts';
+import {
+  cancelLeaveRequestSchema,
+  createLeaveRequestSchema,
+  leaveRequestDetailSchema,
+  leaveRequestSchema,
+  listLeaveRequestsQuerySchema,
+  rejectLeaveRequestSchema,
+  updateLeaveRequestSchema,
+} from './schemas.ts';
+import {
+  approveLeaveRequest,
+  cancelLeaveRequest,
+  createLeaveRequest,
+  rejectLeaveRequest,
+  updateLeaveRequest,
+} from './service.ts';
 
-export const leaveRequestRoutes: Route[] = [];
+export const leaveRequestRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/leave-requests',
+    operationId: 'listLeaveRequests',
+    summary: "List my leave requests, and my team's for a manager, latest first",
+    access: 'field',
+    query: listLeaveRequestsQuerySchema,
+    response: createPageSchema(leaveRequestSchema),
+    handle: ({ context, query }) => listLeaveRequests(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/leave-requests/{id}',
+    operationId: 'getLeaveRequest',
+    summary: 'Get a leave request',
+    access: 'field',
+    params: idParamsSchema,
+    response: leaveRequestDetailSchema,
+    handle: ({ context, params }) => getLeaveRequest(context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/leave-requests',
+    operationId: 'createLeaveRequest',
+    summary: 'Ask for leave',
+    access: 'field',
+    kind: 'create',
+    body: createLeaveRequestSchema,
+    response: leaveRequestDetailSchema,
+    handle: ({ context, body }) => createLeaveRequest(context, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/leave-requests/{id}',
+    operationId: 'updateLeaveRequest',
+    summary: 'Edit my pending leave request',
+    access: 'field',
+    params: idParamsSchema,
+    body: updateLeaveRequestSchema,
+    response: leaveRequestDetailSchema,
+    handle: ({ context, params, body }) => updateLeaveRequest(context, params.id, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/leave-requests/{id}/approve',
+    operationId: 'approveLeaveRequest',
+    summary: 'Approve a pending leave request',
+    access: 'manager',
+    params: idParamsSchema,
+    response: leaveRequestDetailSchema,
+    handle: ({ context, params }) => approveLeaveRequest(context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/leave-requests/{id}/reject',
+    operationId: 'rejectLeaveRequest',
+    summary: 'Reject a pending leave request',
+    access: 'manager',
+    params: idParamsSchema,
+    body: rejectLeaveRequestSchema,
+    response: leaveRequestDetailSchema,
+    handle: ({ context, params, body }) => rejectLeaveRequest(context, params.id, body.reason),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/leave-requests/{id}/cancel',
+    operationId: 'cancelLeaveRequest',
+    summary: 'Cancel my pending request, or approved leave as its reviewer',
+    access: 'field',
+    params: idParamsSchema,
+    body: cancelLeaveRequestSchema,
+    response: leaveRequestDetailSchema,
+    handle: ({ context, params, body }) => cancelLeaveRequest(context, params.id, body.reason),
+  }),
+];
