@@ -1,6 +1,7 @@
 import type { RequestContext } from '../../context.ts';
 import { hasRole } from '../employees/access.ts';
 import { countLeaveRequestsToReview } from '../leave-requests/queries.ts';
+import { countReservationsToReview } from '../reservations/queries.ts';
 import type { ApprovalCounts } from './schemas.ts';
 
 /** How many pending requests the actor may approve or reject. */
@@ -8,6 +9,6 @@ export async function getApprovalCounts(context: RequestContext): Promise<Approv
   if (!hasRole(context.actor, 'manager')) return { leaveRequestCount: 0, reservationCount: 0, totalCount: 0 };
 
   const leaveRequestCount = await countLeaveRequestsToReview(context);
-  const reservationCount = 0;
+  const reservationCount = await countReservationsToReview(context);
   return { leaveRequestCount, reservationCount, totalCount: leaveRequestCount + reservationCount };
 }
