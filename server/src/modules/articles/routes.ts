@@ -1,3 +1,119 @@
-import type { Route } from '../../http/route.ts';
+import { idParamsSchema } from '../../http/fields.ts';
+import { createPageSchema } from '../../http/pagination.ts';
+import { defineRoute } from '../../http/route.ts';
+import { confirmArticle, listConfirmations } from './confirmations.ts';
+import { getArticle, getArticleManifest, listArticles } from './queries.ts';
+import {
+  articleManifestSchema,
+  articleSchema,
+  confirmArticleSchema,
+  confirmationListSchema,
+  createArticleSchema,
+  listArticlesQuerySchema,
+  updateArticleSchema,
+} from './schemas.ts';
+import { createArticle, deleteArticle, publishArticle, unpublishArticle, updateArticle } from './service.ts';
 
-export const articleRoutes: Route[] = [];
+export const articleRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/articles',
+    operationId: 'listArticles',
+    summary: 'List articles, newest first, or search their titles',
+    access: 'field',
+    query: listArticlesQuerySchema,
+    response: createPageSchema(articleSchema),
+    handle: ({ context, query }) => listArticles(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/articles/manifest',
+    operationId: 'getArticleManifest',
+    summary: 'List the id and revision of every readable article, for offline copies',
+    access: 'field',
+    response: articleManifestSchema,
+    handle: ({ context }) => getArticleManifest(context),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/articles/{id}',
+    operationId: 'getArticle',
+    summary: 'Get an article',
+    access: 'field',
+    params: idParamsSchema,
+    response: articleSchema,
+    handle: ({ context, params }) => getArticle(context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/articles',
+    operationId: 'createArticle',
+    summary: 'Publish an article or save a draft',
+    access: 'manager',
+    kind: 'create',
+    body: createArticleSchema,
+    response: articleSchema,
+    handle: ({ context, body }) => createArticle(context, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/articles/{id}',
+    operationId: 'updateArticle',
+    summary: 'Edit an article',
+    access: 'manager',
+    params: idParamsSchema,
+    body: updateArticleSchema,
+    response: articleSchema,
+    handle: ({ context, params, body }) => updateArticle(context, params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/articles/{id}',
+    operationId: 'deleteArticle',
+    summary: 'Delete an article that is not published',
+    access: 'manager',
+    params: idParamsSchema,
+    handle: ({ context, params }) => deleteArticle(context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/articles/{id}/publish',
+    operationId: 'publishArticle',
+    summary: 'Publish a draft',
+    access: 'manager',
+    params: idParamsSchema,
+    response: articleSchema,
+    handle: ({ context, params }) => publishArticle(context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/articles/{id}/unpublish',
+    operationId: 'unpublishArticle',
+    summary: 'Turn a published article into a draft',
+    access: 'manager',
+    params: idParamsSchema,
+    response: articleSchema,
+    handle: ({ context, params }) => unpublishArticle(context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/articles/{id}/confirm',
+    operationId: 'confirmArticle',
+    summary: 'Confirm having read a process',
+    access: 'field',
+    params: idParamsSchema,
+    body: confirmArticleSchema,
+    response: articleSchema,
+    handle: ({ context, params, body }) => confirmArticle(context, params.id, body.confirmationRound),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/articles/{id}/confirmations',
+    operationId: 'listArticleConfirmations',
+    summary: 'List who has and has not confirmed a process',
+    access: 'manager',
+    params: idParamsSchema,
+    response: confirmationListSchema,
+    handle: ({ context, params }) => listConfirmations(context, params.id),
+  }),
+];

@@ -1,0 +1,110 @@
+import { sql, type InferResult } from 'kysely';
+import type { RequestContext } from '../../context.ts';
+import { containsSearchText } from '../../db/search.ts';
+import { createNotFoundError } from '../../http/errors.ts';
+import { buildPage, isAfterCursor } from '../../http/pagination.ts';
+import { hasRole, type Actor } from '../employees/access.ts';
+import { selectMediaUrl } from '../media/urls.ts';
+import { buildExcerpt, EXCERPT_SOURCE_LENGTH, listMediaIds } from './markdown.ts';
+import type { Article, ListArticlesQuery } from './schemas.ts';
+
+/** The articles that the actor may read, each joined to the actor's confirmation of its current round. */
+function selectVisibleArticles({ database, actor }: RequestContext) {
+  return database
+    .selectFrom('articles')
+    .leftJoin('articleConfirmations', (join) =>
+      join
+        .onRef('articleConfirmations.articleId', '=', 'articles.id')
+        .onRef('articleConfirmations.confirmationRound', '=', 'articles.confirmationRound')
+        .on('articleConfirmations.employeeId', '=', actor.id),
+    )
+    .$if(!hasRole(actor, 'manager'), (query) => query.where('publishedAt', 'is not', null));
+}
+
+function selectArticles(context: RequestContext) {
+  return selectVisibleArticles(context)
+    .innerJoin('employees', 'employees.id', 'articles.authorId')
+    .selectAll('articles')
+    .select(['employees.name as authorName', 'confirmedAt', selectMediaUrl('imageId').as('imageUrl')]);
+}
+
+type ArticleRow = InferResult<ReturnType<typeof selectArticles>>[number];
+
+function toArticle(actor: Actor, row: ArticleRow) {
+  const bodyUrls = listMediaIds(row.body).map((id) => `/media/${id}`);
+  return {
+    ...row,
+    excerpt: buildExcerpt(row.body),
+    mediaUrls: [...new Set(row.imageUrl ? [row.imageUrl, ...bodyUrls] : bodyUrls)],
+    allowedActions: listAllowedActions(actor, row),
+  };
+}
+
+function listAllowedActions(actor: Actor, { publishedAt, requiresConfirmation, confirmedAt }: ArticleRow) {
+  const actions: Article['allowedActions'] = [];
+  if (publishedAt && requiresConfirmation && !confirmedAt) actions.push('confirm');
+  if (!hasRole(actor, 'manager')) return actions;
+
+  actions.push('edit');
+  if (!publishedAt) actions.push('publish', 'delete');
+  else actions.push('unpublish');
+  if (publishedAt && requiresConfirmation) actions.push('list_confirmations');
+  return actions;
+}
+
+export async function listArticles(context: RequestContext, { section, q, ids, cursor, limit }: ListArticlesQuery) {
+  let query = selectArticles(context).where(isAfterCursor(['articles.createdAt', 'articles.id'], 'desc', cursor));
+  if (section) query = query.where('section', '=', section);
+  if (ids) query = query.where('articles.id', 'in', ids);
+  if (q) query = query.where(containsSearchText(sql`normalize_search_text(title)`, q));
+
+  const rows = await query
+    .orderBy('articles.createdAt', 'desc')
+    .orderBy('articles.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const articles = rows.map((row) => toArticle(context.actor, row));
+  return buildPage(articles, limit, (article) => [article.createdAt, article.id]);
+}
+
+export async function getArticle(context: RequestContext, id: string) {
+  const row = await selectArticles(context)
+    .where('articles.id', '=', id)
+    .executeTakeFirstOrThrow(() => createNotFoundError('article'));
+  return toArticle(context.actor, row);
+}
+
+/** Not paginated: a phone deletes what the manifest lacks, so the list must be one consistent snapshot. */
+export async function getArticleManifest(context: RequestContext) {
+  const items = await selectVisibleArticles(context)
+    .select(['articles.id', 'revision', 'confirmedAt'])
+    .orderBy('articles.createdAt', 'desc')
+    .execute();
+  return { items };
+}
+
+function selectPreviews(context: RequestContext) {
+  return selectVisibleArticles(context)
+    .select(['articles.id', 'title', 'publishedAt', selectMediaUrl('imageId').as('imageUrl')])
+    .select(sql<string>`left(body, ${EXCERPT_SOURCE_LENGTH})`.as('body'))
+    .where('publishedAt', 'is not', null)
+    .orderBy('publishedAt', 'desc');
+}
+
+function addExcerpt<Row extends { body: string }>(row: Row) {
+  return { ...row, excerpt: buildExcerpt(row.body) };
+}
+
+export async function listLatestNews(context: RequestContext, limit: number) {
+  return (await selectPreviews(context).where('section', '=', 'news').limit(limit).execute()).map(addExcerpt);
+}
+
+export async function listProcessesToConfirm(context: RequestContext, limit: number) {
+  const rows = await selectPreviews(context)
+    .where('section', '=', 'process')
+    .where('requiresConfirmation', '=', true)
+    .where('confirmedAt', 'is', null)
+    .limit(limit)
+    .execute();
+  return rows.map(addExcerpt);
+}
