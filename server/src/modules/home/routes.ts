@@ -1,3 +1,15 @@
-import type { Route } from '../../http/route.ts';
+import { defineRoute } from '../../http/route.ts';
+import { homeSchema } from './schemas.ts';
+import { getHome } from './service.ts';
 
-export const homeRoutes: Route[] = [];
+export const homeRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/home',
+    operationId: 'getHome',
+    summary: 'Get everything on the Home screen except the weather',
+    access: 'field',
+    response: homeSchema,
+    handle: ({ context }) => getHome(context),
+  }),
+];

@@ -1,0 +1,43 @@
+import type { RequestContext } from '../../context.ts';
+import { getToday, toInstant } from '../../time/calendar.ts';
+import { listEmployeeAppointments } from '../appointments/queries.ts';
+import { listLatestNews, listProcessesToConfirm } from '../articles/queries.ts';
+import { listFollowUps } from '../call-logs/queries.ts';
+import { listHomeCallouts } from '../callouts/queries.ts';
+import { isJobAssignedTo, listAssignedJobs, selectJobs, toJob } from '../jobs/queries.ts';
+import { listRoofChecks } from '../open-roofs/service.ts';
+
+/** Enough for a phone that stays offline overnight to show the next day's jobs. */
+const UPCOMING_JOB_COUNT = 10;
+const NEWS_COUNT = 2;
+const PROCESS_COUNT = 3;
+
+export async function getHome(context: RequestContext) {
+  const date = getToday(context);
+  const dateRange = { from: date, to: date };
+  const employeeIds = [context.actor.id];
+  const [jobs, upcomingJobs, callouts, appointments, followUps, roofChecks, news, processesToConfirm] =
+    await Promise.all([
+      listAssignedJobs(context, { ...dateRange, assigneeIds: employeeIds }),
+      listUpcomingJobs(context, date),
+      listHomeCallouts(context, date),
+      listEmployeeAppointments(context, employeeIds, dateRange),
+      listFollowUps(context, date),
+      listRoofChecks(context, date),
+      listLatestNews(context, NEWS_COUNT),
+      listProcessesToConfirm(context, PROCESS_COUNT),
+    ]);
+  return { date, jobs, upcomingJobs, callouts, appointments, followUps, roofChecks, news, processesToConfirm };
+}
+
+async function listUpcomingJobs(context: RequestContext, date: string) {
+  const rows = await selectJobs(context)
+    .where('jobs.startAt', '>=', toInstant(date, '24:00', context.timeZone))
+    .where('jobs.status', 'in', ['planned', 'in_progress'])
+    .where(isJobAssignedTo([context.actor.id]))
+    .orderBy('jobs.startAt')
+    .orderBy('jobs.id')
+    .limit(UPCOMING_JOB_COUNT)
+    .execute();
+  return rows.map((row) => toJob(context.actor, row));
+}
