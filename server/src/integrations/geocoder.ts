@@ -14,7 +14,7 @@ export interface Geocoder {
   findCoordinates(address: string): Promise<Coordinates | null>;
 }
 
-const decimalSchema = z.string().transform(Number).pipe(z.number());
+const decimalSchema = z.string().regex(z.regexes.number).transform(Number);
 const searchResultsSchema = z.array(z.object({ lat: decimalSchema, lon: decimalSchema }));
 
 export function createNominatimGeocoder(baseUrl: string, timeoutMs = 10_000): Geocoder {

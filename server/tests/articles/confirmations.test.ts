@@ -1,0 +1,70 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createArticle, createProcess } from '../factories/articles.ts';
+import { createEmployee } from '../factories/employees.ts';
+import { listRows, requestAs, setNow, setUpTestServer, testServer } from '../support/test-server.ts';
+
+setUpTestServer();
+
+let manager;
+let roofer;
+let path;
+
+beforeEach(async () => {
+  manager = await createEmployee({ role: 'manager', name: 'Marc' });
+  roofer = await createEmployee({ name: 'Léa' });
+  path = `/articles/${(await createProcess(manager)).id}`;
+});
+
+describe('POST /articles/{id}/confirm', () => {
+  it('keeps the time of the first confirmation', async () => {
+    const firstTime = testServer.now;
+    await requestAs(roofer).post(`${path}/confirm`);
+    setNow('2027-06-03T08:00:00Z');
+    const { body } = await requestAs(roofer).post(`${path}/confirm`);
+    expect(body).toMatchObject({ confirmedAt: firstTime, allowedActions: [] });
+  });
+
+  it('returns 409 for an earlier confirmationRound', async () => {
+    await requestAs(manager).patch(path).send({ resetsConfirmations: true });
+    expect((await requestAs(roofer).post(`${path}/confirm`).send({ confirmationRound: 1 })).status).toBe(409);
+  });
+
+  it('returns 409 for news', async () => {
+    const { id } = await createArticle(manager, { requiresConfirmation: true });
+    expect((await requestAs(roofer).post(`/articles/${id}/confirm`)).status).toBe(409);
+  });
+});
+
+describe('editing a confirmed process', () => {
+  it.each([
+    [false, []],
+    [true, ['confirm']],
+  ])('with resetsConfirmations=%s allows %j', async (resetsConfirmations, expectedActions) => {
+    await requestAs(roofer).post(`${path}/confirm`);
+    await requestAs(manager).patch(path).send({ body: 'New steps', resetsConfirmations });
+    expect((await requestAs(roofer).get(path)).body.allowedActions).toEqual(expectedActions);
+  });
+
+  it.each([
+    [false, 1],
+    [true, 2],
+  ])('with resetsConfirmations=%s leaves %i notifications', async (resetsConfirmations, expectedCount) => {
+    await requestAs(manager).patch(path).send({ body: 'New steps', resetsConfirmations });
+    expect(await listRows('notifications', { employeeId: roofer.id })).toHaveLength(expectedCount);
+  });
+});
+
+describe('GET /articles/{id}/confirmations', () => {
+  it('lists each active employee with their confirmation', async () => {
+    await createEmployee({ active: false });
+    await requestAs(roofer).post(`${path}/confirm`);
+    expect((await requestAs(manager).get(`${path}/confirmations`)).body.items).toMatchObject([
+      { name: 'Léa', confirmedAt: testServer.now },
+      { name: 'Marc', confirmedAt: null },
+    ]);
+  });
+
+  it('returns 403 to a field employee', async () => {
+    expect((await requestAs(roofer).get(`${path}/confirmations`)).status).toBe(403);
+  });
+});
