@@ -1,0 +1,53 @@
+import { sql, type SqlBool } from 'kysely';
+import type { RequestContext } from '../../context.ts';
+import { createForbiddenError } from '../../http/errors.ts';
+import type { DateRange } from '../../time/calendar.ts';
+import { listEmployeeAppointments } from '../appointments/queries.ts';
+import { hasRole, isOwnOrManaged } from '../employees/access.ts';
+import { isJobWithinDates } from '../jobs/periods.ts';
+import { listAssignedJobs, selectJobs, toJob } from '../jobs/queries.ts';
+import { listApprovedLeave } from '../leave-requests/periods.ts';
+import { selectMediaUrl } from '../media/urls.ts';
+import type { ScheduleQuery } from './schemas.ts';
+
+export async function getSchedule(context: RequestContext, { scope, ...dateRange }: ScheduleQuery) {
+  if (scope === 'team' && !hasRole(context.actor, 'manager')) {
+    throw createForbiddenError("Only managers can see the team's schedule.");
+  }
+  const employees = await listEmployeesInScope(context, scope);
+  const employeeIds = employees.map(({ id }) => id);
+  const [assignedJobs, unassignedJobs, appointments, leave] = await Promise.all([
+    listAssignedJobs(context, { ...dateRange, assigneeIds: employeeIds }),
+    scope === 'team' ? listUnassignedJobs(context, dateRange) : [],
+    listEmployeeAppointments(context, employeeIds, dateRange),
+    listApprovedLeave(context, dateRange, employeeIds),
+  ]);
+  const jobs = [...assignedJobs, ...unassignedJobs].sort(
+    (left, right) => Date.parse(left.start) - Date.parse(right.start),
+  );
+  return { employees, jobs, appointments, leave };
+}
+
+function listEmployeesInScope({ database, actor }: RequestContext, scope: ScheduleQuery['scope']) {
+  return database
+    .selectFrom('employees')
+    .select(['id', 'name', selectMediaUrl('photoId').as('photoUrl')])
+    .where('active', '=', true)
+    .where(scope === 'team' ? isOwnOrManaged(actor, 'employees.id') : sql<SqlBool>`id = ${actor.id}`)
+    .orderBy('name')
+    .execute();
+}
+
+/** A job without an active assignee belongs to no team, so every manager sees it. */
+async function listUnassignedJobs(context: RequestContext, dateRange: DateRange) {
+  const rows = await selectJobs(context)
+    .where(isJobWithinDates(dateRange, context.timeZone))
+    .where('jobs.status', '!=', 'cancelled')
+    .where(
+      sql<SqlBool>`not exists (
+        select from job_assignees join employees on employees.id = employee_id where job_id = jobs.id and active
+      )`,
+    )
+    .execute();
+  return rows.map((row) => toJob(context.actor, row));
+}
