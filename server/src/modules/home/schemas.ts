@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { appointmentSchema } from '../appointments/schemas.ts';
+import { approvalCountsSchema } from '../approvals/schemas.ts';
 import { articlePreviewSchema } from '../articles/schemas.ts';
 import { callLogSchema } from '../call-logs/schemas.ts';
 import { calloutSchema } from '../callouts/schemas.ts';
 import { jobSchema } from '../jobs/schemas.ts';
 import { roofCheckSchema } from '../open-roofs/schemas.ts';
+import { hoursSummarySchema } from '../time-entries/schemas.ts';
 
 export const homeSchema = z
   .object({
@@ -15,6 +17,8 @@ export const homeSchema = z
     appointments: z.array(appointmentSchema),
     followUps: z.array(callLogSchema).describe('Calls to follow up today.'),
     roofChecks: z.array(roofCheckSchema),
+    hours: hoursSummarySchema,
+    approvals: approvalCountsSchema,
     news: z.array(articlePreviewSchema),
     processesToConfirm: z.array(articlePreviewSchema),
   })
