@@ -4,6 +4,8 @@ CREATE TABLE jobs (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   title text NOT NULL,
   client_id uuid REFERENCES clients,
+  -- The name typed on the callout that became this job, for a client who is not in the directory.
+  unlisted_client_name text,
   property_id uuid REFERENCES properties,
   address text NOT NULL,
   lat double precision,
@@ -15,7 +17,8 @@ CREATE TABLE jobs (
   -- NULL while the roof is covered.
   roof_opened_at timestamptz(3),
   created_by_id uuid NOT NULL REFERENCES employees,
-  search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(title || ' ' || address)) STORED,
+  search_text text NOT NULL
+    GENERATED ALWAYS AS (normalize_search_text(title || ' ' || address || ' ' || coalesce(unlisted_client_name, ''))) STORED,
   CHECK (end_at > start_at)
 );
 CREATE INDEX ON jobs (start_at, id);

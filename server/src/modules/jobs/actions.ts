@@ -1,3 +1,4 @@
+import { createConflictError, createForbiddenError } from '../../http/errors.ts';
 import { hasRole, type Actor } from '../employees/access.ts';
 import type { Job, JobAction } from './schemas.ts';
 
@@ -33,4 +34,17 @@ export function listAllowedActions(actor: Actor, job: JobState): JobAction[] {
   return (Object.keys(ACTION_RULES) as JobAction[]).filter(
     (action) => isActionPermitted(actor, job, action) && ACTION_RULES[action].isApplicable(job),
   );
+}
+
+const STATUS_MESSAGES: Record<Job['status'], string> = {
+  planned: 'This job has not started yet.',
+  in_progress: 'This job is already in progress.',
+  done: 'This job is already done.',
+  cancelled: 'This job was cancelled.',
+};
+
+/** Throws a 403 if `actor` may never take `action` on `job`, and a 409 if its status prevents it. */
+export function assertActionAllowed(actor: Actor, job: JobState, action: JobAction): void {
+  if (!isActionPermitted(actor, job, action)) throw createForbiddenError('Only the crew or a manager can do this.');
+  if (!ACTION_RULES[action].isApplicable(job)) throw createConflictError('invalid_status', STATUS_MESSAGES[job.status]);
 }

@@ -1,5 +1,33 @@
+import { tzOffset } from '@date-fns/tz';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { toInstantRange, type DateRange } from '../../time/calendar.ts';
+import { createFieldError } from '../../http/errors.ts';
+import { toInstant, toInstantRange, toLocalDate, type DateRange } from '../../time/calendar.ts';
+import type { Period } from '../weather/conditions.ts';
+
+const MINUTE_MS = 60_000;
+const MAX_DURATION_MS = 366 * 24 * 60 * MINUTE_MS;
+
+export function assertValidPeriod({ start, end }: Period): void {
+  if (end <= start) throw createFieldError('end', 'The end must be after the start.');
+  if (Date.parse(end) - Date.parse(start) > MAX_DURATION_MS) {
+    throw createFieldError('end', 'A job can last at most a year.');
+  }
+}
+
+/** The dates that `period` overlaps. A period that ends at midnight does not reach the next day. */
+export function toDateRange({ start, end }: Period, timeZone: string): DateRange {
+  const lastInstant = new Date(Date.parse(end) - 1).toISOString();
+  return { from: toLocalDate(start, timeZone), to: toLocalDate(lastInstant, timeZone) };
+}
+
+/** The end of `period` once it begins at `newStart`. It keeps the wall-clock duration across a daylight-saving change. */
+export function getMovedEnd(period: Period, newStart: string, timeZone: string): string {
+  const toWallClockMs = (instant: string) => Date.parse(instant) + tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+  const wallClockEnd = new Date(toWallClockMs(newStart) + toWallClockMs(period.end) - toWallClockMs(period.start));
+  const [date = '', time = ''] = wallClockEnd.toISOString().split('T');
+  const subMinuteMs = wallClockEnd.getTime() % MINUTE_MS;
+  return new Date(Date.parse(toInstant(date, time, timeZone)) + subMinuteMs).toISOString();
+}
 
 /** The SQL condition that a row of `jobs` overlaps the dates. A job that ends at midnight does not reach the next day. */
 export function isJobWithinDates(dateRange: DateRange, timeZone: string): RawBuilder<SqlBool> {

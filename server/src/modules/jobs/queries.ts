@@ -19,9 +19,10 @@ export function selectJobs({ database }: Context) {
     .leftJoin('properties', 'properties.id', 'jobs.propertyId')
     .select(['jobs.id', 'jobs.title', 'jobs.address', 'jobs.lat', 'jobs.lng', 'jobs.status', 'jobs.notes'])
     .select(['jobs.startAt as start', 'jobs.endAt as end', 'jobs.roofOpenedAt'])
-    .select(['jobs.clientId', 'clients.name as clientName', 'clients.phone as clientPhone'])
+    .select(['jobs.clientId', 'clients.phone as clientPhone'])
     .select(['jobs.propertyId', 'properties.label as propertyLabel'])
     .select(({ fn, selectFrom }) => [
+      fn.coalesce('clients.name', 'jobs.unlistedClientName').as('clientName'),
       fn.coalesce('properties.roofType', sql<string>`''`).as('roofType'),
       fn.coalesce('properties.accessNotes', sql<string>`''`).as('accessNotes'),
       fn.coalesce('properties.hazards', sql<string>`''`).as('hazards'),

@@ -91,4 +91,5 @@ export type Job = z.output<typeof jobSchema>;
 export type JobAction = z.output<typeof jobActionSchema>;
 export type CreateJobInput = z.output<typeof createJobSchema>;
 export type UpdateJobInput = z.output<typeof updateJobSchema>;
+export type RescheduleJobInput = z.output<typeof rescheduleJobSchema>;
 export type ListJobsQuery = z.output<typeof listJobsQuerySchema>;

@@ -1,0 +1,76 @@
+import type { EquipmentCondition } from '../../db/tables.ts';
+import type { DateRange } from '../../time/calendar.ts';
+import type { Job } from '../jobs/schemas.ts';
+import type { ReservationState } from '../reservations/rules.ts';
+import type { Period } from '../weather/conditions.ts';
+import type { ForecastLookup } from '../weather/site-forecasts.ts';
+import { listWorkPeriods, type CalendarDay, type WorkPeriod } from '../weather/work-periods.ts';
+
+/** A job that is planned or in progress. */
+export type PlannedJob = Pick<Job, 'id' | 'title' | 'status' | 'start' | 'end' | 'lat' | 'lng' | 'assigneeIds'>;
+
+export interface PlannedEmployee {
+  id: string;
+  name: string;
+  isLeaveVisible: boolean;
+}
+
+export interface PlannedEquipment {
+  id: string;
+  name: string;
+  reference: string;
+  category: string;
+  condition: EquipmentCondition;
+  archived: boolean;
+}
+
+/** A reservation that is pending or approved. */
+export interface PlannedReservation extends ReservationState {
+  id: string;
+  equipmentId: string;
+  jobId: string | null;
+}
+
+export interface PlanRecords {
+  now: string;
+  today: string;
+  /** Consecutive days. Nothing outside them is checked or suggested. */
+  days: CalendarDay[];
+  jobs: PlannedJob[];
+  employees: PlannedEmployee[];
+  approvedLeave: (DateRange & { employeeId: string })[];
+  equipment: PlannedEquipment[];
+  reservations: PlannedReservation[];
+  getSiteForecast: ForecastLookup;
+}
+
+/** Everything that conflict detection reads, indexed. */
+export type Plan = ReturnType<typeof buildPlan>;
+
+export function buildPlan(records: PlanRecords) {
+  const { jobs, days, employees, approvedLeave, equipment, reservations } = records;
+  const assignments = jobs.flatMap((job) =>
+    listWorkPeriods(job, days).flatMap((period) => job.assigneeIds.map((employeeId) => ({ employeeId, job, period }))),
+  );
+  return {
+    ...records,
+    employeesById: new Map(employees.map((employee) => [employee.id, employee])),
+    assignmentsByEmployeeId: Map.groupBy(assignments, ({ employeeId }) => employeeId),
+    leaveByEmployeeId: Map.groupBy(approvedLeave, ({ employeeId }) => employeeId),
+    equipmentById: new Map(equipment.map((item) => [item.id, item])),
+    equipmentByCategory: Map.groupBy(equipment, getCategoryKey),
+    reservationsByEquipmentId: Map.groupBy(reservations, ({ equipmentId }) => equipmentId),
+    reservationsByJobId: Map.groupBy(reservations, ({ jobId }) => jobId),
+  };
+}
+
+export function getCategoryKey({ category }: PlannedEquipment): string {
+  return category.toLowerCase();
+}
+
+/** The working hours of `job` from now on. */
+export function listRemainingWorkPeriods({ days, now }: Plan, job: Period): WorkPeriod[] {
+  return listWorkPeriods(job, days)
+    .filter(({ end }) => end > now)
+    .map((period) => (period.start < now ? { ...period, start: now } : period));
+}
