@@ -1,6 +1,7 @@
 import type { Context } from '../../src/context.ts';
+import type { JobStatus } from '../../src/db/tables.ts';
 import { addDaysToDate, getToday, toInstant } from '../../src/time/calendar.ts';
-import { OFFICE_COORDINATES } from '../stand-ins.ts';
+import { sampleGeocoder } from '../stand-ins.ts';
 import { insertEach } from './insert-each.ts';
 import type { SampleCompany } from './sample-company.ts';
 
@@ -80,30 +81,52 @@ const JOBS = {
   },
 } as const;
 
-export function seedJobs(
-  context: Context,
-  { employees, clients }: { employees: SampleCompany['employees']; clients: SampleCompany['clients'] },
+interface SamplePeople {
+  employees: SampleCompany['employees'];
+  clients: SampleCompany['clients'];
+}
+
+interface SampleJob {
+  title: string;
+  client: keyof SampleCompany['clients'];
+  date: string;
+  start: string;
+  end: string;
+  status?: JobStatus;
+  crew: readonly (keyof SampleCompany['employees'])[];
+  notes?: string;
+}
+
+export function seedJobs(context: Context, people: SamplePeople) {
+  return insertEach(JOBS, ({ dayOffset, ...job }) =>
+    insertSampleJob(context, people, { ...job, date: addDaysToDate(getToday(context), dayOffset) }),
+  );
+}
+
+/** The job is at its client's address, and at the property with that address if one exists. */
+export async function insertSampleJob(
+  { database, timeZone }: Context,
+  { employees, clients }: SamplePeople,
+  { client, date, start, end, crew, ...values }: SampleJob,
 ) {
-  const { database, timeZone } = context;
-  return insertEach(JOBS, async ({ client, dayOffset, start, end, crew, ...values }) => {
-    const date = addDaysToDate(getToday(context), dayOffset);
-    const job = await database
-      .insertInto('jobs')
-      .values({
-        ...values,
-        ...OFFICE_COORDINATES,
-        clientId: clients[client].id,
-        address: clients[client].address,
-        startAt: toInstant(date, start, timeZone),
-        endAt: toInstant(date, end, timeZone),
-        createdById: employees.manager.id,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    await database
-      .insertInto('jobAssignees')
-      .values(crew.map((key) => ({ jobId: job.id, employeeId: employees[key].id })))
-      .execute();
-    return job;
-  });
+  const { id: clientId, address } = clients[client];
+  const job = await database
+    .insertInto('jobs')
+    .values({
+      ...values,
+      ...(await sampleGeocoder.findCoordinates(address)),
+      clientId,
+      address,
+      propertyId: database.selectFrom('properties').select('id').where('address', '=', address),
+      startAt: toInstant(date, start, timeZone),
+      endAt: toInstant(date, end, timeZone),
+      createdById: employees.manager.id,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await database
+    .insertInto('jobAssignees')
+    .values(crew.map((key) => ({ jobId: job.id, employeeId: employees[key].id })))
+    .execute();
+  return job;
 }

@@ -5,7 +5,7 @@ import { createConflictError, createFieldError } from '../../http/errors.ts';
 import { geocodeAddressTask } from '../../tasks/geocode-address.ts';
 import { assertEmployeesActive } from '../employees/access.ts';
 import { assertCrewAvailable } from '../planning/service.ts';
-import { moveJobReservations } from '../reservations/job-changes.ts';
+import { moveJobReservations } from '../reservations/job-reservations.ts';
 import type { Period } from '../weather/conditions.ts';
 import { assertActionAllowed, isJobActive } from './actions.ts';
 import { notifyCrew, notifyOfChanges } from './notifications.ts';

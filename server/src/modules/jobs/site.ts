@@ -16,10 +16,8 @@ export async function resolveJobSite(context: Context, site: JobSite, input: Sit
   const property = propertyId && propertyId !== site.propertyId ? await getProperty(context, propertyId) : undefined;
   const { address = property?.address ?? site.address, clientId = property?.clientId ?? site.clientId } = input;
 
-  // The app appends the city to a property's address.
-  const propertyAtAddress = property && address.startsWith(property.address) ? property : undefined;
-  const candidates = [input, propertyAtAddress, address === site.address ? site : undefined];
-  const { lat = null, lng = null } = candidates.find(isGeocoded) ?? {};
+  const sitesAtAddress = [property, site].filter((candidate) => candidate?.address === address);
+  const { lat = null, lng = null } = [input, ...sitesAtAddress].find(isGeocoded) ?? {};
   return { clientId, propertyId, address, lat, lng };
 }
 
@@ -30,7 +28,7 @@ function isGeocoded(site: Partial<Site> | undefined): boolean {
 function getProperty({ database }: Context, id: string) {
   return database
     .selectFrom('properties')
-    .select(['address', 'lat', 'lng', 'clientId'])
+    .select(['fullAddress as address', 'lat', 'lng', 'clientId'])
     .where('id', '=', id)
     .where('archived', '=', false)
     .executeTakeFirstOrThrow(() => createFieldError('propertyId', 'This property is no longer in the directory.'));

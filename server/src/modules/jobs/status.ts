@@ -1,6 +1,6 @@
 import type { RequestContext } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
-import { cancelJobReservations } from '../reservations/job-changes.ts';
+import { cancelJobReservations } from '../reservations/job-reservations.ts';
 import { assertActionAllowed } from './actions.ts';
 import { notifyCrew } from './notifications.ts';
 import { getJob, getJobForUpdate } from './queries.ts';

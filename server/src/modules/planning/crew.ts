@@ -7,7 +7,9 @@ type JobPredicate = (otherJob: PlannedJob) => boolean;
 /** A half day counts as the whole day, because a request does not say which half. */
 export function findLeave(plan: Plan, employee: PlannedEmployee, periods: WorkPeriod[]): Unavailability | null {
   const leave = plan.leaveByEmployeeId.get(employee.id) ?? [];
-  const period = periods.find(({ date }) => leave.some(({ from, to }) => from <= date && date <= to));
+  const period = periods.find(({ date }) =>
+    leave.some(({ startDate, endDate }) => startDate <= date && date <= endDate),
+  );
   if (!period) return null;
   return { reason: employee.isLeaveVisible ? 'leave' : 'undisclosed', date: period.date, otherJobTitle: null };
 }

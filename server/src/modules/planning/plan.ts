@@ -1,5 +1,4 @@
 import type { EquipmentCondition } from '../../db/tables.ts';
-import type { DateRange } from '../../time/calendar.ts';
 import type { Job } from '../jobs/schemas.ts';
 import type { ReservationState } from '../reservations/rules.ts';
 import type { Period } from '../weather/conditions.ts';
@@ -38,7 +37,7 @@ export interface PlanRecords {
   days: CalendarDay[];
   jobs: PlannedJob[];
   employees: PlannedEmployee[];
-  approvedLeave: (DateRange & { employeeId: string })[];
+  approvedLeave: { employeeId: string; startDate: string; endDate: string }[];
   equipment: PlannedEquipment[];
   reservations: PlannedReservation[];
   getSiteForecast: ForecastLookup;

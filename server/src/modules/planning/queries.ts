@@ -5,7 +5,7 @@ import { getCompany } from '../company/service.ts';
 import { isOwnOrManaged } from '../employees/access.ts';
 import { isJobWithinDates } from '../jobs/periods.ts';
 import { isJobAssignedTo } from '../jobs/queries.ts';
-import { listApprovedLeave } from '../leave-requests/queries.ts';
+import { listApprovedLeave } from '../leave-requests/periods.ts';
 import { selectMediaUrl } from '../media/urls.ts';
 import { OPEN_STATUSES } from '../reservations/rules.ts';
 import { listCalendarDays } from '../weather/work-periods.ts';
@@ -19,7 +19,7 @@ export async function loadCrewRecords(context: RequestContext, dateRange: DateRa
     getCompany(context),
     listPlannedJobs(context, dateRange, employeeIds),
     listEmployees(context, employeeIds),
-    listApprovedLeave(context, dateRange),
+    listApprovedLeave(context, dateRange, employeeIds),
   ]);
   const days = listCalendarDays(company, dateRange);
   return { now: getNow(context), today: getToday(context), days, jobs, employees, approvedLeave };
