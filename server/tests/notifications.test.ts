@@ -1,22 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { runInTransaction } from '../src/db/transaction.ts';
-import { sendNotifications } from '../src/modules/notifications/send.ts';
 import { createEmployee } from './factories/employees.ts';
+import { notifyEmployee } from './factories/notifications.ts';
 import { listRows, requestAs, setUpTestServer, testServer } from './support/test-server.ts';
 import { openSocket } from './support/test-socket.ts';
 
 setUpTestServer();
-
-function notifyEmployee(employee, values = {}, context = testServer.context) {
-  return sendNotifications(context, {
-    employeeIds: [employee.id],
-    category: 'schedule',
-    title: 'New job',
-    body: 'Today',
-    target: '/',
-    ...values,
-  });
-}
 
 describe('sendNotifications', () => {
   it('delivers notification.new to the socket of the recipient', async () => {
@@ -63,18 +52,5 @@ describe('notification routes', () => {
     await notifyEmployee(await createEmployee());
     const [{ id }] = await listRows('notifications');
     expect((await requestAs(await createEmployee()).post(`/notifications/${id}/read`)).status).toBe(404);
-  });
-});
-
-describe('/ws', () => {
-  it('closes with 4401 for an invalid token', async () => {
-    const { closeCode } = await openSocket({ accessToken: 'invalid' });
-    expect(await closeCode).toBe(4401);
-  });
-
-  it('responds to a ping', async () => {
-    const { socket, waitForEvent } = await openSocket(await createEmployee());
-    socket.send(JSON.stringify({ type: 'ping' }));
-    expect(await waitForEvent('pong')).toEqual({ type: 'pong' });
   });
 });

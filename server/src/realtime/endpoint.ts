@@ -15,7 +15,12 @@ import { CLOSE_CODES, SocketRegistry } from './socket-registry.ts';
 const IDLE_TIMEOUT_MS = 70_000;
 
 /** Serves `/ws?token=` and forwards the events that any server process publishes. */
-export async function startRealtime(context: Context, httpServer: Server, databaseUrl: string) {
+export async function startRealtime(
+  context: Context,
+  httpServer: Server,
+  databaseUrl: string,
+  idleTimeoutMs = IDLE_TIMEOUT_MS,
+) {
   const socketServer = new WebSocketServer({ noServer: true, maxPayload: 1024 });
   const registry = new SocketRegistry();
   const runSerially = pLimit(1);
@@ -50,14 +55,14 @@ export async function startRealtime(context: Context, httpServer: Server, databa
     },
   });
 
-  function acceptSocket(socket: WebSocket, actor: Actor | null): void {
+  function acceptSocket(socket: WebSocket, accessToken: string, actor: Actor | null): void {
     socket.on('error', () => socket.terminate());
     // A phone cannot read the status of a refused handshake, so the refusal is a close code.
     if (!actor) {
       socket.close(CLOSE_CODES.unauthorized);
       return;
     }
-    const idleTimer = setTimeout(() => socket.terminate(), IDLE_TIMEOUT_MS);
+    const idleTimer = setTimeout(() => socket.terminate(), idleTimeoutMs);
     socket.once('close', () => clearTimeout(idleTimer));
     socket.on('message', () => {
       idleTimer.refresh();
@@ -65,6 +70,10 @@ export async function startRealtime(context: Context, httpServer: Server, databa
     });
     registry.addSocket(socket, actor);
     socket.send(JSON.stringify({ type: 'ready' }));
+    // A session that ended during the handshake was announced before this socket was registered.
+    authenticateAccessToken(context, accessToken).catch((error: unknown) =>
+      socket.close(error instanceof ApiError ? CLOSE_CODES.unauthorized : CLOSE_CODES.serviceRestart),
+    );
   }
 
   httpServer.on('upgrade', (request: IncomingMessage, stream: Duplex, head: Buffer) => {
@@ -74,9 +83,10 @@ export async function startRealtime(context: Context, httpServer: Server, databa
       stream.destroy();
       return;
     }
+    const accessToken = url.searchParams.get('token') ?? '';
     const completeUpgrade = (actor: Actor | null) =>
-      socketServer.handleUpgrade(request, stream, head, (socket) => acceptSocket(socket, actor));
-    authenticateAccessToken(context, url.searchParams.get('token') ?? '').then(completeUpgrade, (error: unknown) =>
+      socketServer.handleUpgrade(request, stream, head, (socket) => acceptSocket(socket, accessToken, actor));
+    authenticateAccessToken(context, accessToken).then(completeUpgrade, (error: unknown) =>
       error instanceof ApiError ? completeUpgrade(null) : stream.destroy(),
     );
   });

@@ -2,6 +2,8 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const RECONNECT_DELAY_MS = 1000;
+/** The connection never writes, so only TCP keepalive detects a silent loss. The system default is two hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 interface ListenerOptions {
   databaseUrl: string;
@@ -17,24 +19,33 @@ export async function startListener(options: ListenerOptions): Promise<{ stop():
   const { databaseUrl, channelNames, logger } = options;
   let client: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnection: Promise<void> | undefined;
   let isStopped = false;
 
   async function openConnection(): Promise<void> {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true, connectionTimeoutMillis: 10_000 });
+    client = new pg.Client({
+      connectionString: databaseUrl,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+      connectionTimeoutMillis: 10_000,
+    });
     client.on('error', (error) => logger.warn({ err: error }, 'Listener connection lost'));
-    client.on('end', scheduleReconnect);
     client.on('notification', ({ channel, payload = '[]' }) => options.onNotification(channel, JSON.parse(payload)));
-    await client.connect();
-    await client.query(channelNames.map((name) => `LISTEN ${pg.escapeIdentifier(name)}`).join(';'));
+    try {
+      await client.connect();
+      await client.query(channelNames.map((name) => `LISTEN ${pg.escapeIdentifier(name)}`).join(';'));
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
+    client.on('end', scheduleReconnect);
   }
 
   function scheduleReconnect(): void {
     if (isStopped) return;
-    clearTimeout(reconnectTimer);
-    reconnectTimer = setTimeout(
-      () => openConnection().then(options.onReconnect, scheduleReconnect),
-      RECONNECT_DELAY_MS,
-    );
+    reconnectTimer = setTimeout(() => {
+      reconnection = openConnection().then(options.onReconnect, scheduleReconnect);
+    }, RECONNECT_DELAY_MS);
   }
 
   await openConnection();
@@ -42,6 +53,7 @@ export async function startListener(options: ListenerOptions): Promise<{ stop():
     async stop() {
       isStopped = true;
       clearTimeout(reconnectTimer);
+      await reconnection;
       await client.end();
     },
   };

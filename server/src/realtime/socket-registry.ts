@@ -3,6 +3,9 @@ import type { Actor } from '../modules/employees/access.ts';
 
 export const CLOSE_CODES = { serviceRestart: 1012, unauthorized: 4401 } as const;
 
+/** A phone this far behind is disconnected and catches up over HTTP, so its backlog holds no memory. */
+const MAX_BUFFERED_BYTES = 1024 * 1024;
+
 /** The open sockets of this process. */
 export class SocketRegistry {
   private readonly sessionIdsByEmployee = new Map<string, Map<WebSocket, string>>();
@@ -16,7 +19,10 @@ export class SocketRegistry {
   sendEvent(employeeIds: string[], event: unknown): void {
     const message = JSON.stringify(event);
     for (const employeeId of employeeIds) {
-      for (const socket of this.sessionIdsByEmployee.get(employeeId)?.keys() ?? []) socket.send(message);
+      for (const socket of this.sessionIdsByEmployee.get(employeeId)?.keys() ?? []) {
+        if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+        else socket.send(message);
+      }
     }
   }
 

@@ -1,11 +1,11 @@
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
-import { tasks } from './registry.ts';
+import { tasks as registeredTasks } from './registry.ts';
 import type { TaskQueue } from './task.ts';
 
 const QUEUE_OPTIONS = { notify: true, retryLimit: 8, retryDelay: 30, retryBackoff: true };
 
-export async function startTaskQueue(databaseUrl: string, logger: Logger): Promise<TaskQueue> {
+export async function startTaskQueue(databaseUrl: string, logger: Logger, tasks = registeredTasks): Promise<TaskQueue> {
   const boss = new PgBoss({ connectionString: databaseUrl, max: 3, useListenNotify: true });
   boss.on('error', (error) => logger.warn({ err: error }, 'Task queue error'));
   await boss.start();
