@@ -12,18 +12,18 @@ import { MAX_UNREAD_COUNT, type Conversation, type ListConversationsQuery } from
 type ConversationRow = InferResult<ReturnType<typeof selectConversations>>[number];
 
 /**
- * A subquery on the `membership` row of `selectMemberships`. The limit bounds its cost in a thread never opened, and
- * the ordering keeps the planner on the index when one thread holds most of the table.
+ * A subquery on the `membership` row of `selectMemberships`. The limit bounds its cost in a thread never opened.
+ * Filtering the sender outside the limit keeps the planner on the index when one thread holds most of the table.
  */
 const unreadCount = sql<number>`(
   select count(*) from (
-    select from messages
+    select sender_id from messages
     where messages.conversation_id = membership.conversation_id
       and messages.sequence_number > greatest(membership.read_sequence_number, membership.joined_sequence_number)
-      and messages.sender_id <> membership.employee_id
-    order by messages.sequence_number
+    order by messages.sequence_number desc
     limit ${sql.lit(MAX_UNREAD_COUNT)}
-  ) unread_messages
+  ) newest_messages
+  where sender_id <> membership.employee_id
 )`;
 
 function selectConversations(context: RequestContext) {
