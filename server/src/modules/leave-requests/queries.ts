@@ -72,6 +72,13 @@ export async function listLeaveRequests(
 }
 
 export async function getLeaveRequest(context: RequestContext, id: string) {
+  const rows = await selectVisibleRequests(context).where('leaveRequests.id', '=', id).execute();
+  const [request] = await addDerivedFields(context, rows);
+  if (!request) throw createNotFoundError('leave request');
+  return request;
+}
+
+export async function getLeaveRequestDetail(context: RequestContext, id: string) {
   const rows = await selectRequestDetails(context).where('leaveRequests.id', '=', id).execute();
   const [request] = await toDetails(context, rows);
   if (!request) throw createNotFoundError('leave request');

@@ -1,7 +1,7 @@
 import { idParamsSchema } from '../../http/fields.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
-import { getLeaveRequest, listLeaveRequests } from './queries.ts';
+import { getLeaveRequestDetail, listLeaveRequests } from './queries.ts';
 import {
   cancelLeaveRequestSchema,
   createLeaveRequestSchema,
@@ -38,7 +38,7 @@ export const leaveRequestRoutes = [
     access: 'field',
     params: idParamsSchema,
     response: leaveRequestDetailSchema,
-    handle: ({ context, params }) => getLeaveRequest(context, params.id),
+    handle: ({ context, params }) => getLeaveRequestDetail(context, params.id),
   }),
   defineRoute({
     method: 'post',

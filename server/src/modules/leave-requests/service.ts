@@ -9,7 +9,7 @@ import { sendNotifications } from '../notifications/send.ts';
 import { lockEmployees } from '../time-entries/locks.ts';
 import { formatLeave } from './labels.ts';
 import { selectActiveLeave } from './periods.ts';
-import { getLeaveRequest } from './queries.ts';
+import { getLeaveRequest, getLeaveRequestDetail } from './queries.ts';
 import type {
   CreateLeaveRequestInput,
   LeaveAction,
@@ -35,7 +35,7 @@ export function createLeaveRequest(outerContext: RequestContext, input: CreateLe
         .execute();
       await notifyReviewers(context, id, input, `${actor.name} asks for leave`);
     },
-    load: getLeaveRequest,
+    load: getLeaveRequestDetail,
   });
 }
 
@@ -96,7 +96,7 @@ function runAction(
     const request = await getLeaveRequest(context, id);
     if (!request.allowedActions.includes(action)) throw createActionError(request, action);
     await applyAction(context, request);
-    return getLeaveRequest(context, id);
+    return getLeaveRequestDetail(context, id);
   });
 }
 
