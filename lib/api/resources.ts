@@ -1,0 +1,31 @@
+/** Each resource, which is the first element of its query keys, and the other resources that a write to it outdates. */
+export const RESOURCE_DEPENDENTS = {
+  account: [],
+  appointments: ['home', 'schedule'],
+  approvals: [],
+  articles: ['home'],
+  callLogs: ['home'],
+  callouts: ['home'],
+  clients: ['jobs', 'properties', 'legalEntities'],
+  company: ['account', 'weather', 'timesheets', 'planning'],
+  conversations: ['notifications'],
+  employees: ['account', 'jobs'],
+  equipment: ['reservations', 'incidents', 'maintenanceRecords', 'planning'],
+  home: [],
+  incidents: ['equipment', 'reservations', 'planning'],
+  jobs: ['home', 'schedule', 'planning', 'reservations', 'equipment', 'callouts', 'weather'],
+  leaveRequests: ['approvals', 'home', 'schedule', 'planning', 'timeEntries', 'timesheets'],
+  legalEntities: ['clients', 'properties'],
+  maintenanceRecords: ['equipment', 'incidents', 'reservations', 'planning'],
+  messages: ['conversations'],
+  notifications: [],
+  planning: [],
+  properties: ['jobs'],
+  reservations: ['approvals', 'equipment', 'home', 'planning'],
+  schedule: [],
+  timeEntries: ['home', 'timesheets'],
+  timesheets: ['timeEntries', 'home'],
+  weather: [],
+} as const;
+
+export type Resource = keyof typeof RESOURCE_DEPENDENTS;

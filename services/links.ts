@@ -1,0 +1,27 @@
+import { Linking, Platform } from 'react-native';
+import { showSnackbar } from '@/stores/feedback-store';
+
+/** Resolves to false, after telling the user, when no app handles the link. */
+export async function openLink(url: string): Promise<boolean> {
+  try {
+    await Linking.openURL(url);
+    return true;
+  } catch {
+    showSnackbar('No app on this phone can open that.', 'danger');
+    return false;
+  }
+}
+
+export function openMaps(address: string): Promise<boolean> {
+  const query = encodeURIComponent(address);
+  return openLink(Platform.OS === 'android' ? `geo:0,0?q=${query}` : `https://maps.apple.com/?q=${query}`);
+}
+
+export function dialPhoneNumber(phone: string): Promise<boolean> {
+  // The `(0)` of `+33 (0)6 …` is not dialled.
+  return openLink(`tel:${phone.replace('(0)', '').replace(/[^\d+]/g, '')}`);
+}
+
+export function composeEmail(email: string): Promise<boolean> {
+  return openLink(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`);
+}

@@ -1,0 +1,25 @@
+import { onlineManager } from '@tanstack/react-query';
+import { createApiClient } from '@/lib/api/client';
+import type { ApiError } from '@/lib/api/errors';
+import { addAuthorization, createTransport } from '@/lib/api/transport';
+import { TokenManager } from '@/lib/auth/token-manager';
+import { createEmitter } from '@/lib/emitter';
+import { getAppServices } from '@/services/app-services';
+
+const sendRequest = createTransport({
+  getBaseUrl: () => getAppServices().apiUrl,
+  onReachability: (isReachable) => onlineManager.setOnline(isReachable),
+});
+
+export const sessionRefusals = createEmitter<ApiError>();
+
+/** For the `/auth` routes, which take no access token. */
+export const anonymousApi = createApiClient(sendRequest);
+
+export const tokenManager = new TokenManager({
+  getStorage: () => getAppServices().tokenStorage,
+  requestTokens: (refreshToken) => anonymousApi.post('/auth/refresh', { body: { refreshToken } }),
+  onSessionRefused: sessionRefusals.emit,
+});
+
+export const api = createApiClient(addAuthorization(sendRequest, tokenManager));
