@@ -1,0 +1,3 @@
+export function ArticleEffects() {
+  return null;
+}

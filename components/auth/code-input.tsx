@@ -1,0 +1,55 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { RADII } from '@/constants/theme';
+import { CODE_LENGTH } from '@/hooks/auth/use-sign-in';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { AppText } from '../ui/app-text';
+import { Row } from '../ui/stack';
+
+interface CodeInputProps {
+  value: string;
+  onChange(code: string): void;
+}
+
+/** One transparent input covers the digit boxes, so paste and one-time-code autofill work as in any text field. */
+export function CodeInput({ value, onChange }: CodeInputProps) {
+  const styles = useStyles();
+  return (
+    <View>
+      <Row aria-hidden>
+        {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          <View key={index} style={[styles.box, index === value.length && styles.activeBox]}>
+            <AppText variant="screenTitle" isCompact>
+              {value[index]}
+            </AppText>
+          </View>
+        ))}
+      </Row>
+      <TextInput
+        aria-label="6-digit code"
+        value={value}
+        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        caretHidden
+        style={[StyleSheet.absoluteFill, styles.input]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  box: {
+    flex: 1,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.field,
+    borderWidth: 1.5,
+    borderColor: colors.separator,
+    backgroundColor: colors.cardFill,
+  },
+  activeBox: { borderColor: colors.accentFill },
+  // iOS ignores touches on a view whose opacity is 0.01 or less.
+  input: { opacity: 0.02, color: colors.transparent },
+}));

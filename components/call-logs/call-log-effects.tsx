@@ -1,0 +1,3 @@
+export function CallLogEffects() {
+  return null;
+}

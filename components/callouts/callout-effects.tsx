@@ -1,0 +1,3 @@
+export function CalloutEffects() {
+  return null;
+}

@@ -1,0 +1,92 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { AppText } from '../ui/app-text';
+import { IconButton } from '../ui/icon-button';
+import { Row } from '../ui/stack';
+import { PhotoImage, type DisplayPhoto } from './photo-image';
+import { ZoomableView } from './zoomable-view';
+
+interface PhotoViewerProps {
+  photos: DisplayPhoto[];
+  initialIndex?: number;
+  onClose(): void;
+}
+
+/** Full screen while it is mounted. */
+export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerProps) {
+  const [index, setIndex] = useState(initialIndex);
+  const [insets, colors] = [useSafeAreaInsets(), useTheme()];
+  const photo = photos[index];
+  if (!photo) return null;
+
+  const showNeighbour = (direction: 1 | -1) => setIndex(photos[index + direction] ? index + direction : index);
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Photo viewer"
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <GestureHandlerRootView
+        style={{
+          flex: 1,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          backgroundColor: colors.viewerBackground,
+        }}
+      >
+        <Row justify="flex-end" style={styles.bar}>
+          <IconButton icon="close" label="Close" color="onAccent" onPress={onClose} />
+        </Row>
+        <ZoomableView key={photo.id} onSwipe={showNeighbour}>
+          {/* The cached thumbnail shows while the original loads. */}
+          <PhotoImage photo={photo} contentFit="contain" style={StyleSheet.absoluteFill} fallback={<></>} />
+          {!photo.localUri && (
+            <PhotoImage
+              photo={photo}
+              size="original"
+              contentFit="contain"
+              style={StyleSheet.absoluteFill}
+              fallback={<></>}
+            />
+          )}
+        </ZoomableView>
+        {Boolean(photo.caption) && (
+          <AppText color="onAccent" isCentered style={styles.bar}>
+            {photo.caption}
+          </AppText>
+        )}
+        {photos.length > 1 && (
+          <Row justify="space-between" style={styles.bar}>
+            <IconButton
+              icon="chevron-left"
+              label="Previous photo"
+              color="onAccent"
+              isDisabled={index === 0}
+              onPress={() => showNeighbour(-1)}
+            />
+            <AppText color="onAccent" aria-live="polite">
+              {index + 1} of {photos.length}
+            </AppText>
+            <IconButton
+              icon="chevron-right"
+              label="Next photo"
+              color="onAccent"
+              isDisabled={index === photos.length - 1}
+              onPress={() => showNeighbour(1)}
+            />
+          </Row>
+        )}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { padding: SPACING.sm } });

@@ -1,0 +1,3 @@
+export function ScheduleEffects() {
+  return null;
+}

@@ -1,0 +1,95 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/constants/theme';
+import type { AppForm } from '@/hooks/forms/use-app-form';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { requestConfirmation } from '@/stores/feedback-store';
+import { FormError } from '../fields/form-error';
+import { SubmitButton } from '../fields/submit-button';
+import { AppText } from '../ui/app-text';
+import { NavigationHeader } from './navigation-header';
+import { ScreenBackground } from './screen-frame';
+
+interface FormScreenProps<Values extends FieldValues, Output extends FieldValues> {
+  title: string;
+  form: AppForm<Values, Output>;
+  submitLabel: string;
+  isSubmitDisabled?: boolean;
+  /** A line above the submit button. */
+  footerNote?: string;
+  headerRight?: ReactNode;
+  /** The form saves a draft as it is typed, so leaving needs no confirmation. */
+  savesDraft?: boolean;
+  children: ReactNode;
+}
+
+/** A modal form: Cancel, a centred title, and a submit button pinned above the keyboard. */
+export function FormScreen<Values extends FieldValues, Output extends FieldValues>(
+  props: FormScreenProps<Values, Output>,
+) {
+  const { title, form, submitLabel, isSubmitDisabled, footerNote, headerRight, savesDraft, children } = props;
+  const [styles, insets] = [useStyles(), useSafeAreaInsets()];
+  const [footerHeight, setFooterHeight] = useState(0);
+  const { isDirty, isSubmitting, isSubmitSuccessful, errors } = useFormState({ control: form.control });
+  useDiscardConfirmation(!savesDraft && isDirty && !isSubmitting && !isSubmitSuccessful);
+
+  const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
+  const note = hasFieldErrors ? 'Check the fields marked in red.' : footerNote;
+  return (
+    <ScreenBackground>
+      <NavigationHeader formTitle={title} right={headerRight} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + SPACING.lg}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
+        >
+          <FormError control={form.control} />
+          {note !== undefined && (
+            <AppText variant="detail" color={hasFieldErrors ? 'danger' : 'secondaryText'} isCentered isCompact>
+              {note}
+            </AppText>
+          )}
+          <SubmitButton form={form} label={submitLabel} isDisabled={isSubmitDisabled} />
+        </View>
+      </KeyboardStickyView>
+    </ScreenBackground>
+  );
+}
+
+function useDiscardConfirmation(hasUnsavedInput: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard your changes?',
+      message: 'What you entered has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+    backgroundColor: colors.background,
+  },
+}));

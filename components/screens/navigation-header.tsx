@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SIZES, SPACING } from '@/constants/theme';
+import { AppIcon } from '../ui/app-icon';
+import { AppText } from '../ui/app-text';
+import { Row } from '../ui/stack';
+import { Touchable } from '../ui/touchable';
+
+/** A screen opened by a link has nothing under it, and returns to Home. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface NavigationHeaderProps {
+  /** With a title the header is a form's: Cancel on the left and the title centred. */
+  formTitle?: string;
+  /** The label of the form's left button. */
+  cancelLabel?: string;
+  right?: ReactNode;
+}
+
+export function NavigationHeader({ formTitle, cancelLabel = 'Cancel', right }: NavigationHeaderProps) {
+  const isForm = formTitle !== undefined;
+  return (
+    <Row style={styles.header}>
+      <Row style={isForm ? styles.formSide : styles.side}>
+        <Touchable onPress={goBack} style={[styles.backButton, !isForm && styles.chevronOffset]}>
+          {!isForm && <AppIcon name="chevron-left" size={28} color="accent" />}
+          <AppText color="accent" isCompact>
+            {isForm ? cancelLabel : 'Back'}
+          </AppText>
+        </Touchable>
+      </Row>
+      {isForm && (
+        <AppText role="heading" variant="button" numberOfLines={1} isCompact>
+          {formTitle}
+        </AppText>
+      )}
+      <Row justify="flex-end" style={isForm ? styles.formSide : styles.side}>
+        {right}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.gutter },
+  side: { flexGrow: 1, flexShrink: 1 },
+  formSide: { flex: 1, minWidth: 68 },
+  backButton: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  chevronOffset: { marginLeft: -SPACING.sm },
+});

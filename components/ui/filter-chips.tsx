@@ -1,0 +1,61 @@
+import { ScrollView } from 'react-native';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { AppText } from './app-text';
+import type { Option } from './options';
+import { SelectionTouchable } from './selection-touchable';
+
+interface FilterChipsProps<Value extends string> {
+  label: string;
+  options: (Option<Value> & { count?: number })[];
+  value: Value | null;
+  onChange(value: Value): void;
+}
+
+export function FilterChips<Value extends string>({ label, options, value, onChange }: FilterChipsProps<Value>) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.chips}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <SelectionTouchable
+            key={option.value}
+            isSelected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, isSelected && styles.selectedChip]}
+          >
+            <AppText
+              variant={isSelected ? 'secondaryStrong' : 'secondary'}
+              color={isSelected ? 'accent' : 'secondaryText'}
+            >
+              {option.count === undefined ? option.label : `${option.label} ${option.count}`}
+            </AppText>
+          </SelectionTouchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  chip: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.separator,
+  },
+  selectedChip: { borderColor: colors.transparent, backgroundColor: colors.accentTint },
+}));

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { RADII, SIZES, SPACING, TONES, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { AppIcon } from './app-icon';
+import { AppText } from './app-text';
+import { Column, Row } from './stack';
+import { Touchable } from './touchable';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  neutral: 'info-outline',
+  accent: 'info-outline',
+  info: 'info-outline',
+  success: 'check-circle',
+  warning: 'warning',
+  danger: 'error',
+};
+
+interface NoticeProps {
+  children: ReactNode;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress(): void };
+}
+
+/** An inline message on a tint. */
+export function Notice({ children, tone = 'neutral', icon = DEFAULT_ICONS[tone], action }: NoticeProps) {
+  const { foreground, background } = TONES[tone];
+  const backgroundColor = useTheme()[background];
+  return (
+    <Row role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={[styles.notice, { backgroundColor }]}>
+      <AppIcon name={icon} size={20} color={foreground} />
+      <Column isFlexible style={styles.message}>
+        <AppText variant="secondary" color={foreground}>
+          {children}
+        </AppText>
+      </Column>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <AppText variant="secondaryStrong" color={tone === 'neutral' ? 'accent' : foreground} isCentered>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.md, borderRadius: RADII.field },
+  message: { paddingVertical: 10 },
+  action: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, maxWidth: '40%', justifyContent: 'center' },
+});
