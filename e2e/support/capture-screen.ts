@@ -1,0 +1,37 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const VIEWPORTS = { large: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
+
+/** Saves the screen in both themes and at both sizes under screenshots/, and fails on a serious accessibility violation. */
+export async function captureScreen(page, name, { isLoading = false } = {}) {
+  if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+
+  for (const [sizeName, viewport] of Object.entries(VIEWPORTS).reverse()) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await waitForRendering(page);
+      await page.screenshot({ path: `screenshots/${name}.${colorScheme}-${sizeName}.png` });
+    }
+  }
+
+  // These rules concern the keyboard and the document of a web page, which the phone app does not have.
+  const { violations } = await new AxeBuilder({ page })
+    .disableRules(['scrollable-region-focusable', 'document-title', 'aria-hidden-focus'])
+    .analyze();
+  const seriousViolations = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect.soft(seriousViolations.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html}`)).toEqual([]);
+}
+
+function waitForRendering(page) {
+  return page.evaluate(async () => {
+    await document.fonts.ready;
+    for (let frameIndex = 0; frameIndex < 6; frameIndex++) await new Promise(requestAnimationFrame);
+    await Promise.allSettled(
+      [...document.images]
+        .filter((image) => image.checkVisibility())
+        .map((image) => image.loading === 'lazy' || image.decode()),
+    );
+  });
+}

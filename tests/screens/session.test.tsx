@@ -1,0 +1,148 @@
+import { describe, expect, it } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from 'expo-router/testing-library';
+import { createFakePushGateway } from '../../dev/fake-push-gateway';
+import { buildTokens } from '../factories/account';
+import { buildNotification } from '../factories/notifications';
+import {
+  advanceTime,
+  launchApp,
+  pressButton,
+  receiveEvent,
+  renderApp,
+  restartApp,
+  setOffline,
+  setUpAccount,
+  testApp,
+  typeText,
+} from '../support/test-app';
+
+const STAFF_ONLY_ERROR = { code: 'staff_only', message: 'Access reserved to company staff' };
+
+async function requestCode() {
+  await typeText('Work e-mail', 'sam@ridgecap.example');
+  await pressButton('Send me a code');
+}
+
+async function openCodeStep(url) {
+  setUpAccount();
+  testApp.server.setResponse('post', '/auth/request', undefined);
+  testApp.server.setResponse('post', '/auth/verify', buildTokens());
+  const app = await launchApp(url);
+  await requestCode();
+  return app;
+}
+
+describe('sign-in', () => {
+  it('submits a pasted code without its spaces', async () => {
+    await openCodeStep('/profile');
+    await typeText('6-digit code', '481 516');
+    expect(testApp.server.listRequests('post', '/auth/verify')).toMatchObject([{ body: { code: '481516' } }]);
+  });
+
+  it('continues to the link that was opened while signed out', async () => {
+    await openCodeStep('/profile');
+    await typeText('6-digit code', '481516');
+    expect(await screen.findByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+  });
+
+  it('shows the server message for an incorrect code', async () => {
+    await openCodeStep();
+    testApp.server.setError('post', '/auth/verify', 422, {
+      code: 'code_incorrect',
+      message: 'Not right.',
+      fieldErrors: { code: 'Not right.' },
+    });
+    await typeText('6-digit code', '000000');
+    expect(await screen.findByText('Not right.')).toBeOnTheScreen();
+  });
+
+  it('enables the resend after 30 seconds', async () => {
+    await openCodeStep();
+    expect(screen.getByRole('button', { name: 'Send a new code in 0:30' })).toBeDisabled();
+    await advanceTime(30_000);
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
+  });
+
+  it('tells an unknown employee that access is reserved', async () => {
+    testApp.server.setError('post', '/auth/request', 403, STAFF_ONLY_ERROR);
+    await launchApp();
+    await requestCode();
+    expect(await screen.findByText('Access reserved to company staff')).toBeOnTheScreen();
+  });
+
+  it('shows "Connection required" offline', async () => {
+    await launchApp();
+    await setOffline(true);
+    await requestCode();
+    expect(await screen.findByText('Connection required')).toBeOnTheScreen();
+  });
+});
+
+describe('session', () => {
+  it('survives a cold start offline with an expired token', async () => {
+    await renderApp('/profile');
+    await setOffline(true);
+    await advanceTime(20 * 60_000);
+    await restartApp('/profile');
+    expect(await screen.findByText('Sam Rivière')).toBeOnTheScreen();
+  });
+
+  it('returns to sign-in when the refresh is refused', async () => {
+    await renderApp('/profile');
+    testApp.server.setError('post', '/auth/refresh', 403, STAFF_ONLY_ERROR);
+    testApp.server.setError('get', '/me', 401);
+    await restartApp('/profile');
+    expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+    expect(screen.getByText('Access reserved to company staff')).toBeOnTheScreen();
+  });
+
+  it('clears the tokens and caches on a sign-out offline', async () => {
+    await renderApp('/profile');
+    await setOffline(true);
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+    await screen.findByLabelText('Work e-mail');
+    expect(await testApp.services.tokenStorage.load()).toBeNull();
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('cache:'))).toEqual([]);
+  });
+});
+
+describe('notifications', () => {
+  it.each([
+    ['no gateway', undefined],
+    ['a denied permission', createFakePushGateway('denied')],
+    ['a granted permission', createFakePushGateway('granted')],
+  ])('shows one banner with %s', async (_description, pushGateway) => {
+    testApp.services.pushGateway = pushGateway;
+    await renderApp('/profile');
+    await receiveEvent({ type: 'notification.new', notification: buildNotification() });
+    expect(await screen.findAllByText('Gutter replacement')).toHaveLength(1);
+  });
+
+  it('opens the target of a tapped notification and marks it read', async () => {
+    testApp.server.addRecords('/notifications', buildNotification());
+    const app = await renderApp('/notifications');
+    await pressButton('New job');
+    expect(app.getPathname()).toBe('/profile');
+    expect(testApp.server.listRequests('post', '/notifications/{id}/read')).toHaveLength(1);
+  });
+
+  it('fetches what it missed after a reconnection', async () => {
+    await renderApp('/notifications');
+    await receiveEvent({ type: 'ready' });
+    await screen.findByText('No notifications yet');
+    testApp.server.addRecords('/notifications', buildNotification());
+    await receiveEvent({ type: 'ready' });
+    expect(await screen.findByText('New job')).toBeOnTheScreen();
+  });
+
+  it('loads the list on Retry after an error', async () => {
+    testApp.server.setError('get', '/notifications', 500);
+    await renderApp('/notifications');
+    await screen.findByText('This did not load');
+    testApp.server.clearResponse('get', '/notifications');
+    await pressButton('Retry');
+    expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
+  });
+});
