@@ -110,7 +110,7 @@ function selectPageIds({ database, timeZone }: Context, filter: ListJobsQuery & 
     .limit(limit + 1);
 }
 
-function selectClientIdsByName({ database }: Context, searchQuery: string) {
+export function selectClientIdsByName({ database }: Context, searchQuery: string) {
   // searchText has the trigram index, but also holds the client's address.
   return database
     .selectFrom('clients')
