@@ -31,8 +31,8 @@ module.exports = defineConfig([
   },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['**/*.config.js', '**/*.mjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  // Playwright fixtures have a parameter named `use`.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture destructures its first parameter, even to nothing, and has one named `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   restrictImports(['index.tsx', 'app/**', 'services/**', 'constants/**']),
   ...['components', 'hooks', 'stores'].map((layer) => restrictImports([`${layer}/**`], matchLayersAbove(layer))),
   restrictImports(['lib/**'], matchLayersAbove('lib'), '^(react$|react-native|expo|@/services/)'),

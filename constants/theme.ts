@@ -1,6 +1,7 @@
 const sharedColors = {
   accentFill: '#C8460F',
   onAccent: '#FFFFFF',
+  switchTrack: '#7C7C82',
   tabBar: '#1C1C1E',
   tabBarInactive: '#A6A6AD',
   scrim: 'rgba(0, 0, 0, 0.6)',

@@ -7,7 +7,6 @@ import { startSystem } from './system';
 const SESSION_REUSE_MS = 7 * 60_000;
 
 export const test = baseTest.extend({
-  // Playwright reads the dependencies of a fixture from the destructuring of its first parameter.
   system: [
     async ({}, use) => {
       const system = await startSystem();
