@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/components/more/more-screen';
+export { HomeScreen as default } from '@/components/home/home-screen';

@@ -1,0 +1,30 @@
+import { useMarkRoof, type RoofState } from '@/hooks/open-roofs/use-mark-roof';
+import type { Schemas } from '@/lib/api/types';
+import { joinDetails } from '@/lib/text';
+import { AppButton } from '../ui/app-button';
+import { Row } from '../ui/stack';
+import { RoofCard } from './roof-card';
+
+/** Home's question at the end of the day. */
+export function RoofQuestionCard({ job }: { job: Schemas['Job'] }) {
+  const { markRoof, pendingState } = useMarkRoof(job.id);
+  const getButtonProps = (state: RoofState) => ({
+    isFlexible: true,
+    isLoading: pendingState === state,
+    isDisabled: pendingState !== undefined && pendingState !== state,
+    onPress: () => markRoof(state),
+  });
+  return (
+    <RoofCard
+      isProminent
+      tone="warning"
+      title="How are you leaving the roof?"
+      description={joinDetails(job.title, job.address)}
+    >
+      <Row canWrap>
+        <AppButton {...getButtonProps('open')} label="Still open" variant="secondary" />
+        <AppButton {...getButtonProps('covered')} label="Covered" icon="check" variant="secondary" />
+      </Row>
+    </RoofCard>
+  );
+}

@@ -1,0 +1,52 @@
+import { useFormatters, useTimeZone } from '@/hooks/use-calendar';
+import type { Schemas } from '@/lib/api/types';
+import { toLocalTime } from '@/lib/dates/time-zone';
+import { describeMeasurements, formatMeasurement } from '@/lib/weather/format';
+import { hasHighWindOrGusts, isHighWind } from '@/lib/weather/outlook';
+import { AppIcon } from '../ui/app-icon';
+import { AppText } from '../ui/app-text';
+import { Column, Row } from '../ui/stack';
+import { getSkyIcon } from './appearance';
+
+export function HourlyStrip({ hours }: { hours: Schemas['WeatherReading'][] }) {
+  if (hours.length === 0) return null;
+  return (
+    <Row align="flex-start" style={{ gap: 0 }}>
+      {hours.map((hour) => (
+        <HourCell key={hour.time} hour={hour} />
+      ))}
+    </Row>
+  );
+}
+
+function HourCell({ hour }: { hour: Schemas['WeatherReading'] }) {
+  const localTime = toLocalTime(hour.time, useTimeZone());
+  const timeText = useFormatters().formatTime(localTime);
+  const isWindy = hasHighWindOrGusts(hour);
+  return (
+    <Column
+      isFlexible
+      gap="xs"
+      align="center"
+      accessible
+      role="img"
+      aria-label={`${timeText}: ${describeMeasurements(hour)}`}
+    >
+      <AppText variant="detail" color="secondaryText" isCompact isCentered>
+        {timeText}
+      </AppText>
+      <AppIcon name={isWindy ? 'air' : getSkyIcon(hour.sky, localTime)} color={isWindy ? 'warning' : 'secondaryText'} />
+      <Column align="center">
+        <AppText variant="secondaryStrong" color={isHighWind(hour.windKmh) ? 'warning' : 'text'} isCompact isCentered>
+          {formatMeasurement(hour.windKmh, 'plain')}
+          <AppText variant="caption" color={isHighWind(hour.windKmh) ? 'warning' : 'secondaryText'} isCompact>
+            {' km/h'}
+          </AppText>
+        </AppText>
+        <AppText variant="caption" color={isHighWind(hour.gustKmh) ? 'warning' : 'secondaryText'} isCompact isCentered>
+          gusts {formatMeasurement(hour.gustKmh, 'plain')}
+        </AppText>
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { buildDayPlan } from '@/lib/home/day-plan';
+import { api } from '@/stores/api';
+import { invalidateResources, persistQuery } from '@/stores/query-client';
+import { useTimeZone, useToday } from '../use-calendar';
+
+/** Picks up what no notification announces, such as a colleague finishing a job. */
+const REFRESH_INTERVAL_MS = 5 * 60_000;
+
+export function useHome() {
+  const [today, timeZone] = [useToday(), useTimeZone()];
+  const query = useQuery({
+    queryKey: ['home'],
+    queryFn: () => api.get('/home'),
+    persister: persistQuery,
+    refetchInterval: REFRESH_INTERVAL_MS,
+  });
+  const { data, refetch } = query;
+  const dayPlan = data && buildDayPlan(data, today, timeZone);
+
+  const isOutdated = dayPlan?.isOutdated;
+  useEffect(() => {
+    if (isOutdated) void refetch({ cancelRefetch: false });
+  }, [isOutdated, refetch]);
+
+  return { query, dayPlan };
+}
+
+/** Resolves once Home itself has loaded; a slow forecast or position keeps no spinner turning. */
+export function refreshHome(): Promise<void> {
+  void invalidateResources('weather', 'notifications');
+  return invalidateResources('home');
+}

@@ -1,0 +1,30 @@
+import type { Schemas } from '../api/types';
+import { joinDetails } from '../text';
+
+const UNIT_SUFFIXES = { temperature: '°', percent: '%', speed: ' km/h', plain: '' };
+
+/** `11°`, `20%` or `22 km/h`; a dash for a value that was not reported. */
+export function formatMeasurement(value: number | null, unit: keyof typeof UNIT_SUFFIXES): string {
+  return value === null ? '–' : `${Math.round(value)}${UNIT_SUFFIXES[unit]}`;
+}
+
+/** `Good for roofing`, `Rain and high wind` */
+export function describeOutlook({ outlook, hasRain, hasHighWind }: Schemas['WeatherSummary']): string {
+  if (hasRain) return hasHighWind ? 'Rain and high wind' : 'Rain likely';
+  if (hasHighWind) return 'High wind';
+  return outlook === 'good' ? 'Good for roofing' : 'No forecast';
+}
+
+/** `12° · Rain 20% · Wind 31 km/h, gusts 47`, without the values that were not reported. */
+export function describeMeasurements({
+  tempC,
+  rainChance,
+  windKmh,
+  gustKmh,
+}: Omit<Schemas['WeatherReading'], 'time'>): string {
+  return joinDetails(
+    tempC !== null && formatMeasurement(tempC, 'temperature'),
+    rainChance !== null && `Rain ${formatMeasurement(rainChance, 'percent')}`,
+    windKmh !== null && `Wind ${formatMeasurement(windKmh, 'speed')}${gustKmh === null ? '' : `, gusts ${gustKmh}`}`,
+  );
+}
