@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { buildDayPlan } from '@/lib/home/day-plan';
 import { api } from '@/stores/api';
 import { invalidateResources, persistQuery } from '@/stores/query-client';
+import { primeJobs } from '../jobs/use-jobs';
 import { useTimeZone, useToday } from '../use-calendar';
 
 /** Picks up what no notification announces, such as a colleague finishing a job. */
@@ -16,13 +17,18 @@ export function useHome() {
     persister: persistQuery,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
-  const { data, refetch } = query;
+  const { data, dataUpdatedAt, refetch } = query;
   const dayPlan = data && buildDayPlan(data, today, timeZone);
 
   const isOutdated = dayPlan?.isOutdated;
   useEffect(() => {
     if (isOutdated) void refetch({ cancelRefetch: false });
   }, [isOutdated, refetch]);
+
+  // The jobs on Home open offline.
+  useEffect(() => {
+    if (data) void primeJobs([...data.jobs, ...data.upcomingJobs], dataUpdatedAt);
+  }, [data, dataUpdatedAt]);
 
   return { query, dayPlan };
 }
