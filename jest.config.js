@@ -1,4 +1,5 @@
-const TRANSFORMED_PACKAGES = '(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation';
+const TRANSFORMED_PACKAGES =
+  '(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|fast-check|pure-rand';
 const BABEL_PRESET = require.resolve('expo/internal/babel-preset');
 
 function createProject(displayName, platform, testMatch) {
@@ -43,7 +44,8 @@ module.exports = {
       roots: ['<rootDir>/tests/lib'],
       cacheDirectory: '<rootDir>/.cache/jest',
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-      transform: { '\\.tsx?$': ['babel-jest', { presets: [BABEL_PRESET] }] },
+      transform: { '\\.[jt]sx?$': ['babel-jest', { presets: [BABEL_PRESET] }] },
+      transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES})`],
     },
     createProject('ios', 'ios', NATIVE_TESTS),
     createProject('android', 'android', NATIVE_TESTS),

@@ -37,10 +37,14 @@ export async function dropTemporaryDatabases(databaseUrl: string): Promise<void>
   const { rows } = await runServerQuery(databaseUrl, 'select datname from pg_database where starts_with(datname, $1)', [
     namePrefix,
   ]);
+  // WITH (FORCE) fails for a role that may not terminate an autovacuum worker; a plain DROP stops that worker itself.
+  await runServerQuery(
+    databaseUrl,
+    'select pg_terminate_backend(pid) from pg_stat_activity where starts_with(datname, $1) and usename = current_user',
+    [namePrefix],
+  );
   await Promise.all(
-    rows.map(({ datname }) =>
-      runServerQuery(databaseUrl, `drop database ${pg.escapeIdentifier(datname)} with (force)`),
-    ),
+    rows.map(({ datname }) => runServerQuery(databaseUrl, `drop database ${pg.escapeIdentifier(datname)}`)),
   );
 }
 
