@@ -33,6 +33,7 @@ describe('a CSV file', () => {
     ['a repeated row', `${CLEAN_CSV}${ROW}`],
     ['a capitalized choice', CLEAN_CSV.replace('person', 'Person')],
     ['spaces before quoted cells', `${HEADER}\n${ROW.map((cell) => `"${cell}"`).join(', ')}`],
+    ['a line break in an address', CLEAN_CSV.replace('4 Mill Lane', '"4 Mill\r\nLane"')],
     ['a phone marked as text', CLEAN_CSV.replace('0639980012', '="0639980012"')],
   ])('is read with %s', async (_description, content) => {
     await importFile(admin, 'clients', content).expect(200);
@@ -47,11 +48,12 @@ describe('a CSV file', () => {
   it('has its rows numbered as a spreadsheet shows them', async () => {
     const lines = ['Title', '', `${HEADER}`, 'Blanc,person,"Two\nlines"', ',,,', 'Roux,robot,1 Quay Street'];
     const { errors } = await previewImport(admin, 'clients', lines);
-    expect(errors).toEqual([{ row: 6, column: 'Type', message: 'Enter Person or Company.' }]);
+    expect(errors).toEqual([{ row: 6, column: 'Type', value: 'robot', message: 'Enter Person or Company.' }]);
   });
 
   it.each([
     ['an unquoted delimiter', 'Roux,person,1,Quay Street,0639', /more cells/],
+    ['a failed formula', 'Roux,person,#REF!,', /formula/],
     ['a number in scientific notation', 'Roux,person,1 Quay Street,3.364E+10', /shortened/],
   ])('has a row error for %s', async (_description, line, messagePattern) => {
     const { errors } = await previewImport(admin, 'clients', [`${HEADER}`, line]);

@@ -14,7 +14,9 @@ export function createChoiceSchema<Value>(valuesByLabel: Record<string, Value>, 
 export function createDecimalSchema(numberSchema: z.ZodType<unknown, number | null | undefined>) {
   return z
     .string()
-    .transform((text): number | null | undefined => Number(text.replace(',', '.').replace('−', '-').replace(/°$/, '')))
+    .transform((text): number | null | undefined =>
+      Number(text.normalize('NFKC').replace(',', '.').replace('−', '-').replace(/°$/, '')),
+    )
     .pipe(numberSchema)
     .optional();
 }

@@ -19,6 +19,8 @@ export interface ImportColumn {
   hint?: string;
   /** Parses a filled cell. A new record needs the column unless the schema accepts undefined. */
   schema: z.ZodType;
+  /** The value keeps its line breaks. */
+  isMultiline?: boolean;
   /** A stored record ignores the cell. */
   isCreateOnly?: boolean;
   /** The cell only helps to find a linked record, and is not stored. */

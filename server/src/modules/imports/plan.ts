@@ -13,6 +13,8 @@ import {
 import { findRecordsByKey } from './lookup.ts';
 import type { TableRow } from './spreadsheet/table.ts';
 
+const FORMULA_ERROR_PATTERN = /^#(N\/A|(REF|VALUE|NUM|NULL|DIV\/0)!|NAME\?)$/;
+
 export interface RowUpdate extends ImportRow {
   storedRecord: StoredRecord;
   changedColumns: ImportColumn[];
@@ -59,9 +61,14 @@ function parseRow({ columns }: ImportDefinition, tableRow: TableRow): ImportRow 
     const message = 'This row has more cells than there are columns. Put quotation marks around a value with a comma.';
     return { ...row, errors: [{ field: null, message }] };
   }
-  for (const { field, schema } of columns) {
-    if (!(field in row.cells)) continue;
-    const { data, error } = schema.safeParse(row.cells[field]);
+  for (const { field, schema, isMultiline } of columns) {
+    const text = row.cells[field];
+    if (text === undefined) continue;
+    if (FORMULA_ERROR_PATTERN.test(text)) {
+      row.errors.push({ field, message: 'The formula in this cell failed. Correct it or empty the cell.' });
+      continue;
+    }
+    const { data, error } = schema.safeParse(isMultiline ? text : text.replaceAll(/[\n\t]+/g, ' '));
     if (error) row.errors.push({ field, message: error.issues[0]?.message ?? 'This value is not valid.' });
     else row.values[field] = data;
   }

@@ -4,6 +4,7 @@ import type { ImportReport } from './schemas.ts';
 import type { Table } from './spreadsheet/table.ts';
 
 const MAX_ENTRY_COUNT = 200;
+const MAX_VALUE_LENGTH = 80;
 const MAX_IGNORED_HEADER_COUNT = 20;
 
 export function buildReport(definition: ImportDefinition, table: Table, plan: ImportPlan): ImportReport {
@@ -12,8 +13,13 @@ export function buildReport(definition: ImportDefinition, table: Table, plan: Im
     ...Object.fromEntries(definition.columns.map(({ field, header }) => [field, header])),
     ...table.headers,
   };
-  const errors = plan.invalidRows.flatMap(({ rowNumber, errors }) =>
-    errors.map(({ field, message }) => ({ row: rowNumber, column: field && (headers[field] ?? field), message })),
+  const errors = plan.invalidRows.flatMap(({ rowNumber, cells, errors }) =>
+    errors.map(({ field, message }) => ({
+      row: rowNumber,
+      column: field && (headers[field] ?? field),
+      value: cells[field ?? '']?.slice(0, MAX_VALUE_LENGTH) ?? '',
+      message,
+    })),
   );
   return {
     createdCount: plan.newRows.length,

@@ -39,7 +39,14 @@ export const importReportSchema = z
         changes: z.array(z.object({ column: z.string(), previousValue: z.string().nullable(), value: z.string() })),
       }),
     ),
-    errors: z.array(z.object({ row: z.number(), column: z.string().nullable(), message: z.string() })),
+    errors: z.array(
+      z.object({
+        row: z.number(),
+        column: z.string().nullable(),
+        value: z.string().describe('The start of the cell.'),
+        message: z.string(),
+      }),
+    ),
     warnings: z.array(z.string()),
   })
   .meta({ id: 'ImportReport', description: '`created`, `updated` and `errors` hold their first 200 entries.' });

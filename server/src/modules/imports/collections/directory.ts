@@ -115,8 +115,14 @@ export const propertyImport: ImportDefinition = {
     },
     LEGAL_ENTITY_COLUMN,
     { field: 'roofType', header: 'Roof type', aliases: ['Roof'], schema: propertyFields.roofType },
-    { field: 'accessNotes', header: 'Access notes', aliases: ['Access'], schema: propertyFields.accessNotes },
-    { field: 'hazards', header: 'Hazards', schema: propertyFields.hazards },
+    {
+      field: 'accessNotes',
+      header: 'Access notes',
+      aliases: ['Access'],
+      schema: propertyFields.accessNotes,
+      isMultiline: true,
+    },
+    { field: 'hazards', header: 'Hazards', schema: propertyFields.hazards, isMultiline: true },
     { field: 'lat', header: 'Latitude', aliases: ['Lat'], schema: createDecimalSchema(propertyFields.lat) },
     {
       field: 'lng',
