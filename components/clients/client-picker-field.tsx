@@ -6,6 +6,7 @@ import { FieldRow, type FieldProps } from '../fields/field';
 import { SearchSheet } from '../fields/search-sheet';
 import { ListItem } from '../ui/list-item';
 import { ListSection } from '../ui/list-section';
+import { ClientListItem } from './client-list-item';
 
 /** The field's value, or null. `id` is null for a typed name. */
 export interface ClientSelection {
@@ -89,15 +90,7 @@ function ClientSheet({ isOptional, allowsTypedName, onPick, onSelect, ...sheetPr
           )}
         </ListSection>
       }
-      renderItem={(client) => (
-        <ListItem
-          icon={client.type === 'company' ? 'business' : 'person'}
-          label={client.name}
-          description={client.address}
-          trailing={null}
-          onPress={() => pickClient(client)}
-        />
-      )}
+      renderItem={(client) => <ClientListItem client={client} trailing={null} onPress={() => pickClient(client)} />}
     />
   );
 }

@@ -2,8 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useEmployeeSearch } from '@/hooks/employees/use-employees';
 import type { Schemas } from '@/lib/api/types';
-import { ROLE_LABELS } from '@/lib/auth/roles';
-import { joinDetails } from '@/lib/text';
 import { FieldRow, type FieldProps } from '../fields/field';
 import { SearchSheet } from '../fields/search-sheet';
 import { AppButton } from '../ui/app-button';
@@ -11,6 +9,7 @@ import { EmployeeAvatar } from '../ui/employee-avatar';
 import { ListItem } from '../ui/list-item';
 import { ListSection } from '../ui/list-section';
 import { SelectionMark } from '../ui/selection-mark';
+import { describeEmployee } from './employee-list-item';
 
 type EmployeeSummary = Schemas['EmployeeSummary'];
 
@@ -76,7 +75,7 @@ export function EmployeePickerSheet({
       onSearchTextChange={setSearchText}
       query={{ ...query, data: otherEmployees }}
       header={<ListSection>{pinnedEmployees.map((employee) => renderEmployee(employee))}</ListSection>}
-      renderItem={(employee) => renderEmployee(employee, joinDetails(ROLE_LABELS[employee.role], employee.team))}
+      renderItem={(employee) => renderEmployee(employee, describeEmployee(employee))}
       footer={footer ?? <AppButton label="Done" onPress={sheetProps.onClose} />}
     />
   );

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { isConnectionError } from '@/lib/api/errors';
-import type { Schemas } from '@/lib/api/types';
+import type { RequestBody, Schemas } from '@/lib/api/types';
 import { api } from '@/stores/api';
 import { persistQuery } from '@/stores/query-client';
 import { usePagedQuery } from '../api/use-paged-query';
-import { useDebouncedValue } from '../use-debounced-value';
+import { useSaveRecord } from '../api/use-save-record';
+import { useServerSearch, type SearchOptions } from '../directory/use-server-search';
 import { useLocalSearch } from '../use-local-search';
 
 const CACHED_CLIENT_COUNT = 200;
@@ -14,17 +15,12 @@ function getClientTexts({ name, city, address, phone }: Schemas['Client']) {
 }
 
 /** Searches on the server. Without a connection, it searches the clients cached on the phone. */
-export function useClientSearch(searchText: string) {
-  const q = useDebouncedValue(searchText.trim());
-  const serverQuery = usePagedQuery({
-    queryKey: ['clients', 'list', q],
-    fetchPage: (cursor) => api.get('/clients', { query: { q, cursor } }),
-    keepsPreviousData: true,
-  });
+export function useClientSearch(searchText: string, options: SearchOptions = {}) {
+  const serverQuery = useServerSearch('clients', (query) => api.get('/clients', { query }), searchText, options);
   const cachedQuery = useCachedClients();
   const cachedMatches = useLocalSearch(cachedQuery.data?.items, getClientTexts, searchText);
 
-  const usesCache = !serverQuery.data && isConnectionError(serverQuery.error);
+  const usesCache = !options.isArchived && !serverQuery.data && isConnectionError(serverQuery.error);
   return usesCache ? { ...serverQuery, data: cachedMatches, dataUpdatedAt: cachedQuery.dataUpdatedAt } : serverQuery;
 }
 
@@ -34,5 +30,26 @@ export function useCachedClients() {
     queryFn: () => api.get('/clients', { query: { limit: CACHED_CLIENT_COUNT } }),
     persister: persistQuery,
     staleTime: 60 * 60_000,
+  });
+}
+
+export function useLegalEntityClients(legalEntityId: string) {
+  return usePagedQuery({
+    queryKey: ['clients', 'list', { legalEntityId }],
+    fetchPage: (cursor) => api.get('/clients', { query: { legalEntityId, cursor } }),
+  });
+}
+
+export function useClient(id: string) {
+  return useQuery({ queryKey: ['clients', 'detail', id], queryFn: () => api.get('/clients/{id}', { path: { id } }) });
+}
+
+export function useSaveClient(existingId: string | undefined) {
+  return useSaveRecord({
+    resource: 'clients',
+    existingId,
+    create: (id, body: RequestBody<'createClient'>) => api.post('/clients', { body: { ...body, id } }),
+    update: (id, body) => api.patch('/clients/{id}', { path: { id }, body }),
+    successMessage: 'Client saved',
   });
 }

@@ -1,18 +1,77 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchAllPages } from '@/lib/api/pagination';
-import type { Schemas } from '@/lib/api/types';
+import type { RequestBody, Schemas } from '@/lib/api/types';
+import { ROLE_LABELS } from '@/lib/auth/roles';
 import { api } from '@/stores/api';
+import { persistQuery, queryClient } from '@/stores/query-client';
+import { useActionMutation } from '../api/use-action-mutation';
+import { useSaveRecord } from '../api/use-save-record';
+import type { SearchOptions } from '../directory/use-server-search';
 import { useLocalSearch } from '../use-local-search';
 
-function getEmployeeTexts({ name, team, phone }: Schemas['Employee']) {
-  return [name, team, phone];
+type Employee = Schemas['Employee'];
+
+function getListKey(isActive: boolean) {
+  return ['employees', isActive ? 'active' : 'deactivated'] as const;
 }
 
-/** The active employees that match `searchText`, from a list that is loaded whole. */
-export function useEmployeeSearch(searchText: string) {
+function getEmployeeTexts({ name, team, phone, role }: Employee) {
+  return [name, team, phone, ROLE_LABELS[role]];
+}
+
+/** The employees that match `searchText`, from a list that is loaded whole and stays readable offline. */
+export function useEmployeeSearch(searchText: string, { enabled, isArchived = false }: SearchOptions = {}) {
+  const isActive = !isArchived;
   const query = useQuery({
-    queryKey: ['employees', 'active'],
-    queryFn: () => fetchAllPages((page) => api.get('/employees', { query: { ...page, active: 'true' } })),
+    queryKey: getListKey(isActive),
+    queryFn: () => fetchAllPages((page) => api.get('/employees', { query: { ...page, active: `${isActive}` } })),
+    persister: persistQuery,
+    enabled,
   });
   return { ...query, data: useLocalSearch(query.data, getEmployeeTexts, searchText) };
+}
+
+/** The teams of the active employees, each once. */
+export function useTeamNames(): string[] {
+  const employees = useEmployeeSearch('').data ?? [];
+  return [...new Map(employees.map(({ team }) => [team.toLowerCase(), team])).values()].sort();
+}
+
+/** Starts from the list's copy, so that a colleague can be called without a connection. */
+export function useEmployee(id: string) {
+  const listState = queryClient.getQueryState<Employee[]>(getListKey(true));
+  return useQuery<Employee>({
+    queryKey: ['employees', 'detail', id],
+    queryFn: () => api.get('/employees/{id}', { path: { id } }),
+    initialData: () => listState?.data?.find((employee) => employee.id === id),
+    initialDataUpdatedAt: listState?.dataUpdatedAt,
+    staleTime: 0,
+  });
+}
+
+export function useSaveEmployee(existingId: string | undefined) {
+  return useSaveRecord({
+    resource: 'employees',
+    existingId,
+    create: (id, body: RequestBody<'createEmployee'>) => api.post('/employees', { body: { ...body, id } }),
+    update: (id, body) => api.patch('/employees/{id}', { path: { id }, body }),
+    successMessage: 'Employee saved',
+  });
+}
+
+export function useHandover(id: string) {
+  return useQuery({
+    // Writes to jobs and to reservations both invalidate this resource.
+    queryKey: ['reservations', 'handover', id],
+    queryFn: () => api.get('/employees/{id}/handover', { path: { id } }),
+    staleTime: 0,
+  });
+}
+
+export function useEmployeeActivation(id: string) {
+  return useActionMutation({
+    resource: 'employees',
+    mutationFn: (action: 'deactivate' | 'reactivate') => api.post(`/employees/{id}/${action}`, { path: { id } }),
+    successMessage: ({ name, active }) => (active ? `${name} can sign in again` : `${name} is deactivated`),
+  });
 }
