@@ -1,0 +1,1 @@
+export { LeaveListScreen as default } from '@/components/leave/leave-list-screen';

@@ -1,0 +1,1 @@
+export { LeaveFormScreen as default } from '@/components/leave/leave-form-screen';

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useAccount } from '@/hooks/auth/use-account';
+import { useAppForm } from '@/hooks/forms/use-app-form';
+import { useHoursDrafts } from '@/hooks/hours/use-hours-drafts';
+import { useOwnTimesheet, useSaveTimeEntry } from '@/hooks/hours/use-time-entries';
+import { useToday } from '@/hooks/use-calendar';
+import { getDefaultShift, timeEntryFormSchema, toShift, type TimeEntryValues } from '@/lib/hours/shift';
+import { findDay } from '@/lib/hours/timesheet';
+import { DatePickerField } from '../fields/date-time-fields';
+import { FormScreen } from '../screens/form-screen';
+import { RecordLoader } from '../screens/record-loader';
+import { AppButton } from '../ui/app-button';
+import { ListSection } from '../ui/list-section';
+import { LeaveNotice } from './leave-notice';
+import { ShiftFields, WorkedPreview } from './shift-fields';
+
+/** Adds an entry for any day. With `isEdit`, it edits the entry of `requestedDate` if that day still has one. */
+export function TimeEntryFormScreen({ requestedDate, isEdit }: { requestedDate?: string; isEdit?: boolean }) {
+  const [today, { company }] = [useToday(), useAccount()];
+  const date = requestedDate ?? today;
+  return (
+    <RecordLoader query={useOwnTimesheet(date)}>
+      {(timesheet) => {
+        const entry = isEdit ? findDay(timesheet, date)?.entry : null;
+        const shift = entry ? toShift(entry) : getDefaultShift(timesheet.lastEntry, company);
+        return <TimeEntryForm key={entry?.id} entryId={entry?.id} defaultValues={{ date, ...shift }} />;
+      }}
+    </RecordLoader>
+  );
+}
+
+function TimeEntryForm({ entryId, defaultValues }: { entryId?: string; defaultValues: TimeEntryValues }) {
+  const today = useToday();
+  const saveEntry = useSaveTimeEntry(entryId);
+  const { deleteDraft } = useHoursDrafts();
+  const form = useAppForm({
+    schema: timeEntryFormSchema,
+    defaultValues,
+    async onSubmit(values) {
+      await saveEntry(values);
+      deleteDraft(values.date);
+      router.dismissTo({ pathname: '/hours', params: { date: values.date } });
+    },
+  });
+  const { control } = form;
+  const date = useWatch({ control, name: 'date' });
+  const leave = findDay(useOwnTimesheet(date).data, date)?.leave;
+  const hasOtherEntry = useFormState({ control }).errors.root?.type === 'time_entry_exists';
+
+  return (
+    <FormScreen title={entryId ? 'Edit hours' : 'Add hours'} form={form} submitLabel="Save hours">
+      <ListSection>
+        <DatePickerField
+          control={control}
+          name="date"
+          label="Day"
+          maximumDate={today}
+          onPick={() => form.clearErrors()}
+        />
+      </ListSection>
+      {leave && <LeaveNotice leave={leave} isLogging />}
+      <ShiftFields control={control} />
+      <WorkedPreview control={control} />
+      {hasOtherEntry && (
+        <AppButton
+          variant="secondary"
+          icon="edit"
+          label="Edit that entry"
+          onPress={() => router.push({ pathname: '/hours/edit', params: { date } })}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import { getWeekRange } from '@/lib/dates/calendar';
+import type { TimeEntryValues } from '@/lib/hours/shift';
+import { replaceEntry, type OwnTimesheet, type TimeEntry } from '@/lib/hours/timesheet';
+import { api } from '@/stores/api';
+import { persistQuery, queryClient } from '@/stores/query-client';
+import { useActionMutation } from '../api/use-action-mutation';
+import { useSaveRecord } from '../api/use-save-record';
+
+const OWN_TIMESHEET_KEY = ['timesheets', 'own'] as const;
+
+/** The signed-in employee's week that contains `date`. */
+export function useOwnTimesheet(date: string) {
+  const weekStart = getWeekRange(date).from;
+  return useQuery({
+    queryKey: [...OWN_TIMESHEET_KEY, weekStart],
+    queryFn: () => api.get('/timesheets/own', { query: { date: weekStart } }),
+    persister: persistQuery,
+  });
+}
+
+export function useSaveTimeEntry(existingId?: string) {
+  return useSaveRecord({
+    resource: 'timeEntries',
+    existingId,
+    create: async (id, values: TimeEntryValues) =>
+      cacheEntry(id, await api.post('/time-entries', { body: { ...values, id } })),
+    update: async (id, values) => cacheEntry(id, await api.patch('/time-entries/{id}', { path: { id }, body: values })),
+    successMessage: 'Hours saved',
+  });
+}
+
+export function useDeleteTimeEntry() {
+  return useActionMutation({
+    resource: 'timeEntries',
+    async mutationFn(id: string) {
+      await api.delete('/time-entries/{id}', { path: { id } });
+      cacheEntry(id, null);
+    },
+    successMessage: 'Hours deleted',
+  });
+}
+
+/** Shows a write at once, because the refetch that follows may be slow or fail. */
+function cacheEntry(id: string, entry: TimeEntry | null): void {
+  queryClient.setQueriesData<OwnTimesheet>(
+    { queryKey: OWN_TIMESHEET_KEY },
+    (timesheet) => timesheet && replaceEntry(timesheet, id, entry),
+  );
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { addDaysToDate } from '../dates/calendar';
+import type { Shift } from './shift';
+
+const draftSchema = z.object({
+  start: z.string(),
+  end: z.string(),
+  breakMinutes: z.number(),
+  /** "Start now" or "End now" recorded one of the times. */
+  isClocked: z.boolean(),
+});
+
+export const draftsSchema = z.record(z.iso.date(), draftSchema);
+
+export type HoursDraft = z.output<typeof draftSchema>;
+
+/** One employee's unsaved shifts, by date. */
+export type HoursDrafts = Record<string, HoursDraft>;
+
+export function isRunning(draft: HoursDraft | undefined): boolean {
+  return draft?.end === '';
+}
+
+export function startShift(shift: Shift, time: string): HoursDraft {
+  return { ...shift, start: time, end: '', isClocked: true };
+}
+
+export function endShift(shift: Shift, time: string): HoursDraft {
+  return { ...shift, end: time, isClocked: true };
+}
+
+/** Ends the shift of `date` at midnight and continues it on the next day until `endTime`. */
+export function splitAtMidnight(date: string, shift: Shift, endTime: string): HoursDrafts {
+  const firstDay = { [date]: endShift(shift, '24:00') };
+  if (endTime === '00:00') return firstDay;
+  return { ...firstDay, [addDaysToDate(date, 1)]: { start: '00:00', end: endTime, breakMinutes: 0, isClocked: true } };
+}
+
+/** The dates before `today` that have a draft, oldest first. */
+export function listPastDraftDates(drafts: HoursDrafts, today: string): string[] {
+  return Object.keys(drafts)
+    .filter((date) => date < today)
+    .sort();
+}
+
+/** The day that Hours opens on: the oldest one with recorded times that were never saved, or else today. */
+export function getInitialDate(drafts: HoursDrafts, today: string): string {
+  return listPastDraftDates(drafts, today).find((date) => drafts[date]?.isClocked) ?? today;
+}
