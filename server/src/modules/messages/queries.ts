@@ -21,6 +21,7 @@ export function selectMessages({ database }: Context) {
       'messages.text',
       selectMediaUrl('messages.mediaId').as('fileUrl'),
       'media.fileName',
+      'media.contentType as fileContentType',
       'media.byteSize as fileByteSize',
       'media.width as imageWidth',
       'media.height as imageHeight',

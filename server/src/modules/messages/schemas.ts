@@ -17,6 +17,7 @@ export const messageSchema = z
     text: z.string().nullable(),
     fileUrl: z.string().nullable(),
     fileName: z.string().nullable(),
+    fileContentType: z.string().nullable(),
     fileByteSize: z.number().nullable(),
     imageWidth: z.number().nullable(),
     imageHeight: z.number().nullable(),

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ThreadScreen } from '@/components/messages/thread-screen';
+
+export default function ThreadRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ThreadScreen id={id} />;
+}

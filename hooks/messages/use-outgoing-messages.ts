@@ -1,0 +1,28 @@
+import { useShallow } from 'zustand/react/shallow';
+import { requestConfirmation } from '@/stores/feedback-store';
+import { outbox, useMessageStore } from '@/stores/message-store';
+
+/** The messages that are being sent or have failed, oldest first. */
+export function useOutgoingMessages(conversationId: string) {
+  return useMessageStore(
+    useShallow((state) => state.outgoingMessages.filter((message) => message.conversationId === conversationId)),
+  );
+}
+
+export function useUploadProgress(messageId: string): number {
+  return useMessageStore((state) => state.uploadProgress[messageId] ?? 0);
+}
+
+export function retryMessage(id: string): void {
+  void outbox.retryMessage(id);
+}
+
+export async function discardMessage(id: string): Promise<void> {
+  const isConfirmed = await requestConfirmation({
+    title: 'Delete this message?',
+    message: 'It will be removed from this phone and not sent.',
+    confirmLabel: 'Delete message',
+    isDestructive: true,
+  });
+  if (isConfirmed) outbox.removeMessages([id]);
+}

@@ -1,0 +1,48 @@
+import { toLocalDate } from '../dates/time-zone';
+import type { OutgoingMessage } from './outbox-state';
+import type { Message } from './thread';
+
+export type ThreadRow = { key: string } & (
+  | { type: 'outgoing'; message: OutgoingMessage }
+  | { type: 'message'; message: Message; isFirstOfSender: boolean }
+  | { type: 'day'; date: string }
+  | { type: 'unread' }
+);
+
+interface ThreadRowOptions {
+  /** Newest first. */
+  messages: Message[];
+  /** Oldest first. */
+  outgoingMessages: OutgoingMessage[];
+  employeeId: string;
+  /** The "New messages" divider precedes the first message of a colleague after this number. Null shows none. */
+  readCursor: number | null;
+  timeZone: string;
+}
+
+/** Returns the rows newest first, as an inverted list takes them. */
+export function buildThreadRows({ messages, outgoingMessages, employeeId, readCursor, timeZone }: ThreadRowOptions) {
+  const chronologicalMessages = [...messages].reverse();
+  const firstUnreadMessage = chronologicalMessages.find(
+    ({ senderId, sequenceNumber }) => readCursor !== null && sequenceNumber > readCursor && senderId !== employeeId,
+  );
+  const rows: ThreadRow[] = [];
+  let previousDate = '';
+
+  for (const message of chronologicalMessages) {
+    const date = toLocalDate(message.sentAt, timeZone);
+    // Servers' clocks may differ, so a date can step back around midnight; each day still has one separator.
+    if (date > previousDate) {
+      rows.push({ type: 'day', key: date, date });
+      previousDate = date;
+    }
+    if (message === firstUnreadMessage) rows.push({ type: 'unread', key: 'unread' });
+    const previousRow = rows.at(-1);
+    const isFirstOfSender = previousRow?.type !== 'message' || previousRow.message.senderId !== message.senderId;
+    rows.push({ type: 'message', key: message.id, message, isFirstOfSender });
+  }
+  for (const message of outgoingMessages) {
+    if (!messages.some(({ id }) => id === message.id)) rows.push({ type: 'outgoing', key: message.id, message });
+  }
+  return rows.reverse();
+}
