@@ -1,3 +1,7 @@
+import { useCalloutQueueRunner, usePickerRecovery } from '@/hooks/callouts/use-callout-queue-runner';
+
 export function CalloutEffects() {
+  useCalloutQueueRunner();
+  usePickerRecovery();
   return null;
 }

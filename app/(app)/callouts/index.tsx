@@ -1,0 +1,1 @@
+export { CalloutsScreen as default } from '@/components/callouts/callouts-screen';

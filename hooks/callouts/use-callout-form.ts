@@ -1,0 +1,112 @@
+import { useEffect, useRef, useState } from 'react';
+import { z } from 'zod';
+import type { Schemas } from '@/lib/api/types';
+import {
+  calloutFieldsSchema,
+  MAX_PHOTO_COUNT,
+  type CalloutFields,
+  type LocalPhoto,
+  type PhotoLabel,
+} from '@/lib/callouts/local-callout';
+import { getJobFields } from '@/lib/callouts/fields';
+import { useCalloutStore } from '@/stores/callout-store';
+import { requestConfirmation, showSnackbar } from '@/stores/feedback-store';
+import { useAppForm } from '../forms/use-app-form';
+import type { PhotoPickerOptions } from '../photos/use-photo-picker';
+import { useIsOnline } from '../use-is-online';
+import { useCalloutOutbox, useDiscardCallout, useUnsentCallout } from './use-unsent-callouts';
+
+const calloutFormSchema = calloutFieldsSchema.extend({
+  client: calloutFieldsSchema.shape.client.refine(Boolean, 'Choose a client or type a name.'),
+  address: z.string().trim().min(1, 'Enter an address.'),
+});
+
+/** A form that stores its callout on the phone at each change. `onClose` follows a submit or a discard. */
+export function useCalloutForm(id: string, initialFields: CalloutFields, onClose: () => void) {
+  const { drafts, queue } = useCalloutOutbox();
+  const [callout, isOnline, discardCallout] = [useUnsentCallout(id), useIsOnline(), useDiscardCallout()];
+  const [isNew] = useState(callout === undefined);
+  // The screen stays mounted while it slides away, and a late change must not create the draft again.
+  const isClosedRef = useRef(false);
+
+  function closeForm(): void {
+    isClosedRef.current = true;
+    onClose();
+  }
+
+  const form = useAppForm({
+    schema: calloutFormSchema,
+    defaultValues: initialFields,
+    async onSubmit(fields) {
+      if (isClosedRef.current) return;
+      await drafts.saveFields(id, fields);
+      await queue.submitCallout(id);
+      showSnackbar(
+        isOnline ? 'Callout saved. Sending it now.' : 'Callout saved. We’ll send it when you’re back online.',
+      );
+      closeForm();
+    },
+  });
+
+  const { subscribe, getValues, setValue } = form;
+  useEffect(() => {
+    let savedJson = JSON.stringify(getValues());
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const json = JSON.stringify(values);
+        if (json === savedJson || isClosedRef.current) return;
+        savedJson = json;
+        void drafts.saveFields(id, calloutFieldsSchema.parse(values));
+      },
+    });
+  }, [subscribe, getValues, drafts, id]);
+
+  // An address that a pick filled in follows the next pick; one that was typed stays.
+  const suggestedAddressRef = useRef(isNew ? initialFields.address : '');
+  function suggestAddress(address: string): void {
+    if (!['', suggestedAddressRef.current].includes(getValues('address').trim())) return;
+    suggestedAddressRef.current = address;
+    setValue('address', address, { shouldValidate: true });
+  }
+
+  const pickerOptions: PhotoPickerOptions = {
+    remainingCount: MAX_PHOTO_COUNT - (callout?.photos.length ?? 0),
+    async onBeforeOpen() {
+      await drafts.saveFields(id, calloutFieldsSchema.parse(getValues()));
+      await drafts.setPickerOpen(id, true);
+    },
+    onPhoto: ({ uri }) => drafts.addPhoto(id, uri),
+    onAfterClose() {
+      const hasPhotos = useCalloutStore.getState().callouts.some((draft) => draft.id === id && draft.photos.length > 0);
+      const isUntouched = isNew && !hasPhotos && JSON.stringify(getValues()) === JSON.stringify(initialFields);
+      return isUntouched ? drafts.discardCallout(id) : drafts.setPickerOpen(id, false);
+    },
+  };
+
+  return {
+    form,
+    callout,
+    pickerOptions,
+    fillFromClient: (client: Schemas['Client']) => suggestAddress(client.fullAddress),
+    fillFromJob(job: Schemas['Job']): void {
+      const { client, address } = getJobFields(job);
+      if (job.clientId || !getValues('client')) setValue('client', client, { shouldValidate: true });
+      suggestAddress(address);
+    },
+    labelPhoto: (photoId: string, label: PhotoLabel) => drafts.labelPhoto(id, photoId, label),
+    async removePhoto(photo: LocalPhoto): Promise<void> {
+      const isConfirmed = await requestConfirmation({
+        title: 'Remove this photo?',
+        message: 'A photo taken with the camera is not kept anywhere else.',
+        confirmLabel: 'Remove',
+        cancelLabel: 'Keep it',
+        isDestructive: true,
+      });
+      if (isConfirmed) await drafts.removePhoto(id, photo.id);
+    },
+    async discardDraft(): Promise<void> {
+      if (callout && (await discardCallout(callout))) closeForm();
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+export const MAX_PHOTO_COUNT = 20;
+
+export const calloutFieldsSchema = z.object({
+  /** `id` is null for a typed name. */
+  client: z.object({ id: z.string().nullable(), name: z.string() }).nullable(),
+  job: z.object({ id: z.string(), title: z.string() }).nullable(),
+  address: z.string(),
+  comments: z.string(),
+  urgent: z.boolean(),
+});
+
+const localPhotoSchema = z.object({
+  /** Also the media id, so that a repeated upload stores nothing twice. */
+  id: z.string(),
+  /** A FileStorage name. */
+  fileName: z.string(),
+  takenAt: z.string(),
+  caption: z.string(),
+  tag: z.enum(['before', 'after']).nullable(),
+  isUploaded: z.boolean(),
+});
+
+/** The stored format. A change that old records do not satisfy needs a new STORAGE_VERSION and a migration. */
+export const localCalloutSchema = z.object({
+  id: z.string(),
+  syncState: z.enum(['draft', 'pending', 'failed']),
+  fields: calloutFieldsSchema,
+  photos: z.array(localPhotoSchema),
+  /** When it was first submitted; for a draft, when it was started. */
+  createdAt: z.string(),
+  /** Set while `syncState` is `failed`. A rejected callout waits for its author; any other is retried. */
+  failure: z.object({ message: z.string(), isRejected: z.boolean() }).nullable(),
+  /** True from before the camera or gallery opens until its last photo is stored. */
+  isPickerOpen: z.boolean(),
+});
+
+export type CalloutFields = z.output<typeof calloutFieldsSchema>;
+export type LocalPhoto = z.output<typeof localPhotoSchema>;
+export type PhotoLabel = Pick<LocalPhoto, 'caption' | 'tag'>;
+/** A callout that the server has not confirmed. */
+export type LocalCallout = z.output<typeof localCalloutSchema>;
+
+export const PHOTO_TAG_LABELS = { before: 'Before', after: 'After' };
+
+export const EMPTY_FIELDS: CalloutFields = { client: null, job: null, address: '', comments: '', urgent: false };
+
+export function isEditable({ syncState, failure }: LocalCallout): boolean {
+  return syncState === 'draft' || failure?.isRejected === true;
+}
+
+export function getPhotoDirectory(calloutId: string): string {
+  return `callouts/${calloutId}`;
+}
+
+export function changePhoto(callout: LocalCallout, photoId: string, changes: Partial<LocalPhoto>): LocalCallout {
+  return {
+    ...callout,
+    photos: callout.photos.map((photo) => (photo.id === photoId ? { ...photo, ...changes } : photo)),
+  };
+}
