@@ -76,7 +76,7 @@ function CalloutPhotos({ callout: { photos, allowedActions } }: { callout: Schem
       )}
       <PhotoGrid
         photos={photos}
-        onPress={isLabelling ? setSelectedPhoto : undefined}
+        onPress={isLabelling ? (photo) => setSelectedPhoto(photo) : undefined}
         renderOverlay={(photo) => <PhotoLabelOverlay label={photo} />}
       />
       {selectedPhoto && (

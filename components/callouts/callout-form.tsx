@@ -57,7 +57,7 @@ export function CalloutForm({ id, title, initialFields }: CalloutFormProps) {
           allowsTypedName
           onPick={actions.fillFromClient}
         />
-        <JobPickerField control={control} name="job" label="Job" isOptional onPick={actions.fillFromJob} />
+        <JobPickerField control={control} name="job" label="Job" onPick={actions.fillFromJob} />
         <SwitchField control={control} name="urgent" label="Urgent" icon="priority-high" />
       </ListSection>
       <TextField control={control} name="address" label="Address" kind="name" maxLength={300} />

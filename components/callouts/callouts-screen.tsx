@@ -63,7 +63,7 @@ export function CalloutsScreen() {
       header={
         <>
           <SearchBar value={searchText} placeholder="Client, address or comment" onChange={setSearchText} />
-          <FilterChips
+          <FilterChips<CalloutView>
             label="Show"
             options={toOptions(VIEW_LABELS).filter(({ value }) => isManager || value !== 'withoutJob')}
             value={view}
