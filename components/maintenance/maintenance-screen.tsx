@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useCatalog } from '@/hooks/equipment/use-equipment';
 import { useOpenIncidents } from '@/hooks/incidents/use-incidents';
 import type { Schemas } from '@/lib/api/types';
-import { listDueEquipment } from '@/lib/equipment/maintenance';
+import { listDueEquipment, sortBySeverity } from '@/lib/equipment/maintenance';
 import { CardBody } from '../equipment/card-body';
 import { EquipmentListItem, openEquipment } from '../equipment/equipment-list-item';
 import { ConditionTag } from '../equipment/equipment-tags';
@@ -22,14 +22,12 @@ const EMPTY_TEXTS = {
   unusable: { title: 'Everything is in service', message: 'Items in maintenance or out of service show up here.' },
 };
 
-const SEVERITY_RANKS = { high: 0, medium: 1, low: 2 };
+type ListName = keyof typeof EMPTY_TEXTS;
 
 export function MaintenanceScreen() {
-  const [listName, setListName] = useState<keyof typeof EMPTY_TEXTS>('incidents');
+  const [listName, setListName] = useState<ListName>('incidents');
   const [incidentsQuery, catalogQuery] = [useOpenIncidents(), useCatalog()];
-  const incidents = incidentsQuery.data
-    ?.slice()
-    .sort((left, right) => SEVERITY_RANKS[left.severity] - SEVERITY_RANKS[right.severity]);
+  const incidents = incidentsQuery.data && sortBySeverity(incidentsQuery.data);
   const dueEquipment = catalogQuery.data && listDueEquipment(catalogQuery.data);
   const unusableEquipment = catalogQuery.data?.filter(({ condition }) => condition !== 'in_service');
 
@@ -37,7 +35,7 @@ export function MaintenanceScreen() {
     title: 'Incidents and maintenance',
     layout: 'cards',
     header: (
-      <FilterChips
+      <FilterChips<ListName>
         label="List"
         options={[
           { value: 'incidents', label: 'Incidents', count: incidents?.length },

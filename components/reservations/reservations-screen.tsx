@@ -17,6 +17,8 @@ import { ReviewNotice } from './review-notice';
 
 const SEGMENT_LABELS = { current: 'Current', history: 'History', team: 'Team' };
 
+type Segment = keyof typeof SEGMENT_LABELS;
+
 const PHASE_TITLES: Record<OpenPhase, string> = {
   overdue: 'Overdue',
   current: 'In use',
@@ -27,11 +29,13 @@ const PHASE_TITLES: Record<OpenPhase, string> = {
 const RESERVE_ACTION = { label: 'Browse equipment', onPress: () => router.dismissTo('/equipment') };
 
 export function ReservationsScreen() {
-  const [segment, setSegment] = useState<keyof typeof SEGMENT_LABELS>('current');
+  const [segment, setSegment] = useState<Segment>('current');
   const isManager = useHasRole('manager');
   const employeeId = useAccount().profile.id;
   const options = toOptions(SEGMENT_LABELS).filter(({ value }) => isManager || value !== 'team');
-  const header = <SegmentSelector label="Reservations" options={options} value={segment} onChange={setSegment} />;
+  const header = (
+    <SegmentSelector<Segment> label="Reservations" options={options} value={segment} onChange={setSegment} />
+  );
 
   if (segment === 'history') return <ClosedReservations header={header} requesterId={employeeId} />;
   return <OpenReservations header={header} requesterId={segment === 'team' ? undefined : employeeId} />;

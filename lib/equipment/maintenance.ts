@@ -4,6 +4,13 @@ import { toLocalDate } from '../dates/time-zone';
 type Equipment = Schemas['Equipment'];
 type Incident = Schemas['Incident'];
 
+const SEVERITY_RANKS = { high: 0, medium: 1, low: 2 };
+
+/** Highest first; incidents of one severity keep their order. */
+export function sortBySeverity(incidents: readonly Incident[]): Incident[] {
+  return [...incidents].sort((left, right) => SEVERITY_RANKS[left.severity] - SEVERITY_RANKS[right.severity]);
+}
+
 /** The items whose maintenance is overdue or coming due, earliest first. */
 export function listDueEquipment(catalog: readonly Equipment[]): Equipment[] {
   return catalog

@@ -7,6 +7,8 @@ const OPEN_PHASES = ['overdue', 'current', 'pending', 'upcoming'] as const;
 export type OpenPhase = (typeof OPEN_PHASES)[number];
 
 export interface RequestGroup {
+  /** The id of the item. */
+  id: string;
   equipment: Reservation['equipment'];
   requests: Reservation[];
 }
@@ -28,9 +30,10 @@ export function sortOpenReservations(reservations: readonly Reservation[], today
 export function groupRequestsByEquipment(requests: readonly Reservation[]): RequestGroup[] {
   const groupsById = new Map<string, RequestGroup>();
   for (const request of [...requests].sort(compareStarts)) {
-    const group = groupsById.get(request.equipmentId) ?? { equipment: request.equipment, requests: [] };
+    const { equipmentId: id, equipment } = request;
+    const group = groupsById.get(id) ?? { id, equipment, requests: [] };
     group.requests.push(request);
-    groupsById.set(request.equipmentId, group);
+    groupsById.set(id, group);
   }
   return [...groupsById.values()];
 }
