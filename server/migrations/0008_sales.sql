@@ -11,6 +11,7 @@ CREATE TABLE appointments (
   end_time time NOT NULL,
   location text NOT NULL DEFAULT '',
   notes text NOT NULL DEFAULT '',
+  search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(title || ' ' || location)) STORED,
   CHECK (end_time > start_time)
 );
 CREATE INDEX ON appointments (owner_id, date, start_time, id);

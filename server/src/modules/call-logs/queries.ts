@@ -5,6 +5,7 @@ import { createNotFoundError } from '../../http/errors.ts';
 import { buildPage, isAfterCursor } from '../../http/pagination.ts';
 import { toInstant } from '../../time/calendar.ts';
 import { hasRole, isOwnOrManaged, type Actor } from '../employees/access.ts';
+import { selectClientIdsByName } from '../jobs/queries.ts';
 import type { CallLog, ListCallLogsQuery } from './schemas.ts';
 
 function selectVisibleCallLogs({ database, actor }: RequestContext) {
@@ -39,7 +40,14 @@ export async function listCallLogs(
   if (clientId) query = query.where('callLogs.clientId', '=', clientId);
   if (ownerId) query = query.where('callLogs.ownerId', '=', ownerId);
   if (followUpFrom) query = query.where('callLogs.followUpDate', '>=', followUpFrom);
-  if (q) query = query.where(containsSearchText(sql`(clients.sort_name || ' ' || call_logs.search_text)`, q));
+  if (q) {
+    query = query.where((expression) =>
+      expression.or([
+        containsSearchText(sql.ref('callLogs.searchText'), q),
+        expression('callLogs.clientId', 'in', selectClientIdsByName(context, q)),
+      ]),
+    );
+  }
 
   const rows = await query
     .orderBy('callLogs.at', 'desc')
