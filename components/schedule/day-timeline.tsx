@@ -91,7 +91,6 @@ interface PositionedBlockProps {
 function PositionedBlock({ block, presenter, toOffset }: PositionedBlockProps) {
   const styles = useStyles();
   const { item, startMinutes, endMinutes, columnIndex, columnCount } = block;
-  const { forecast, ...presentation } = presenter.presentEntry(item);
   const minuteCount = endMinutes - startMinutes;
   const frame = {
     top: toOffset(startMinutes),
@@ -102,8 +101,8 @@ function PositionedBlock({ block, presenter, toOffset }: PositionedBlockProps) {
   return (
     <View style={[styles.frame, frame]}>
       <EntryBlock
-        {...presentation}
-        forecast={minuteCount >= FORECAST_MIN_MINUTES ? forecast : undefined}
+        {...presenter.presentEntry(item)}
+        isShort={minuteCount < FORECAST_MIN_MINUTES}
         lineCount={minuteCount >= TWO_LINE_MIN_MINUTES ? 2 : 1}
         isNarrow={columnCount > 1}
         style={styles.block}

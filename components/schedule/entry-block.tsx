@@ -6,6 +6,7 @@ import { AppIcon } from '../ui/app-icon';
 import { AppText } from '../ui/app-text';
 import { Row } from '../ui/stack';
 import { Touchable } from '../ui/touchable';
+import { getOutlookAppearance } from '../weather/appearance';
 import { ForecastBadge } from '../weather/forecast-badge';
 
 interface EntryBlockProps extends EntryPresentation {
@@ -13,14 +14,17 @@ interface EntryBlockProps extends EntryPresentation {
   lineCount?: number;
   /** Leaves the width of the icon to the title. */
   isNarrow?: boolean;
+  /** Has no room for the forecast's badge, and shows its icon. */
+  isShort?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** An entry on its tint, for the day and week views. */
 export function EntryBlock(props: EntryBlockProps) {
-  const { title, description, appearance, forecast, onPress, lineCount = 2, isNarrow, style } = props;
+  const { title, description, appearance, forecast, onPress, lineCount = 2, isNarrow, isShort, style } = props;
   const { foreground, background } = TONES[appearance.tone];
   const backgroundColor = useTheme()[background];
+  const icon = forecast && isShort ? getOutlookAppearance(forecast).icon : !isNarrow && appearance.icon;
   return (
     <Touchable
       accessibilityHint={appearance.label}
@@ -31,12 +35,12 @@ export function EntryBlock(props: EntryBlockProps) {
         <AppText variant={isNarrow ? 'detailStrong' : 'secondaryStrong'} numberOfLines={lineCount} isCompact>
           {title}
         </AppText>
-        {!isNarrow && <AppIcon name={appearance.icon} size={18} color={foreground} />}
+        {icon && <AppIcon name={icon} size={18} color={foreground} />}
       </Row>
       <AppText variant="detail" color={foreground} numberOfLines={lineCount} isCompact>
         {description}
       </AppText>
-      {forecast && (
+      {forecast && !isShort && (
         <Row style={styles.forecast}>
           <ForecastBadge forecast={forecast} />
         </Row>

@@ -1,12 +1,7 @@
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 import type { Schemas } from '../api/types';
-import {
-  countDaysBetween,
-  getIsoWeekday,
-  isDateInRange,
-  listDates,
-  toMinutes,
-  type DateRange,
-} from '../dates/calendar';
+import { countDaysBetween, isDateInRange, listDates, toMinutes, type DateRange } from '../dates/calendar';
 import type { Formatters } from '../dates/formatters';
 import { toLocalDate, toLocalTime } from '../dates/time-zone';
 
@@ -137,5 +132,5 @@ function getWorkingTime(date: string, jobDates: DateRange, jobTime: TimeRange, c
   if (isFirstDay && isLastDay) return jobTime;
   if (isFirstDay) return { start: jobTime.start, end: jobTime.start < workdayEnd ? workdayEnd : '24:00' };
   if (isLastDay) return { start: jobTime.end > workdayStart ? workdayStart : '00:00', end: jobTime.end };
-  return workingDays.includes(getIsoWeekday(date)) ? { start: workdayStart, end: workdayEnd } : null;
+  return workingDays.includes(getISODay(parseISO(date))) ? { start: workdayStart, end: workdayEnd } : null;
 }
