@@ -1,3 +1,6 @@
+import { useArticleSync } from '@/hooks/articles/use-articles';
+
 export function ArticleEffects() {
+  useArticleSync();
   return null;
 }

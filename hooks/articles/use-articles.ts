@@ -1,0 +1,79 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { ArticleSummary } from '@/lib/articles/library-files';
+import { sortArticles } from '@/lib/articles/sections';
+import { api } from '@/stores/api';
+import { readArticleBody, syncArticles, useArticleStore } from '@/stores/article-store';
+import { useAccount } from '../auth/use-account';
+
+const SYNC_INTERVAL_MS = 15 * 60_000;
+const SYNC_RETRY_INTERVAL_MS = 60_000;
+
+/** Keeps the offline copy current: on start, foreground and reconnect, and whenever `articles` is invalidated. */
+export function useArticleSync() {
+  const { role } = useAccount().profile;
+  return useQuery({
+    queryKey: ['articles', 'sync', role],
+    queryFn: ({ signal }) => syncArticles(role, signal).then(() => null),
+    refetchOnReconnect: 'always',
+    refetchInterval: ({ state }) => (state.error ? SYNC_RETRY_INTERVAL_MS : SYNC_INTERVAL_MS),
+  });
+}
+
+/** Every article of the offline copy, sorted, in the shape of a query result. */
+export function useArticles() {
+  const { error, refetch } = useArticleSync();
+  const index = useArticleStore((state) => state.index);
+  const hasContent = index !== null && (index.syncedAt > 0 || index.articles.length > 0);
+  return {
+    data: hasContent ? sortArticles(index.articles) : undefined,
+    dataUpdatedAt: index?.syncedAt ?? 0,
+    error,
+    refetch,
+  };
+}
+
+/** Reads the offline copy, and asks the server only for an article that the copy lacks. */
+export function useArticle(id: string) {
+  const sync = useArticleSync();
+  const index = useArticleStore((state) => state.index);
+  const summary = index?.articles.find((article) => article.id === id);
+  const query = useQuery({
+    queryKey: ['articles', 'detail', id, summary],
+    queryFn: () => (summary ? readStoredArticle(summary) : fetchArticle(id)),
+    enabled: index !== null,
+    placeholderData: keepPreviousData,
+  });
+  if (!index || !summary || query.error) return query;
+  return { data: query.data, dataUpdatedAt: index.syncedAt, error: sync.error, refetch: sync.refetch };
+}
+
+/** The server's current version, so that an edit never starts from an outdated copy. */
+export function useEditableArticle(id: string) {
+  return useQuery({ queryKey: ['articles', 'editable', id], queryFn: () => fetchArticle(id), gcTime: 0 });
+}
+
+export function useArticleConfirmations(id: string) {
+  return useQuery({
+    queryKey: ['articles', 'confirmations', id],
+    queryFn: async () => {
+      const { items } = await api.get('/articles/{id}/confirmations', { path: { id } });
+      return [...items.filter(({ confirmedAt }) => !confirmedAt), ...items.filter(({ confirmedAt }) => confirmedAt)];
+    },
+    staleTime: 0,
+  });
+}
+
+export function useStoredImageUri(mediaUrl: string | undefined): string | undefined {
+  return useArticleStore((state) => mediaUrl && state.imageUris[mediaUrl]);
+}
+
+function fetchArticle(id: string) {
+  return api.get('/articles/{id}', { path: { id } });
+}
+
+function readStoredArticle(summary: ArticleSummary) {
+  return readArticleBody(summary).then(
+    (body) => ({ ...summary, body }),
+    () => fetchArticle(summary.id),
+  );
+}
