@@ -9,6 +9,7 @@ import { ScrollScreen } from '../screens/scroll-screen';
 import { OfflineBanner } from '../ui/offline-banner';
 import { WeatherCard } from '../weather/weather-card';
 import { AgendaCard } from './agenda-card';
+import { NewsSection } from './news-section';
 import { WaitingSection } from './waiting-section';
 
 export function HomeScreen() {
@@ -33,6 +34,7 @@ export function HomeScreen() {
       <WeatherCard jobs={dayPlan?.jobs ?? (query.isError ? [] : undefined)} />
       {dayPlan ? <AgendaCard dayPlan={dayPlan} /> : <QueryPlaceholder query={query} rowCount={3} />}
       {home && <WaitingSection home={home} />}
+      {home && <NewsSection news={home.news} />}
     </ScrollScreen>
   );
 }

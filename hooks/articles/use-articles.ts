@@ -14,6 +14,9 @@ export function useArticleSync() {
   return useQuery({
     queryKey: ['articles', 'sync', role],
     queryFn: ({ signal }) => syncArticles(role, signal).then(() => null),
+    // An invalidation restarts a running fetch only if the query has data, and the first sync can take minutes.
+    initialData: null,
+    initialDataUpdatedAt: 0,
     refetchOnReconnect: 'always',
     refetchInterval: ({ state }) => (state.error ? SYNC_RETRY_INTERVAL_MS : SYNC_INTERVAL_MS),
   });
