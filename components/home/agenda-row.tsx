@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { useFormatters, useTimeZone, useToday } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
+import { getCalloutTitle } from '@/lib/callouts/title';
 import { countDaysBetween } from '@/lib/dates/calendar';
 import { toLocalDate } from '@/lib/dates/time-zone';
 import type { AgendaItem } from '@/lib/home/day-plan';
@@ -51,10 +52,10 @@ function CalloutRow({ callout }: { callout: Schemas['Callout'] }) {
     <TimedRow
       href={callout.jobId ? `/jobs/${callout.jobId}` : `/callouts/${callout.id}`}
       startText={formatInstantTime(callout.createdAt)}
-      title={callout.clientName}
-      description={joinDetails(callout.comments || callout.address, photoCount > 0 && formatCount(photoCount, 'photo'))}
+      title={getCalloutTitle(callout)}
+      description={joinDetails('Callout', callout.address, photoCount > 0 && formatCount(photoCount, 'photo'))}
     >
-      <StatusTag label="Callout" tone="success" icon="cloud-done" />
+      <StatusTag status="synced" />
       {callout.urgent && <StatusTag status="urgent" />}
     </TimedRow>
   );

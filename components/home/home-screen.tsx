@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { refreshHome, useHome } from '@/hooks/home/use-home';
 import { useFormatters, useNow, useToday } from '@/hooks/use-calendar';
 import { listDueRoofChecks } from '@/lib/home/day-plan';
+import { UnsentCalloutsSection } from '../callouts/unsent-callouts-section';
+import { HomeHoursCard } from '../hours/home-hours-card';
 import { NotificationBell } from '../notifications/notification-bell';
 import { RoofQuestionCard } from '../open-roofs/roof-question-card';
 import { QueryPlaceholder } from '../screens/query-content';
@@ -33,6 +35,8 @@ export function HomeScreen() {
       ))}
       <WeatherCard jobs={dayPlan?.jobs ?? (query.isError ? [] : undefined)} />
       {dayPlan ? <AgendaCard dayPlan={dayPlan} /> : <QueryPlaceholder query={query} rowCount={3} />}
+      <UnsentCalloutsSection />
+      <HomeHoursCard summary={home?.hours} />
       {home && <WaitingSection home={home} />}
       {home && <NewsSection news={home.news} />}
     </ScrollScreen>

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { buildDayPlan } from '@/lib/home/day-plan';
 import { api } from '@/stores/api';
 import { invalidateResources, persistQuery } from '@/stores/query-client';
+import { primeCallout } from '../callouts/use-callouts';
 import { primeJobs } from '../jobs/use-jobs';
 import { useTimeZone, useToday } from '../use-calendar';
 
@@ -25,9 +26,11 @@ export function useHome() {
     if (isOutdated) void refetch({ cancelRefetch: false });
   }, [isOutdated, refetch]);
 
-  // The jobs on Home open offline.
+  // The jobs and callouts on Home open offline.
   useEffect(() => {
-    if (data) void primeJobs([...data.jobs, ...data.upcomingJobs], dataUpdatedAt);
+    if (!data) return;
+    void primeJobs([...data.jobs, ...data.upcomingJobs], dataUpdatedAt);
+    for (const callout of data.callouts) void primeCallout(callout, dataUpdatedAt);
   }, [data, dataUpdatedAt]);
 
   return { query, dayPlan };
