@@ -32,6 +32,6 @@ export function createSearch<Item>(
   };
 }
 
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
 }

@@ -7,13 +7,13 @@ import { ScreenFrame, ScreenTitle, useContentBottomPadding, type ScreenChrome } 
 export function ListScreen<Item extends { id: string }>(
   props: ScreenChrome & Omit<QueryListProps<Item>, 'bottomPadding'>,
 ) {
-  const { query, renderItem, layout, getSectionTitle, empty, header, ...chrome } = props;
+  const { query, renderItem, layout, getSectionTitle, empty, header, footer, ...chrome } = props;
   const bottomPadding = useContentBottomPadding(chrome);
   return (
     <ScreenFrame {...chrome}>
       <Column isFlexible style={{ paddingHorizontal: SPACING.gutter }}>
         <QueryList
-          {...{ query, renderItem, layout, getSectionTitle, empty, bottomPadding }}
+          {...{ query, renderItem, layout, getSectionTitle, empty, footer, bottomPadding }}
           header={
             <>
               <ScreenTitle {...chrome} />

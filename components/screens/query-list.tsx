@@ -27,6 +27,7 @@ export interface QueryListProps<Item> {
   getSectionTitle?(item: Item): string;
   empty: EmptyViewProps;
   header?: ReactNode;
+  footer?: ReactNode;
   bottomPadding?: number;
 }
 
@@ -38,6 +39,7 @@ export function QueryList<Item extends { id: string }>({
   getSectionTitle,
   empty,
   header,
+  footer,
   bottomPadding = 0,
 }: QueryListProps<Item>) {
   const styles = useStyles();
@@ -76,7 +78,7 @@ export function QueryList<Item extends { id: string }>({
           </Column>
         }
         ListEmptyComponent={items ? <EmptyView {...empty} /> : <QueryPlaceholder query={query} />}
-        ListFooterComponent={query.isFetchingNextPage ? <SkeletonList rowCount={1} /> : null}
+        ListFooterComponent={query.isFetchingNextPage ? <SkeletonList rowCount={1} /> : <>{footer}</>}
         onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage?.()}
         onEndReachedThreshold={1}
         // A new first item must come into view, not push the scroll position down.

@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useUnreadMessageCount } from '@/hooks/messages/use-conversations';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { AppIcon } from '../ui/app-icon';
 import { AppText } from '../ui/app-text';
@@ -19,7 +20,7 @@ const TABS: { routeName: string; label: string; icon: IconName }[] = [
 
 export function AppTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const unreadMessageCount = 0;
+  const unreadMessageCount = useUnreadMessageCount();
 
   function openTab(routeName: string) {
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);

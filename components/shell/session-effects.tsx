@@ -6,7 +6,6 @@ import { CalloutEffects } from '../callouts/callout-effects';
 import { MessageEffects } from '../messages/message-effects';
 import { ArticleEffects } from '../articles/article-effects';
 import { ScheduleEffects } from '../schedule/schedule-effects';
-import { CallLogEffects } from '../call-logs/call-log-effects';
 
 /** What runs for as long as an employee is signed in, whichever screen is open. */
 export function SessionEffects() {
@@ -20,7 +19,6 @@ export function SessionEffects() {
       <MessageEffects />
       <ArticleEffects />
       <ScheduleEffects />
-      <CallLogEffects />
     </>
   );
 }

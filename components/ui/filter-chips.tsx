@@ -9,7 +9,7 @@ interface FilterChipsProps<Value extends string> {
   label: string;
   options: (Option<Value> & { count?: number })[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function FilterChips<Value extends string>({ label, options, value, onChange }: FilterChipsProps<Value>) {

@@ -9,7 +9,7 @@ interface SegmentSelectorProps<Value extends string> {
   label: string;
   options: Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentSelector<Value extends string>({

@@ -7,11 +7,13 @@ export interface PhotoPickerOptions {
   remainingCount: number;
   /** Awaited before the camera or gallery opens, since Android may kill the app behind it. */
   onBeforeOpen?(): Promise<unknown>;
+  /** Called once every photo is handled, also after a cancel or a failure. */
+  onAfterClose?(): unknown;
   /** Called for each photo in turn. */
   onPhoto(photo: ResizedPhoto): unknown;
 }
 
-export function usePhotoPicker({ remainingCount, onBeforeOpen, onPhoto }: PhotoPickerOptions) {
+export function usePhotoPicker({ remainingCount, onBeforeOpen, onAfterClose, onPhoto }: PhotoPickerOptions) {
   const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
@@ -38,6 +40,7 @@ export function usePhotoPicker({ remainingCount, onBeforeOpen, onPhoto }: PhotoP
   async function openPicker(source: PhotoSource): Promise<void> {
     setActiveSource(source);
     await collectPhotos(source).catch(() => showSnackbar(`The ${source} could not be opened.`, 'danger'));
+    onAfterClose?.();
     setActiveSource(null);
   }
 

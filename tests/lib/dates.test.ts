@@ -1,5 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getMonthRange, getWeekRange } from '@/lib/dates/calendar';
 import { createFormatters } from '@/lib/dates/formatters';
 import { toInstant, toLocalDate, toLocalTime } from '@/lib/dates/time-zone';
