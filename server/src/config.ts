@@ -21,13 +21,27 @@ const configSchema = z.object({
   GEOCODER_URL: httpUrlSchema.optional(),
 });
 
-export type Config = z.output<typeof configSchema>;
+const s3ValueSchema = z.string({ error: 'must be set together with the other S3_ variables' }).min(1);
+
+const s3ConfigSchema = z.object({
+  S3_ENDPOINT: httpUrlSchema,
+  S3_BUCKET: s3ValueSchema,
+  S3_ACCESS_KEY_ID: s3ValueSchema,
+  S3_SECRET_ACCESS_KEY: s3ValueSchema,
+  S3_REGION: z.string().default('us-east-1'),
+});
+
+export type Config = z.output<typeof configSchema> & { s3: z.output<typeof s3ConfigSchema> | null };
 
 /** An error that the operator must fix; it is printed without a stack trace. */
 export class ConfigurationError extends Error {}
 
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
-  return parseEnvironment(configSchema, environment);
+  const usesS3 = Object.keys(s3ConfigSchema.shape).some((name) => name in environment);
+  return {
+    ...parseEnvironment(configSchema, environment),
+    s3: usesS3 ? parseEnvironment(s3ConfigSchema, environment) : null,
+  };
 }
 
 export function loadDatabaseUrl(environment: NodeJS.ProcessEnv): string {

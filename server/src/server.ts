@@ -50,7 +50,7 @@ export async function startServer(
     rateLimiters: createSignInRateLimiters(pool),
     taskQueue,
     mailer: createSmtpMailer(config),
-    fileStorage: createFileStorage(config),
+    fileStorage: await createFileStorage(config),
     weatherProvider: config.WEATHER_URL ? createOpenMeteoProvider(config.WEATHER_URL) : null,
     geocoder: config.GEOCODER_URL ? createNominatimGeocoder(config.GEOCODER_URL) : null,
     ...overrides,

@@ -51,8 +51,8 @@ export const dateSchema = z.iso
 /** Accepts any offset, as PostgreSQL writes in nested JSON, and yields UTC with milliseconds. */
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Enter a valid date and time.', abort: true })
-  .refine((instant) => instant >= MIN_DATE && instant < MAX_DATE, { error: DATE_LIMIT_MESSAGE, abort: true })
-  .overwrite((instant) => new Date(instant).toISOString());
+  .overwrite((instant) => new Date(instant).toJSON() ?? instant)
+  .refine((instant) => instant >= MIN_DATE && instant < MAX_DATE, { error: DATE_LIMIT_MESSAGE, abort: true });
 
 export const timeSchema = z.string({ error: 'Enter a valid time.' }).regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const endTimeSchema = z.string({ error: 'Enter a valid time.' }).regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
