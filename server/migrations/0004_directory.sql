@@ -120,7 +120,7 @@ BEGIN
   INSERT INTO search_words
   SELECT token
   FROM (SELECT DISTINCT regexp_split_to_table(search_text, '[^[:alpha:]]+') COLLATE "C" AS token FROM new_rows) tokens
-  WHERE length(token) >= 4
+  WHERE length(token) >= 3
     AND token IS DISTINCT FROM (SELECT min(word) FROM search_words WHERE word >= token);
   RETURN NULL;
 END $$;

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { listCorrections } from './typos.ts';
+import { listSpellings } from './typos.ts';
 
 const PHONE_QUERY_PATTERN = /^[\d\s+()./-]*\d[\d\s+()./-]*$/;
 /** A short query that starts with 00 is more likely the end of a number than a country code. */
@@ -40,8 +40,7 @@ export function containsQuery({ text, words, phoneDigits }: SearchTerms): RawBui
 
 /** False when no word of the query has a correction. */
 export async function buildTypoCondition(context: Context, { words }: SearchTerms): Promise<RawBuilder<SqlBool>> {
-  const spellingsByWord: string[][] = [];
-  for (const word of words) spellingsByWord.push([word, ...(await listCorrections(context, word))]);
+  const spellingsByWord = await listSpellings(context, words);
   return spellingsByWord.some((spellings) => spellings.length > 1) ? containsEachWord(spellingsByWord) : sql`false`;
 }
 

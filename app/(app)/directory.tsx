@@ -1,0 +1,5 @@
+import { DirectoryScreen } from '@/components/directory/directory-screen';
+
+export default function DirectoryRoute() {
+  return <DirectoryScreen />;
+}

@@ -1,0 +1,148 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import * as DocumentPicker from 'expo-document-picker';
+import { screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+import { MAX_FILE_BYTES } from '@/constants/limits';
+import { buildClient, buildEmployee, buildImportReport } from '../factories/directory';
+import { advanceTime, pressButton, renderApp, restartApp, setOffline, testApp, typeText } from '../support/test-app';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const ADMIN = { role: 'admin' };
+
+function addRecord(path, record) {
+  testApp.server.addRecords(path, record);
+  return record;
+}
+
+async function previewFile(report, content = 'Name') {
+  const uri = 'file:///cache/clients.csv';
+  testApp.services.fileStorage.files.set(uri, content);
+  DocumentPicker.getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'clients.csv' }] });
+  testApp.server.setResponse('get', '/imports/{collection}', { columns: [] });
+  testApp.server.setResponse('post', '/imports/{collection}', buildImportReport(report));
+  await renderApp('/import/clients', ADMIN);
+  await pressButton('Choose a file');
+}
+
+describe('directory', () => {
+  it('finds an employee by a national phone number', async () => {
+    testApp.server.addRecords(
+      '/employees',
+      buildEmployee(),
+      buildEmployee({ name: 'Jules', phone: '+33 6 39 98 00 14' }),
+    );
+    await renderApp('/directory');
+    await typeText('Name, team or phone', '0639980014');
+    await advanceTime(300);
+    expect(screen.getAllByRole('button', { name: /^Call / })).toEqual([
+      screen.getByRole('button', { name: 'Call Jules' }),
+    ]);
+  });
+
+  it('sends the search text of the open tab to the server', async () => {
+    await renderApp('/directory');
+    await pressButton('Properties', 'radio');
+    await typeText('Name, city or phone', 'Écully');
+    await advanceTime(300);
+    expect(testApp.server.listRequests('get', '/properties').at(-1).query).toMatchObject({ q: 'Écully' });
+  });
+
+  it('calls a colleague from their profile after a restart without a connection', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    addRecord('/employees', buildEmployee());
+    await renderApp('/directory');
+    await screen.findByText('Léa Martin');
+    await setOffline(true);
+    await restartApp('/directory');
+    await pressButton('Léa Martin');
+    await pressButton('Call');
+    expect(openUrl).toHaveBeenCalledWith('tel:+33639980013');
+  });
+
+  it('offers no administration on a client to a manager', async () => {
+    await renderApp(`/clients/${addRecord('/clients', buildClient()).id}`, { role: 'manager' });
+    await screen.findByRole('heading', { name: 'Hélène Garnier' });
+    expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+  });
+
+  it('reveals the further properties of a client on request', async () => {
+    for (const id of ['A', 'B', 'C', 'D']) addRecord('/properties', { id, label: `Block ${id}`, hazards: '' });
+    await renderApp(`/clients/${addRecord('/clients', buildClient()).id}`);
+    await pressButton('Show more properties');
+    expect(screen.getByText('Block D')).toBeOnTheScreen();
+  });
+});
+
+describe('administration', () => {
+  it.each(['/employees', '/clients/new', '/import', '/company'])('forbids %s to a manager', async (path) => {
+    await renderApp(path, { role: 'manager' });
+    expect(await screen.findByText('Not available for your role')).toBeOnTheScreen();
+  });
+
+  it('sends null for an emptied e-mail address', async () => {
+    const client = addRecord('/clients', buildClient({ email: 'helene@garnier.example' }));
+    await renderApp(`/clients/${client.id}/edit`, ADMIN);
+    await typeText('E-mail', '');
+    await pressButton('Save client');
+    expect(testApp.server.listRequests('patch', '/clients/{id}')).toMatchObject([{ body: { email: null } }]);
+  });
+
+  it('shows the refusal to demote the last administrator', async () => {
+    const employee = addRecord('/employees', buildEmployee(ADMIN));
+    testApp.server.setError('patch', '/employees/{id}', 409, {
+      code: 'last_admin',
+      message: 'Keep one administrator.',
+    });
+    await renderApp(`/employees/${employee.id}/edit`, ADMIN);
+    await pressButton('Manager', 'radio');
+    await pressButton('Save employee');
+    expect(await screen.findByText('Keep one administrator.')).toBeOnTheScreen();
+  });
+
+  it('disables the deactivation of the last administrator', async () => {
+    const employee = addRecord('/employees', buildEmployee(ADMIN));
+    testApp.server.setResponse('get', '/employees/{id}/handover', { isLastAdmin: true, jobs: [], reservations: [] });
+    await renderApp(`/employees/${employee.id}/handover`, ADMIN);
+    expect(await screen.findByRole('button', { name: 'Deactivate employee' })).toBeDisabled();
+  });
+
+  it('saves an added working day', async () => {
+    testApp.server.setResponse('patch', '/company', {});
+    await renderApp('/company', ADMIN);
+    await pressButton('Saturday', 'checkbox');
+    await pressButton('Save settings');
+    expect(testApp.server.listRequests('patch', '/company')[0].body.workingDays).toEqual([1, 2, 3, 4, 5, 6]);
+  });
+});
+
+describe('import', () => {
+  it('saves only after a dry run', async () => {
+    await previewFile({ createdCount: 2 });
+    await pressButton('Import 2 rows');
+    await screen.findByText('Import complete');
+    const requests = testApp.server.listRequests('post', '/imports/{collection}');
+    expect(requests.map(({ query }) => query.dryRun)).toEqual([true, false]);
+  });
+
+  it('offers no import while a row has an error', async () => {
+    const errors = [{ row: 4, column: 'Type', value: 'robot', message: 'Enter Person or Company.' }];
+    await previewFile({ createdCount: 2, errorCount: 1, errors });
+    await screen.findByText('Row 4 · Type');
+    expect(screen.queryByRole('button', { name: 'Import 2 rows' })).toBeNull();
+  });
+
+  it('keeps the preview when saving has no connection', async () => {
+    await previewFile({ createdCount: 2 });
+    await screen.findByRole('button', { name: 'Import 2 rows' });
+    await setOffline(true);
+    await pressButton('Import 2 rows');
+    await screen.findByText('Connection required');
+    expect(screen.getByRole('button', { name: 'Import 2 rows' })).toBeEnabled();
+  });
+
+  it('refuses a file over 10 MB on the phone', async () => {
+    await previewFile({}, 'x'.repeat(MAX_FILE_BYTES + 1));
+    expect(await screen.findByText('This file is larger than the 10 MB limit.')).toBeOnTheScreen();
+  });
+});
