@@ -97,7 +97,7 @@ export function DirectoryScreen() {
             onChange={setSearchText}
             placeholder={tab === 'employees' ? 'Name, team or phone' : DIRECTORY_SEARCH_PLACEHOLDER}
           />
-          <FilterChips label="Directory" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+          <FilterChips<DirectoryTab> label="Directory" options={TAB_OPTIONS} value={tab} onChange={setTab} />
           {isArchived && (
             <Notice icon="archive" action={{ label: 'Show current', onPress: () => setIsArchived(false) }}>
               Showing {archivedName}

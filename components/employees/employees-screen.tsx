@@ -48,7 +48,12 @@ export function EmployeesScreen() {
       header={
         <>
           <SearchBar value={searchText} onChange={setSearchText} placeholder="Name, team or phone" />
-          <SegmentSelector label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+          <SegmentSelector
+            label="Status"
+            options={STATUS_OPTIONS}
+            value={status}
+            onChange={(value) => setStatus(value)}
+          />
         </>
       }
     />

@@ -89,6 +89,11 @@ describe('a workbook', () => {
     ]);
   });
 
+  it('is rejected with more than 50,000 rows', async () => {
+    const workbook = await createWorkbook({ Sheet1: Array.from({ length: 51_000 }, (_, index) => [index]) });
+    expect((await importFile(admin, 'clients', workbook)).body.message).toMatch(/more than 50,000 rows/);
+  });
+
   it('is rejected when two sheets could be meant', async () => {
     const workbook = await createWorkbook({ North: [HEADER, ROW], South: [HEADER, ROW] });
     expect((await importFile(admin, 'clients', workbook)).body.message).toMatch(/“North”, “South”/);

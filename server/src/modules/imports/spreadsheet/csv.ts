@@ -2,9 +2,8 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { findHeader } from './header.ts';
 import {
   HEADER_SEARCH_ROW_COUNT,
-  MAX_ROW_COUNT,
   SpreadsheetError,
-  TOO_MANY_ROWS_MESSAGE,
+  assertRowCountWithinLimit,
   hasFilledCell,
   type SourceRow,
   type TableLayout,
@@ -55,7 +54,7 @@ function parseRows(text: string, delimiter: string | undefined): { rows: SourceR
       on_record(cells, { empty_lines: emptyLineCount }) {
         recordCount++;
         if (hasFilledCell(cells)) rows.push({ rowNumber: recordCount + emptyLineCount, cells });
-        if (rows.length > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw new SpreadsheetError(TOO_MANY_ROWS_MESSAGE);
+        assertRowCountWithinLimit(rows.length - HEADER_SEARCH_ROW_COUNT);
         return null;
       },
     });

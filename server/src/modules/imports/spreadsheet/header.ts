@@ -1,8 +1,7 @@
 import {
   HEADER_SEARCH_ROW_COUNT,
-  MAX_ROW_COUNT,
   SpreadsheetError,
-  TOO_MANY_ROWS_MESSAGE,
+  assertRowCountWithinLimit,
   hasFilledCell,
   normalizeLabel,
   toCellText,
@@ -37,7 +36,7 @@ export function buildTable(sourceRows: SourceRow[], layout: TableLayout, format:
     columns.every(({ index, label }) => toCellText(cells[index]) === label);
   const dataRows = sourceRows.filter((row) => row.rowNumber > header.rowNumber && !isRepeatedHeader(row));
   if (dataRows.length === 0) throw new SpreadsheetError('This file has no rows below its column names.');
-  if (dataRows.length > MAX_ROW_COUNT) throw new SpreadsheetError(TOO_MANY_ROWS_MESSAGE);
+  assertRowCountWithinLimit(dataRows.length);
 
   return {
     rows: dataRows.map(({ rowNumber, cells }) => ({

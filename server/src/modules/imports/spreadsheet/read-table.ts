@@ -3,7 +3,7 @@ import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { createFieldError } from '../../../http/errors.ts';
-import type { Table } from './table.ts';
+import { TOO_MUCH_DATA_MESSAGE, type Table } from './table.ts';
 import type { WorkerInput, WorkerOutput } from './worker.ts';
 
 // The extension is .ts in the sources and .js in the build.
@@ -27,7 +27,7 @@ async function runWorker(workerData: WorkerInput): Promise<WorkerOutput> {
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     if (code !== 'ABORT_ERR' && code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-    return { errorMessage: 'This file holds too much data to read. Split it into smaller files.' };
+    return { errorMessage: TOO_MUCH_DATA_MESSAGE };
   } finally {
     await worker.terminate();
   }

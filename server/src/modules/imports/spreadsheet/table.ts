@@ -1,7 +1,7 @@
-export const MAX_ROW_COUNT = 50_000;
+const MAX_ROW_COUNT = 50_000;
 /** How many filled rows are searched for the header. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
-export const TOO_MANY_ROWS_MESSAGE = 'This file has more than 50,000 rows. Split it into smaller files.';
+export const TOO_MUCH_DATA_MESSAGE = 'This file holds too much data to read. Split it into smaller files.';
 
 /** The file cannot be read as a table. Users see `message`. */
 export class SpreadsheetError extends Error {}
@@ -48,6 +48,12 @@ export function toCellText(cell: unknown): string {
     .trim()
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[\d+=@-])/, '');
+}
+
+export function assertRowCountWithinLimit(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new SpreadsheetError('This file has more than 50,000 rows. Split it into smaller files.');
+  }
 }
 
 export function hasFilledCell(cells: unknown[]): boolean {

@@ -1,6 +1,18 @@
+import { unzipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { findHeader } from './header.ts';
-import { SpreadsheetError, hasFilledCell, normalizeLabel, type SourceRow, type TableLayout } from './table.ts';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  SpreadsheetError,
+  TOO_MUCH_DATA_MESSAGE,
+  assertRowCountWithinLimit,
+  hasFilledCell,
+  normalizeLabel,
+  type SourceRow,
+  type TableLayout,
+} from './table.ts';
+
+const MAX_UNZIPPED_BYTES = 200 * 1024 * 1024;
 
 /** The rows of the sheet named after the layout, or else of the only sheet that has its key columns. */
 export async function readWorkbookRows(content: Buffer, layout: TableLayout): Promise<SourceRow[]> {
@@ -19,8 +31,24 @@ export async function readWorkbookRows(content: Buffer, layout: TableLayout): Pr
 
 async function readSheets(content: Buffer) {
   try {
+    assertSheetsWithinLimit(content);
     return await readExcelFile(content);
-  } catch {
+  } catch (error) {
+    if (error instanceof SpreadsheetError) throw error;
     throw new SpreadsheetError('This workbook could not be read. Save it again as “Excel Workbook (.xlsx)”.');
+  }
+}
+
+/** Counts the filled rows in the raw XML, which takes a small part of the time that parsing it would. */
+function assertSheetsWithinLimit(content: Buffer): void {
+  const sheetFiles = unzipSync(content, {
+    filter({ name, originalSize }) {
+      if (originalSize > MAX_UNZIPPED_BYTES) throw new SpreadsheetError(TOO_MUCH_DATA_MESSAGE);
+      return /^xl\/worksheets\/[^/]+\.xml$/.test(name);
+    },
+  });
+  for (const bytes of Object.values(sheetFiles)) {
+    const rows = new TextDecoder().decode(bytes).split('</row>');
+    assertRowCountWithinLimit(rows.filter((row) => /<v>[^<]|<is>/.test(row)).length - HEADER_SEARCH_ROW_COUNT);
   }
 }
