@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
 import { joinDetails } from '@/lib/text';
@@ -9,11 +10,14 @@ import { StatusTag } from '../ui/status-tag';
 
 interface JobListItemProps extends Pick<ListItemProps, 'onPress' | 'trailing'> {
   job: Schemas['Job'];
+  /** The list already names the day on which the job starts. */
+  isUnderDayLabel?: boolean;
 }
 
 /** A row of a ListSection or a grouped list. By default it opens Job detail. */
-export function JobListItem({ job, ...props }: JobListItemProps) {
-  const { formatInstantRange } = useFormatters();
+export function JobListItem({ job, isUnderDayLabel, ...props }: JobListItemProps) {
+  const { formatInstant, formatInstantTime, formatInstantRange } = useFormatters();
+  const period = formatInstantRange(job.start, job.end);
   return (
     <ListItem
       label={job.title}
@@ -21,10 +25,10 @@ export function JobListItem({ job, ...props }: JobListItemProps) {
       onPress={() => router.push(`/jobs/${job.id}`)}
       {...props}
     >
-      <Row canWrap style={{ marginTop: 2 }}>
+      <Row canWrap style={{ marginTop: SPACING.xs }}>
         <StatusTag status={job.status} />
         <AppText variant="detail" color="secondaryText">
-          {formatInstantRange(job.start, job.end)}
+          {isUnderDayLabel ? period.replace(formatInstant(job.start), formatInstantTime(job.start)) : period}
         </AppText>
         {job.status === 'planned' && job.assignees.length === 0 && <StatusTag label="No crew" tone="warning" />}
       </Row>

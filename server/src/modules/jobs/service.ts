@@ -63,10 +63,11 @@ function editJob(outerContext: RequestContext, id: string, getChanges: (job: Job
     const { title, notes, assigneeIds, start = previousJob.start, end = previousJob.end } = changes;
     assertValidPeriod({ start, end });
     const site = await resolveJobSite(context, previousJob, changes);
+    const hasNewClient = changes.clientId !== undefined || site.clientId !== null;
 
     await context.database
       .updateTable('jobs')
-      .set({ ...site, title, notes, startAt: start, endAt: end, ...(site.clientId && { unlistedClientName: null }) })
+      .set({ ...site, title, notes, startAt: start, endAt: end, ...(hasNewClient && { unlistedClientName: null }) })
       .where('id', '=', id)
       .execute();
     if (assigneeIds) await setAssignees(context, previousJob, assigneeIds);

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/theme';
+import { AppText } from '../ui/app-text';
+import { Card } from '../ui/card';
+import { IconTile } from '../ui/icon-tile';
+import { Column, Row } from '../ui/stack';
+import { Touchable } from '../ui/touchable';
+
+interface PlanningCardProps {
+  jobId: string;
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  details: string[];
+  children?: ReactNode;
+}
+
+/** A card whose heading opens the job, above the actions that resolve its problem. */
+export function PlanningCard({ jobId, icon, tone, title, details, children }: PlanningCardProps) {
+  return (
+    <Card>
+      <Touchable accessibilityHint="Opens the job" onPress={() => router.push(`/jobs/${jobId}`)}>
+        <Row gap="md" align="flex-start">
+          <IconTile icon={icon} tone={tone} />
+          <Column isFlexible>
+            <AppText variant="bodyStrong">{title}</AppText>
+            {details.map((detail) => (
+              <AppText key={detail} variant="detail" color="secondaryText">
+                {detail}
+              </AppText>
+            ))}
+          </Column>
+        </Row>
+      </Touchable>
+      {children}
+    </Card>
+  );
+}
