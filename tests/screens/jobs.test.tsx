@@ -1,0 +1,130 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+import { buildProfile } from '../factories/account';
+import { buildJob } from '../factories/jobs';
+import { buildCrewConflict, buildWeatherConflict } from '../factories/planning';
+import { pickDateTime, pressButton, renderApp, restartApp, setOffline, testApp, typeText } from '../support/test-app';
+
+const MANAGER = { role: 'manager' };
+const CREW_ERROR = { code: 'crew_unavailable', message: 'Léa Martin is on leave on Friday 4 June.' };
+
+function openJob(values = {}, profileValues = {}) {
+  testApp.server.addRecords('/jobs', buildJob(values));
+  return renderApp('/jobs/job-1', profileValues);
+}
+
+function openForm(url, previewValues = {}) {
+  testApp.server.addRecords('/jobs', buildJob());
+  testApp.server.setResponse('post', '/planning/preview', {
+    items: [],
+    isForecastUnknown: false,
+    blocksSaving: false,
+    ...previewValues,
+  });
+  return renderApp(url, MANAGER);
+}
+
+function openPlanning(items, jobsWithoutForecast = []) {
+  testApp.server.setResponse('get', '/planning/conflicts', { items, jobsWithoutForecast });
+  return renderApp('/planning', MANAGER);
+}
+
+describe('Job detail', () => {
+  it('shows the hazards after a restart offline', async () => {
+    await openJob({ hazards: 'Fragile skylights' });
+    await screen.findByText(/Fragile skylights/);
+    await setOffline(true);
+    await restartApp('/jobs/job-1');
+    expect(await screen.findByText(/Fragile skylights/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Open 18 Orchard Road, Lyon in maps', /q=18%20Orchard%20Road%2C%20Lyon$/],
+    ['Call Orchard Residences', /^tel:\+33465711001$/],
+  ])('opens a link for "%s"', async (buttonName, expectedUrl) => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openJob();
+    await pressButton(buttonName);
+    expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(expectedUrl));
+  });
+
+  it('shows "Connection required" for a status change offline', async () => {
+    await openJob();
+    await screen.findByText('Start job');
+    await setOffline(true);
+    await pressButton('Start job');
+    expect(await screen.findAllByText('Connection required')).not.toHaveLength(0);
+  });
+
+  it('asks before completing a job whose roof is open', async () => {
+    await openJob({ status: 'in_progress', roofOpenedAt: '2027-06-02T07:00:00.000Z', allowedActions: ['complete'] });
+    await pressButton('Mark as done');
+    await pressButton('Not yet');
+    expect(testApp.server.listRequests('post', '/jobs/{id}/complete')).toEqual([]);
+  });
+});
+
+describe('job form', () => {
+  it('is closed to a field employee', async () => {
+    await renderApp('/jobs/new');
+    expect(screen.queryByLabelText('Title')).toBeNull();
+  });
+
+  it('moves the end date with the start date', async () => {
+    await openForm('/jobs/job-1/edit');
+    await pickDateTime('Start date', '2027-06-04');
+    await pressButton('Save job');
+    const [{ body }] = testApp.server.listRequests('patch', '/jobs/{id}');
+    expect(body).toEqual({ start: '2027-06-04T06:00:00.000Z', end: '2027-06-04T14:00:00.000Z' });
+  });
+
+  it('applies the suggested day', async () => {
+    const conflict = buildWeatherConflict();
+    await openForm('/jobs/job-1/edit', { items: [conflict] });
+    await pressButton('Move to Friday');
+    await pressButton('Save job');
+    expect(testApp.server.listRequests('patch', '/jobs/{id}')).toMatchObject([
+      { body: { start: conflict.suggestion.start } },
+    ]);
+  });
+
+  it('shows a refusal and keeps the input', async () => {
+    await openForm('/jobs/job-1/edit');
+    testApp.server.setError('patch', '/jobs/{id}', 409, CREW_ERROR);
+    await typeText('Title', 'Valley');
+    await pressButton('Save job');
+    expect(await screen.findByText(CREW_ERROR.message)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Valley');
+  });
+
+  it("marks another team's leave only as unavailable in the crew picker", async () => {
+    const employee = buildProfile({ id: 'employee-2', name: 'Karim Haddad', team: 'South' });
+    const unavailability = { reason: 'undisclosed', date: '2027-06-02', otherJobTitle: null };
+    testApp.server.addRecords('/employees', employee);
+    testApp.server.setResponse('get', '/planning/availability', { items: [{ ...employee, unavailability }] });
+    await openForm('/jobs/new');
+    await pressButton('Crew');
+    expect(await screen.findByText('Unavailable')).toBeOnTheScreen();
+  });
+});
+
+describe('Planning', () => {
+  it('filters the conflicts by kind', async () => {
+    await openPlanning([buildWeatherConflict(), buildCrewConflict('leave', 'leave')]);
+    await pressButton('Crew 1', 'radio');
+    expect(screen.queryByText('Move to Friday')).toBeNull();
+  });
+
+  it('reports unknown weather when there is no conflict', async () => {
+    await openPlanning([], [buildJob()]);
+    expect(await screen.findByText('The weather is unknown for 1 job.')).toBeOnTheScreen();
+  });
+
+  it('shows why a suggested move was refused', async () => {
+    await openPlanning([buildWeatherConflict()]);
+    testApp.server.setError('post', '/jobs/{id}/reschedule', 409, CREW_ERROR);
+    await pressButton('Move to Friday');
+    expect(await screen.findByText(CREW_ERROR.message)).toBeOnTheScreen();
+  });
+});
