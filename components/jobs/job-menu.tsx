@@ -5,15 +5,13 @@ import { useOpenConversation } from '@/hooks/messages/use-conversations';
 import type { Schemas } from '@/lib/api/types';
 import { ActionMenu } from '../ui/action-menu';
 
-const MAX_CONVERSATION_TITLE_LENGTH = 100;
-
 export function JobMenu({ job }: { job: Schemas['Job'] }) {
   const employeeId = useAccount().profile.id;
   const { changeStatus } = useJobStatusChange(job);
   const openConversation = useOpenConversation();
   const memberIds = job.assigneeIds.filter((id) => id !== employeeId);
   // Without a title, two people share their direct conversation.
-  const title = memberIds.length > 1 ? [...job.title].slice(0, MAX_CONVERSATION_TITLE_LENGTH).join('') : undefined;
+  const title = memberIds.length > 1 ? job.title : undefined;
 
   return (
     <ActionMenu

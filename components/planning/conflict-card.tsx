@@ -14,6 +14,8 @@ import {
 import { joinDetails } from '@/lib/text';
 import { AppButton } from '../ui/app-button';
 import { Notice } from '../ui/notice';
+import { Row } from '../ui/stack';
+import { WeatherAttribution } from '../weather/weather-attribution';
 import { PlanningCard } from './planning-card';
 
 interface ConflictCardProps<Conflict> {
@@ -62,6 +64,9 @@ function WeatherCard({ conflict }: { conflict: Schemas['WeatherConflict'] }) {
           <AppButton variant="secondary" label="Change dates" onPress={() => router.push(`/jobs/${job.id}/edit`)} />
         </>
       )}
+      <Row justify="flex-end">
+        <WeatherAttribution />
+      </Row>
     </PlanningCard>
   );
 }

@@ -50,7 +50,7 @@ export function PlanningScreen() {
         header={
           <>
             {options.length > 1 && (
-              <FilterChips label="Kind" options={options} value={filter} onChange={setSelectedFilter} />
+              <FilterChips<Filter> label="Kind" options={options} value={filter} onChange={setSelectedFilter} />
             )}
             {unknownCount > 0 && filter !== 'unknown' && (
               <Notice icon="cloud-off" action={{ label: 'Show', onPress: () => setSelectedFilter('unknown') }}>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RequestBody, Schemas } from '../api/types';
-import { toLocalDate, toLocalTime, toInstant } from '../dates/time-zone';
+import { toInstant, toLocalDate, toLocalTime } from '../dates/time-zone';
+import { selectionSchema, toSelection } from '../directory/form-fields';
 
 type Job = Schemas['Job'];
 
@@ -20,7 +21,7 @@ export const crewFormSchema = z.object({
 export const jobFormSchema = periodValuesSchema
   .extend({
     title: z.string().trim().min(1, 'Enter a title.'),
-    property: z.object({ id: z.string(), label: z.string() }).nullable(),
+    property: selectionSchema,
     client: z.object({ id: z.string().nullable(), name: z.string() }).nullable(),
     address: z.string().trim().min(1, 'Enter an address.'),
     ...crewFormSchema.shape,
@@ -56,7 +57,7 @@ export function toFormValues(job: Job, timeZone: string): JobFormValues {
   return {
     ...toPeriodValues(job, timeZone),
     title: job.title,
-    property: job.propertyId === null ? null : { id: job.propertyId, label: job.propertyLabel ?? '' },
+    property: toSelection(job.propertyId, job.propertyLabel),
     client: job.clientName === null ? null : { id: job.clientId, name: job.clientName },
     address: job.address,
     assignees: job.assignees,
@@ -79,7 +80,7 @@ export function buildNewJobValues({ date, company, callout, property }: NewJobSo
     endDate: date,
     endTime: company.workdayEnd,
     title: '',
-    property: property ? { id: property.id, label: property.label } : null,
+    property: property ? { id: property.id, name: property.label } : null,
     client: callout ? { id: callout.clientId, name: callout.clientName } : getPropertyClient(property),
     address: callout?.address ?? property?.fullAddress ?? '',
     assignees: [],

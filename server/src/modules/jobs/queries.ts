@@ -8,7 +8,7 @@ import { toInstant, type DateRange } from '../../time/calendar.ts';
 import type { Actor } from '../employees/access.ts';
 import { selectMediaUrl } from '../media/urls.ts';
 import { listAllowedActions } from './actions.ts';
-import { isJobOnOrAfterDate, isJobWithinDates } from './periods.ts';
+import { isJobWithinDates } from './periods.ts';
 import type { Job, ListJobsQuery } from './schemas.ts';
 
 /** Rows for `toJob`. */
@@ -77,7 +77,8 @@ export async function listAssignedJobs(
 
 export async function listJobs(context: RequestContext, query: ListJobsQuery): Promise<Page<Job>> {
   const { q, limit, order = query.from ? 'asc' : 'desc' } = query;
-  const pageIds = selectPageIds(context, { ...query, order });
+  let pageIds = selectPageIds(context, { ...query, order });
+  if (query.from) pageIds = pageIds.where(await buildFromCondition(context, query.from));
   // Each search branch has its own limit, so PostgreSQL can pick an index for each; an OR reads every job.
   const matchingIds = q
     ? sql<string>`(${pageIds.where(containsSearchText(sql.ref('jobs.searchText'), q))}
@@ -95,9 +96,8 @@ export async function listJobs(context: RequestContext, query: ListJobsQuery): P
 }
 
 function selectPageIds({ database, timeZone }: Context, filter: ListJobsQuery & { order: 'asc' | 'desc' }) {
-  const { from, to, assigneeId, clientId, propertyId, status, order, cursor, limit } = filter;
+  const { to, assigneeId, clientId, propertyId, status, order, cursor, limit } = filter;
   let query = database.selectFrom('jobs').select('jobs.id');
-  if (from) query = query.where(isJobOnOrAfterDate(from, timeZone));
   if (to) query = query.where('jobs.startAt', '<', toInstant(to, '24:00', timeZone));
   if (assigneeId) query = query.where(isJobAssignedTo([assigneeId]));
   if (clientId) query = query.where('jobs.clientId', '=', clientId);
@@ -108,6 +108,19 @@ function selectPageIds({ database, timeZone }: Context, filter: ListJobsQuery & 
     .orderBy('jobs.startAt', order)
     .orderBy('jobs.id', order)
     .limit(limit + 1);
+}
+
+/** The SQL condition that a row of `jobs` overlaps `date` or a later day. */
+async function buildFromCondition({ database, timeZone }: Context, date: string) {
+  const instant = toInstant(date, '00:00', timeZone);
+  const ongoingJobs = await database
+    .selectFrom('jobs')
+    .select('startAt')
+    .where(sql<SqlBool>`tstzrange(start_at, end_at) @> ${instant}::timestamptz`)
+    .execute();
+  // A constant lower bound on start_at keeps a scan in that order from reading every past job.
+  const [earliestStart = instant] = ongoingJobs.map(({ startAt }) => startAt).sort();
+  return sql<SqlBool>`jobs.end_at > ${instant} and jobs.start_at >= ${earliestStart}`;
 }
 
 export function selectClientIdsByName({ database }: Context, searchQuery: string) {
