@@ -1,5 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createCatchUp } from '@/lib/messages/catch-up';
 import { coalesceRuns } from '@/lib/messages/coalesce';
 import { mergeMessages } from '@/lib/messages/thread';
