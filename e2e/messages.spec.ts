@@ -31,7 +31,7 @@ test('a message raises the badge, is read, and gets an answer with a read receip
 
   await sendText('Who has the van keys?');
   await expect(page.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();
-  await pressButton(page, /^Morgan Blanc, 1 unread/);
+  await pressButton(page, /^Morgan Blanc.*1 unread/);
   await expect.poll(() => employee.get('/notifications/unread-count')).toEqual({ unreadCount: 0 });
 
   await getComposer(page).fill('I do.');
@@ -51,7 +51,7 @@ test('a photo opens full screen and a file in the share sheet', async ({ page, o
   await expect(page.getByRole('button', { name: 'Remove Devis façade n°2.pdf' })).toBeVisible();
   await pressButton(page, 'Send');
 
-  const download = await receiveSharedFile(page, 'Open Devis façade n°2.pdf');
+  const download = await receiveSharedFile(page, /^Devis façade/);
   expect(download.suggestedFilename()).toBe('Devis façade n°2.pdf');
   await pressButton(page, /^Photo from/);
   await expect(page.getByRole('dialog', { name: 'Photo viewer' })).toBeVisible();
@@ -68,7 +68,7 @@ test('a group is created, renamed, extended and left', async ({ page, openAs, cr
   await pressButton(page, 'Done');
   await pressButton(page, 'Create group');
 
-  await pressButton(page, 'Van 2, group details');
+  await pressButton(page, 'Van 2 2 members');
   await pressButton(page, 'Rename group');
   await page.getByLabel('Group name').fill('Van 3');
   await pressButton(page, 'Save name');

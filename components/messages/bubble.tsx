@@ -19,12 +19,21 @@ const MIN_PHOTO_ASPECT_RATIO = 0.75;
 const MAX_PHOTO_ASPECT_RATIO = 1.8;
 const FILE_TILE_SIZE = 44;
 
+/** A bubble and what is shown under it. Consecutive messages of one sender sit closer. */
+export function BubbleRow({ isFirstOfSender, children }: { isFirstOfSender: boolean; children: ReactNode }) {
+  return (
+    <Column gap="xs" style={{ paddingTop: isFirstOfSender ? SPACING.md : SPACING.xs }}>
+      {children}
+    </Column>
+  );
+}
+
 interface BubbleProps {
   isOwn: boolean;
   /** A photo fills the bubble, and its footer lies on it. */
   isPhotoOnly?: boolean;
   senderName?: string;
-  footer: { text: string; status?: { icon: IconName; label: string } };
+  footer: { text: string; icon?: IconName; iconLabel?: string };
   children: ReactNode;
 }
 
@@ -43,9 +52,11 @@ export function Bubble({ isOwn, isPhotoOnly, senderName, footer, children }: Bub
         <AppText variant="caption" color={footerColor} isCompact>
           {footer.text}
         </AppText>
-        {footer.status && (
-          <View accessible role="img" aria-label={footer.status.label}>
-            <AppIcon name={footer.status.icon} size={15} color={footerColor} />
+        {footer.icon && (
+          <View
+            {...(footer.iconLabel !== undefined && { accessible: true, role: 'img', 'aria-label': footer.iconLabel })}
+          >
+            <AppIcon name={footer.icon} size={15} color={footerColor} />
           </View>
         )}
       </Row>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/hooks/auth/use-account';
 import { useDraft } from '@/hooks/messages/use-composer';
@@ -25,11 +25,7 @@ export function ConversationItem({ conversation }: { conversation: Conversation 
   const isUnread = unreadCount > 0;
 
   return (
-    <Touchable
-      aria-label={[identity.name, isUnread && `${unreadCount} unread`, preview.text, time].filter(Boolean).join(', ')}
-      onPress={() => showConversation(conversation)}
-      style={styles.row}
-    >
+    <Touchable onPress={() => showConversation(conversation)} style={styles.row}>
       <EmployeeAvatar employee={identity} />
       <Column isFlexible style={styles.texts}>
         <Row justify="space-between">
@@ -49,7 +45,11 @@ export function ConversationItem({ conversation }: { conversation: Conversation 
           <AppText variant="secondary" color={preview.color} numberOfLines={2}>
             {preview.text}
           </AppText>
-          <CountBadge count={unreadCount} />
+          {isUnread && (
+            <View role="img" aria-label={`${unreadCount} unread`}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
         </Row>
       </Column>
     </Touchable>

@@ -5,12 +5,11 @@ import { useFormatters } from '@/hooks/use-calendar';
 import { describeReaders } from '@/lib/messages/presentation';
 import { getReadReceipt, type Conversation, type Message } from '@/lib/messages/thread';
 import { AppText } from '../ui/app-text';
-import { Column } from '../ui/stack';
 import { Touchable } from '../ui/touchable';
-import { Bubble, BubblePhoto, BubbleText, FileSummary } from './bubble';
+import { Bubble, BubblePhoto, BubbleRow, BubbleText, FileSummary } from './bubble';
 
-const SENT_STATUS = { icon: 'done', label: 'Sent' } as const;
-const READ_STATUS = { icon: 'done-all', label: 'Read' } as const;
+const SENT_STATUS = { icon: 'done', iconLabel: 'Sent' } as const;
+const READ_STATUS = { icon: 'done-all', iconLabel: 'Read' } as const;
 
 interface MessageItemProps {
   conversation: Conversation;
@@ -29,12 +28,12 @@ export function MessageItem({ conversation, message, isFirstOfSender, isNewest, 
   const readersText = isOwn && isNewest ? describeReaders(conversation, message) : null;
 
   return (
-    <Column gap="xs" style={{ paddingTop: isFirstOfSender ? SPACING.md : SPACING.xs }}>
+    <BubbleRow isFirstOfSender={isFirstOfSender}>
       <Bubble
         isOwn={isOwn}
         isPhotoOnly={kind === 'image' && text === null}
         senderName={conversation.isGroup && isFirstOfSender && !isOwn ? senderName : undefined}
-        footer={{ text: formatInstantTime(message.sentAt), status: isOwn ? status : undefined }}
+        footer={{ text: formatInstantTime(message.sentAt), ...(isOwn && status) }}
       >
         {kind === 'image' && fileUrl !== null && (
           <Touchable aria-label={`Photo from ${senderName}`} onPress={() => onOpenPhoto(id)}>
@@ -53,7 +52,7 @@ export function MessageItem({ conversation, message, isFirstOfSender, isNewest, 
           {readersText}
         </AppText>
       )}
-    </Column>
+    </BubbleRow>
   );
 }
 
@@ -62,7 +61,7 @@ function FileButton({ message, url, isOwn }: { message: Message; url: string; is
   const fileName = message.fileName ?? 'File';
   return (
     <Touchable
-      aria-label={`Open ${fileName}`}
+      accessibilityHint="Opens the file in the share sheet"
       aria-busy={sharing.isPending}
       disabled={sharing.isPending}
       onPress={() => sharing.run({ url, fileName, mimeType: message.fileContentType ?? 'application/octet-stream' })}

@@ -59,7 +59,7 @@ export function MessageList({ conversation, messages, pagination }: MessageListP
       case 'unread':
         return <UnreadSeparator />;
       case 'outgoing':
-        return <OutgoingMessageItem message={row.message} />;
+        return <OutgoingMessageItem message={row.message} isFirstOfSender={row.isFirstOfSender} />;
       case 'message':
         return (
           <MessageItem

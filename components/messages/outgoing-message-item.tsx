@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { discardMessage, retryMessage, useUploadProgress } from '@/hooks/messages/use-outgoing-messages';
 import type { Attachment, OutgoingMessage } from '@/lib/messages/outbox-state';
@@ -7,24 +7,33 @@ import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 import { ProgressBar } from '../ui/progress-bar';
 import { Column, Row } from '../ui/stack';
-import { Bubble, BubblePhoto, BubbleText, FileSummary } from './bubble';
+import { Bubble, BubblePhoto, BubbleRow, BubbleText, FileSummary } from './bubble';
+
+const SENDING_FOOTER = { text: 'Sending…', icon: 'schedule' } as const;
+const FAILED_FOOTER = { text: 'Not sent', icon: 'error' } as const;
+
+interface OutgoingMessageItemProps {
+  message: OutgoingMessage;
+  isFirstOfSender: boolean;
+}
 
 /** A message that the server has not confirmed: sending, or failed. */
-export function OutgoingMessageItem({ message: { id, text, attachment, errorMessage } }: { message: OutgoingMessage }) {
+export function OutgoingMessageItem({ message, isFirstOfSender }: OutgoingMessageItemProps) {
+  const { id, text, attachment, errorMessage } = message;
   const hasFailed = errorMessage !== undefined;
   return (
-    <Column gap="xs" style={styles.item}>
+    <BubbleRow isFirstOfSender={isFirstOfSender}>
       <Bubble
         isOwn
         isPhotoOnly={attachment?.imageSize !== undefined}
-        footer={{ text: hasFailed ? 'Not sent' : 'Sending…' }}
+        footer={hasFailed ? FAILED_FOOTER : SENDING_FOOTER}
       >
         {attachment && <AttachmentContent attachment={attachment} />}
         {text !== undefined && <BubbleText text={text} isOwn />}
       </Bubble>
       {attachment && !hasFailed && <UploadProgress attachment={attachment} />}
       {hasFailed && (
-        <Row justify="flex-end">
+        <Row justify="flex-end" style={styles.failure}>
           <AppText role="alert" variant="detailStrong" color="danger">
             {errorMessage}
           </AppText>
@@ -37,7 +46,7 @@ export function OutgoingMessageItem({ message: { id, text, attachment, errorMess
           <AppButton variant="secondary" isCompact icon="refresh" label="Retry" onPress={() => retryMessage(id)} />
         </Row>
       )}
-    </Column>
+    </BubbleRow>
   );
 }
 
@@ -47,14 +56,21 @@ function AttachmentContent({ attachment: { id, uri, imageSize, fileName, byteSiz
 }
 
 function UploadProgress({ attachment }: { attachment: Attachment }) {
+  const fraction = useUploadProgress(attachment.id);
+  if (fraction === undefined) return null;
   return (
-    <View style={styles.progress}>
-      <ProgressBar fraction={useUploadProgress(attachment.id)} label={`Uploading ${attachment.fileName}`} />
-    </View>
+    <Row style={styles.progress}>
+      <Column isFlexible>
+        <ProgressBar fraction={fraction} label={`Uploading ${attachment.fileName}`} />
+      </Column>
+      <AppText aria-hidden variant="detailStrong" color="secondaryText" isCompact>
+        {Math.round(fraction * 100)}%
+      </AppText>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { paddingTop: SPACING.xs },
-  progress: { alignSelf: 'flex-end', width: '50%' },
+  failure: { paddingBottom: SPACING.sm },
+  progress: { alignSelf: 'flex-end', width: '60%', paddingBottom: SPACING.xs },
 });

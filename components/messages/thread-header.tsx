@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useAccount } from '@/hooks/auth/use-account';
+import { createThemedStyles } from '@/hooks/use-theme';
 import { findColleague, getConversationIdentity } from '@/lib/messages/presentation';
 import type { Conversation } from '@/lib/messages/thread';
 import { formatCount } from '@/lib/text';
@@ -13,7 +13,14 @@ import { IconButton } from '../ui/icon-button';
 import { Column, Row } from '../ui/stack';
 import { Touchable } from '../ui/touchable';
 
-export function ThreadHeader({ conversation }: { conversation: Conversation }) {
+interface ThreadHeaderProps {
+  conversation: Conversation;
+  /** Replaces the subtitle. With the keyboard open, a small phone has no room for a banner. */
+  statusText?: string;
+}
+
+export function ThreadHeader({ conversation, statusText }: ThreadHeaderProps) {
+  const styles = useStyles();
   const employeeId = useAccount().profile.id;
   const identity = getConversationIdentity(conversation, employeeId);
   const colleague = findColleague(conversation, employeeId);
@@ -22,7 +29,7 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }) {
     <Row gap="xs" style={styles.header}>
       <IconButton icon="chevron-left" label="Back" onPress={goBack} />
       <Touchable
-        aria-label={`${identity.name}, ${colleague ? 'profile' : 'group details'}`}
+        accessibilityHint={colleague ? 'Opens their profile' : 'Opens the group details'}
         onPress={() =>
           router.push(colleague ? `/employees/${colleague.id}` : `/conversations/${conversation.id}/details`)
         }
@@ -34,7 +41,7 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }) {
             {identity.name}
           </AppText>
           <AppText variant="detail" color="secondaryText" numberOfLines={1} isCompact>
-            {colleague ? 'View profile' : formatCount(conversation.members.length, 'member')}
+            {statusText ?? (colleague ? 'View profile' : formatCount(conversation.members.length, 'member'))}
           </AppText>
         </Column>
         <AppIcon name="info-outline" size={24} color="accent" />
@@ -43,7 +50,13 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  header: { paddingLeft: SPACING.xs, paddingRight: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.gutter,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.separator,
+  },
   identity: { flex: 1, minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-});
+}));

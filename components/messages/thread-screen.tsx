@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useConversation } from '@/hooks/messages/use-conversations';
 import { useThread } from '@/hooks/messages/use-thread';
+import { useFormatters } from '@/hooks/use-calendar';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { Conversation } from '@/lib/messages/thread';
 import { getVisibleData, QueryPlaceholder } from '../screens/query-content';
 import { RecordLoader } from '../screens/record-loader';
@@ -26,24 +28,35 @@ export function ThreadScreen({ id }: { id: string }) {
 }
 
 function Thread({ conversation, thread }: { conversation: Conversation; thread: ReturnType<typeof useThread> }) {
-  const insets = useSafeAreaInsets();
+  const [insets, isOnline, { formatInstant }] = [useSafeAreaInsets(), useIsOnline(), useFormatters()];
   const messages = getVisibleData(thread);
   return (
     <ScreenBackground>
-      <ThreadHeader conversation={conversation} />
+      <ThreadHeader
+        conversation={conversation}
+        statusText={messages && !isOnline ? `Last updated: ${formatInstant(thread.dataUpdatedAt)}` : undefined}
+      />
       {/* The keyboard covers the bottom inset, so the offset takes it back. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.content}>
-        <Column style={styles.gutter}>
-          {messages ? <OfflineBanner query={thread} /> : <QueryPlaceholder query={thread} rowCount={3} />}
-        </Column>
+        {messages && isOnline && thread.error !== null && (
+          <Column style={styles.notice}>
+            <OfflineBanner query={thread} />
+          </Column>
+        )}
         <Column isFlexible>
-          {messages && <MessageList conversation={conversation} messages={messages} pagination={thread} />}
+          {messages ? (
+            <MessageList conversation={conversation} messages={messages} pagination={thread} />
+          ) : (
+            <ScrollView contentContainerStyle={styles.notice}>
+              <QueryPlaceholder query={thread} rowCount={3} />
+            </ScrollView>
+          )}
         </Column>
         <Column style={{ paddingBottom: insets.bottom }}>
           {conversation.allowedActions.includes('send') ? (
             <Composer conversationId={conversation.id} onRetryConnection={() => void thread.refetch()} />
           ) : (
-            <Column style={styles.closedNotice}>
+            <Column style={styles.notice}>
               <Notice icon="person-off">This colleague no longer works here.</Notice>
             </Column>
           )}
@@ -55,6 +68,5 @@ function Thread({ conversation, thread }: { conversation: Conversation; thread: 
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  gutter: { paddingHorizontal: SPACING.gutter },
-  closedNotice: { padding: SPACING.gutter },
+  notice: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
 });

@@ -32,7 +32,7 @@ test('group details', async ({ page, openAs, getSampleEmployee }) => {
   await expect(page.getByText(/^Read by/)).toBeVisible();
   await captureScreen(page, 'messages-thread-read');
 
-  await pressButton(page, /group details$/);
+  await pressButton(page, 'North crew 4 members');
   await captureScreen(page, 'messages-group');
 
   await pressButton(page, 'Rename group');

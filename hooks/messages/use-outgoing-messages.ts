@@ -9,8 +9,9 @@ export function useOutgoingMessages(conversationId: string) {
   );
 }
 
-export function useUploadProgress(messageId: string): number {
-  return useMessageStore((state) => state.uploadProgress[messageId] ?? 0);
+/** Undefined until the upload starts. */
+export function useUploadProgress(messageId: string): number | undefined {
+  return useMessageStore((state) => state.uploadProgress[messageId]);
 }
 
 export function retryMessage(id: string): void {

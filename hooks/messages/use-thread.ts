@@ -1,7 +1,8 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import { useMutation, type InfiniteData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import type { Page } from '@/lib/api/types';
+import { isConnectionError } from '@/lib/api/errors';
+import type { Page, RequestBody } from '@/lib/api/types';
 import { buildThread, getReadCursor, type Conversation, type Message } from '@/lib/messages/thread';
 import { shareContent } from '@/services/files';
 import { api } from '@/stores/api';
@@ -12,6 +13,8 @@ import { useActionMutation } from '../api/use-action-mutation';
 import { usePagedQuery } from '../api/use-paged-query';
 import { useAccount } from '../auth/use-account';
 import { useIsOnline } from '../use-is-online';
+
+const MAX_READ_RETRY_COUNT = 3;
 
 function getThreadKey(conversationId: string) {
   return ['messages', conversationId] as const;
@@ -49,7 +52,7 @@ function compactThread(conversationId: string): void {
   void primePersistedQuery(queryKey, { pages: [{ ...firstPage, items }], pageParams: [null] }, state.dataUpdatedAt);
 }
 
-/** Advances the read cursor while the end of the thread is on screen. A failure is retried when the connection returns. */
+/** Advances the read cursor while the end of the thread is on screen.  */
 export function useMarkRead(conversation: Conversation, messages: Message[], isEndVisible: boolean): void {
   const employeeId = useAccount().profile.id;
   const [isFocused, isOnline] = [useIsFocused(), useIsOnline()];
@@ -59,12 +62,16 @@ export function useMarkRead(conversation: Conversation, messages: Message[], isE
   const shouldMarkRead =
     isFocused && isOnline && isEndVisible && sequenceNumber > getReadCursor(conversation, employeeId);
 
+  const { mutate: markRead } = useMutation({
+    mutationFn: (body: RequestBody<'markConversationRead'>) =>
+      api.post('/conversations/{id}/read', { path: { id }, body }),
+    onSuccess: refreshConversations,
+    retry: (failureCount, error) => failureCount < MAX_READ_RETRY_COUNT && isConnectionError(error),
+  });
+
   useEffect(() => {
-    if (!shouldMarkRead) return;
-    api
-      .post('/conversations/{id}/read', { path: { id }, body: { sequenceNumber } })
-      .then(refreshConversations, () => undefined);
-  }, [id, sequenceNumber, shouldMarkRead]);
+    if (shouldMarkRead) markRead({ sequenceNumber });
+  }, [markRead, sequenceNumber, shouldMarkRead]);
 }
 
 /** Downloads the file of a message and opens it in the share sheet. */

@@ -3,7 +3,7 @@ import type { OutgoingMessage } from './outbox-state';
 import type { Message } from './thread';
 
 export type ThreadRow = { key: string } & (
-  | { type: 'outgoing'; message: OutgoingMessage }
+  | { type: 'outgoing'; message: OutgoingMessage; isFirstOfSender: boolean }
   | { type: 'message'; message: Message; isFirstOfSender: boolean }
   | { type: 'day'; date: string }
   | { type: 'unread' }
@@ -37,12 +37,18 @@ export function buildThreadRows({ messages, outgoingMessages, employeeId, readCu
       previousDate = date;
     }
     if (message === firstUnreadMessage) rows.push({ type: 'unread', key: 'unread' });
-    const previousRow = rows.at(-1);
-    const isFirstOfSender = previousRow?.type !== 'message' || previousRow.message.senderId !== message.senderId;
+    const isFirstOfSender = getSenderId(rows.at(-1), employeeId) !== message.senderId;
     rows.push({ type: 'message', key: message.id, message, isFirstOfSender });
   }
   for (const message of outgoingMessages) {
-    if (!messages.some(({ id }) => id === message.id)) rows.push({ type: 'outgoing', key: message.id, message });
+    if (messages.some(({ id }) => id === message.id)) continue;
+    const isFirstOfSender = getSenderId(rows.at(-1), employeeId) !== employeeId;
+    rows.push({ type: 'outgoing', key: message.id, message, isFirstOfSender });
   }
   return rows.reverse();
+}
+
+function getSenderId(row: ThreadRow | undefined, employeeId: string): string | undefined {
+  if (row?.type === 'outgoing') return employeeId;
+  return row?.type === 'message' ? row.message.senderId : undefined;
 }

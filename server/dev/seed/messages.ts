@@ -57,7 +57,7 @@ const CONVERSATIONS: SampleConversation[] = [
         text: 'Yes, the flashing around the roof hatch. Half a day for two.',
       },
       { from: 'sales', minutesAgo: 3 * DAY - 40, text: 'Perfect, I will send it tonight.' },
-      { from: 'foreman', minutesAgo: 3 * DAY - 42, text: '👍' },
+      { from: 'foreman', minutesAgo: 3 * DAY - 42, text: 'Good. Tell me when they sign.' },
     ],
   },
   {
