@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type LogConfig } from 'kysely';
 import pg from 'pg';
 import { ConfigurationError } from '../config.ts';
 import type { DB } from './tables.ts';
@@ -29,8 +29,8 @@ export function createPool(databaseUrl: string, onConnectionError: (error: Error
   return pool;
 }
 
-export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+export function createDatabase(pool: pg.Pool, log?: LogConfig): Database {
+  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()], log });
 }
 
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {

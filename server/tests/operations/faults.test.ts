@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import { request as sendHttpRequest } from 'node:http';
 import { expect, it, vi } from 'vitest';
@@ -90,9 +91,15 @@ it('closes sockets after a database outage, then delivers events again', async (
   proxy.setDown(false);
   expect(await closeCode).toBe(1012);
 
-  const { waitForEvent } = await openSocket(manager, server.baseUrl);
-  await server.requestAs(employee).post('/callouts').send(CALLOUT).expect(201);
-  expect(await waitForEvent('notification.new')).toMatchObject({ notification: { category: 'callout' } });
+  // As the app does, the client reconnects for as long as the server closes its socket.
+  const event = await vi.waitFor(async () => {
+    const { socket, closeCode } = await openSocket(manager, server.baseUrl);
+    const nextMessage = once(socket, 'message');
+    await server.requestAs(employee).post('/callouts').send(CALLOUT).expect(201);
+    const [data] = await Promise.race([nextMessage, closeCode.then(() => Promise.reject(new Error('Socket closed')))]);
+    return JSON.parse(data);
+  }, RECOVERY);
+  expect(event).toMatchObject({ type: 'notification.new', notification: { category: 'callout' } });
 });
 
 it('refuses only what needs SMTP, weather or storage while all three are down', async () => {

@@ -6,7 +6,13 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { CreateBucketCommand, ListObjectsV2Command, S3Client } from '@aws-sdk/client-s3';
+import {
+  CreateBucketCommand,
+  DeleteObjectCommand,
+  ListObjectsV2Command,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
 import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { createDatabaseIfMissing } from '../../dev/databases.ts';
 import { createImage } from '../factories/media.ts';
@@ -87,6 +93,13 @@ async function startSeaweedFs() {
   const endpoint = `http://127.0.0.1:${ports[0]}`;
   const client = new S3Client({ endpoint, credentials, region: 'us-east-1', forcePathStyle: true });
   await vi.waitFor(() => client.send(new CreateBucketCommand({ Bucket: 'media' })), { timeout: 90_000, interval: 500 });
+  // The gateway accepts requests before its volume server can store an object.
+  const probe = { Bucket: 'media', Key: 'probe' };
+  await vi.waitFor(() => client.send(new PutObjectCommand({ ...probe, Body: randomBytes(1_000_000) })), {
+    timeout: 90_000,
+    interval: 500,
+  });
+  await client.send(new DeleteObjectCommand(probe));
   return {
     environment: {
       S3_ENDPOINT: endpoint,
