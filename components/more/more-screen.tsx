@@ -3,6 +3,7 @@ import { useApprovalCounts } from '@/hooks/approvals/use-approvals';
 import { useAccount, useHasRole } from '@/hooks/auth/use-account';
 import { useUnsentCalloutCount } from '@/hooks/callouts/use-unsent-callouts';
 import { useMaintenanceCounts } from '@/hooks/maintenance/use-maintenance';
+import { useConflictCount } from '@/hooks/planning/use-planning';
 import { ROLE_LABELS } from '@/lib/auth/roles';
 import { joinDetails } from '@/lib/text';
 import { ScrollScreen } from '../screens/scroll-screen';
@@ -55,11 +56,12 @@ export function MoreScreen() {
 
 function ManageSection() {
   const approvalCounts = useApprovalCounts();
+  const conflictCount = useConflictCount();
   const { openIncidentCount, dueEquipmentCount } = useMaintenanceCounts();
   return (
     <ListSection title="Manage">
       <LinkItem href="/approvals" icon="fact-check" label="Approvals" badgeCount={approvalCounts?.totalCount} />
-      <LinkItem href="/planning" icon="air" label="Planning" />
+      <LinkItem href="/planning" icon="air" label="Planning" badgeCount={conflictCount} />
       <LinkItem href="/jobs" icon="roofing" label="Jobs" />
       <LinkItem href="/timesheets" icon="receipt-long" label="Timesheets" />
       <LinkItem

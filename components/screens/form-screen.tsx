@@ -12,6 +12,7 @@ import { requestConfirmation } from '@/stores/feedback-store';
 import { FormError } from '../fields/form-error';
 import { SubmitButton } from '../fields/submit-button';
 import { AppText } from '../ui/app-text';
+import type { NoticeProps } from '../ui/notice';
 import { NavigationHeader } from './navigation-header';
 import { ScreenBackground } from './screen-frame';
 
@@ -22,6 +23,8 @@ interface FormScreenProps<Values extends FieldValues, Output extends FieldValues
   isSubmitDisabled?: boolean;
   /** A line above the submit button. */
   footerNote?: string;
+  /** A link inside the message of a refused submit. */
+  errorAction?: NoticeProps['action'];
   headerRight?: ReactNode;
   /** The form saves a draft as it is typed, so leaving needs no confirmation. */
   savesDraft?: boolean;
@@ -32,7 +35,8 @@ interface FormScreenProps<Values extends FieldValues, Output extends FieldValues
 export function FormScreen<Values extends FieldValues, Output extends FieldValues>(
   props: FormScreenProps<Values, Output>,
 ) {
-  const { title, form, submitLabel, isSubmitDisabled, footerNote, headerRight, savesDraft, children } = props;
+  const { title, form, submitLabel, isSubmitDisabled, footerNote, errorAction, headerRight, savesDraft, children } =
+    props;
   const [styles, insets] = [useStyles(), useSafeAreaInsets()];
   const [footerHeight, setFooterHeight] = useState(0);
   const { isDirty, isSubmitting, isSubmitSuccessful, errors } = useFormState({ control: form.control });
@@ -55,7 +59,7 @@ export function FormScreen<Values extends FieldValues, Output extends FieldValue
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
         >
-          <FormError control={form.control} />
+          <FormError control={form.control} action={errorAction} />
           {note !== undefined && (
             <AppText variant="detail" color={hasFieldErrors ? 'danger' : 'secondaryText'} isCentered isCompact>
               {note}

@@ -4,7 +4,7 @@ import { useSessionStore } from '@/stores/session-store';
 import { NotificationBanner } from '../notifications/notification-banner';
 import { SessionEffects } from './session-effects';
 
-const FORM_ROUTE_PATTERN = /(^|\/)(new|edit)$/;
+const FORM_ROUTE_PATTERN = /(^|\/)(new|edit|company)$/;
 
 // A form slides up as a card. A native modal would cover the snackbar and the banner on iOS.
 const FORM_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;

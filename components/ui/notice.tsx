@@ -17,7 +17,7 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   danger: 'error',
 };
 
-interface NoticeProps {
+export interface NoticeProps {
   children: ReactNode;
   tone?: Tone;
   icon?: IconName;
