@@ -3,6 +3,7 @@ import { useLeaveRequestsToReview } from '@/hooks/approvals/use-approvals';
 import { useFormatters } from '@/hooks/use-calendar';
 import { formatLeaveDates, formatLeaveLength, LEAVE_TYPE_LABELS, type LeaveRequestDetail } from '@/lib/leave/leave';
 import { joinDetails } from '@/lib/text';
+import { invalidateResources } from '@/stores/query-client';
 import { LeaveActions } from '../leave/leave-actions';
 import { LeaveImpactSummary } from '../leave/leave-impact';
 import { QueryList, type QueryListProps } from '../screens/query-list';
@@ -17,7 +18,8 @@ export function LeaveApprovalList(props: Pick<QueryListProps<LeaveRequestDetail>
   return (
     <QueryList
       {...props}
-      query={useLeaveRequestsToReview()}
+      // A pull also refreshes the counts.
+      query={{ ...useLeaveRequestsToReview(), refetch: () => invalidateResources('approvals') }}
       layout="cards"
       empty={{
         icon: 'task-alt',
@@ -53,7 +55,7 @@ function LeaveApprovalCard({ request }: { request: LeaveRequestDetail }) {
         </AppText>
       )}
       {request.impact && <LeaveImpactSummary impact={request.impact} />}
-      <LeaveActions request={request} />
+      <LeaveActions request={request} isCompact />
     </Card>
   );
 }

@@ -39,6 +39,7 @@ function TimeEntryForm({ entryId, defaultValues }: { entryId?: string; defaultVa
     defaultValues,
     async onSubmit(values) {
       await saveEntry(values);
+      if (entryId) deleteDraft(defaultValues.date);
       deleteDraft(values.date);
       router.dismissTo({ pathname: '/hours', params: { date: values.date } });
     },

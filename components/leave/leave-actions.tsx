@@ -8,7 +8,7 @@ import { AppButton } from '../ui/app-button';
 import { Row } from '../ui/stack';
 
 /** The buttons for a request's `allowedActions`. */
-export function LeaveActions({ request }: { request: LeaveRequest }) {
+export function LeaveActions({ request, isCompact }: { request: LeaveRequest; isCompact?: boolean }) {
   const { id, status, employeeName, allowedActions } = request;
   const dates = formatLeaveDates(request, useFormatters());
   const { approve, reject, cancel } = useLeaveActions(id);
@@ -33,8 +33,21 @@ export function LeaveActions({ request }: { request: LeaveRequest }) {
     <>
       {allowedActions.includes('approve') && (
         <Row>
-          <AppButton variant="secondary" isFlexible label="Reject" onPress={() => setOpenSheet('reject')} />
-          <AppButton isFlexible icon="check" label="Approve" isLoading={approve.isPending} onPress={approve.run} />
+          <AppButton
+            variant="secondary"
+            isFlexible
+            isCompact={isCompact}
+            label="Reject"
+            onPress={() => setOpenSheet('reject')}
+          />
+          <AppButton
+            isFlexible
+            isCompact={isCompact}
+            icon="check"
+            label="Approve"
+            isLoading={approve.isPending}
+            onPress={approve.run}
+          />
         </Row>
       )}
       {allowedActions.includes('cancel') && (

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { IconName } from '@/constants/icons';
-import { useFormatters } from '@/hooks/use-calendar';
+import { useFormatters, useTimeZone } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
+import { toLocalDate } from '@/lib/dates/time-zone';
 import { describeLeave, formatLeaveDates } from '@/lib/leave/leave';
 import { formatCount, joinDetails } from '@/lib/text';
 import { AppText } from '../ui/app-text';
@@ -20,7 +21,7 @@ interface LeaveImpactProps {
 
 /** The first few absences and jobs, for a card in the inbox. */
 export function LeaveImpactSummary({ impact: { absences, jobs } }: LeaveImpactProps) {
-  const formatters = useFormatters();
+  const [formatters, timeZone] = [useFormatters(), useTimeZone()];
   if (absences.length === 0 && jobs.length === 0) {
     return <Notice tone="success">Nobody else is away, and no job is affected.</Notice>;
   }
@@ -28,7 +29,7 @@ export function LeaveImpactSummary({ impact: { absences, jobs } }: LeaveImpactPr
     <Column gap="sm">
       <ImpactNotice
         icon="groups"
-        title={`${formatCount(absences.length, 'other absence')} on the team`}
+        title="Also away"
         lines={absences.map((absence) =>
           joinDetails(
             absence.employeeName,
@@ -40,7 +41,9 @@ export function LeaveImpactSummary({ impact: { absences, jobs } }: LeaveImpactPr
       <ImpactNotice
         icon="roofing"
         title={`Affects ${formatCount(jobs.length, 'job')}`}
-        lines={jobs.map(({ title, start }) => joinDetails(title, formatters.formatInstant(start)))}
+        lines={jobs.map(({ title, start }) =>
+          joinDetails(title, formatters.formatDate(toLocalDate(start, timeZone), 'short')),
+        )}
       />
     </Column>
   );

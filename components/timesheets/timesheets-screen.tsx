@@ -15,7 +15,7 @@ import { FilterChips } from '../ui/filter-chips';
 import { toOptions } from '../ui/options';
 import { TimesheetCard } from './timesheet-card';
 
-const FILTER_LABELS = { all: 'All', missing: 'Days missing', complete: 'Complete', approved: 'Approved' };
+const FILTER_LABELS = { all: 'All', missing: 'Missing hours', complete: 'Complete', approved: 'Approved' };
 
 type Filter = keyof typeof FILTER_LABELS;
 

@@ -1,46 +1,58 @@
+import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
-import { toLocalTime } from '@/lib/dates/time-zone';
-import { endShift, splitAtMidnight, startShift } from '@/lib/hours/drafts';
-import { timeEntryFormSchema, toShift, type Shift } from '@/lib/hours/shift';
+import { toLocalDate, toLocalTime } from '@/lib/dates/time-zone';
+import { endShift, splitAtMidnight, startShift, type HoursDraft } from '@/lib/hours/drafts';
+import { getDefaultShift, timeEntryFormSchema, type Shift } from '@/lib/hours/shift';
+import { useAccount } from '../auth/use-account';
 import { useAppForm } from '../forms/use-app-form';
-import { useTimeZone } from '../use-calendar';
 import { useHoursDrafts } from './use-hours-drafts';
-import { useSaveTimeEntry } from './use-time-entries';
+import { useSaveDraftEntry } from './use-time-entries';
 
-/** The form of one day. Every change is written to the day's draft, and the form shows the draft or else `defaultShift`. */
-export function useDayForm(date: string, defaultShift: Shift) {
-  const timeZone = useTimeZone();
+export type DayFormState = ReturnType<typeof useDayForm>;
+
+/** The form of `date`. Every change is written to the day's draft, and the form shows that draft or else `lastEntry`. */
+export function useDayForm(date: string, lastEntry: Shift | null | undefined) {
+  const { company } = useAccount();
   const { drafts, saveDrafts, deleteDraft } = useHoursDrafts();
-  const saveEntry = useSaveTimeEntry();
+  const saveEntry = useSaveDraftEntry();
   const draft = drafts[date];
-  const shift = toShift(draft ?? defaultShift);
+  const shift = draft ?? { ...getDefaultShift(lastEntry, company), isClocked: false };
+  const { start, end, breakMinutes } = shift;
 
-  function changeShift(changes: Partial<Shift>): void {
-    saveDrafts({ [date]: { ...shift, ...changes, isClocked: draft?.isClocked ?? false } });
+  function changeDraft(changes: Partial<HoursDraft>): void {
+    saveDrafts({ [date]: { ...shift, ...changes } });
   }
 
   const form = useAppForm({
     schema: timeEntryFormSchema,
-    defaultValues: { date, ...shift },
+    defaultValues: { date, start, end, breakMinutes },
     async onSubmit(values) {
-      // Default values become a draft too, so that a failed save is not forgotten.
-      changeShift(toShift(values));
-      await saveEntry(values);
+      const entryId = draft?.entryId ?? randomUUID();
+      // This also turns untouched default values into a draft, so that a failed save is not forgotten.
+      changeDraft({ entryId });
+      await saveEntry({ ...values, id: entryId });
       deleteDraft(date);
     },
   });
-
   const { reset } = form;
-  const { start, end, breakMinutes } = shift;
   useEffect(() => reset({ date, start, end, breakMinutes }), [reset, date, start, end, breakMinutes]);
 
-  const getCurrentTime = () => toLocalTime(Date.now(), timeZone);
-  return {
-    form,
-    draft,
-    changeShift,
-    startNow: () => saveDrafts({ [date]: startShift(shift, getCurrentTime()) }),
-    endNow: () => saveDrafts({ [date]: endShift(shift, getCurrentTime()) }),
-    endAfterMidnight: () => saveDrafts(splitAtMidnight(date, shift, getCurrentTime())),
-  };
+  function startNow(): void {
+    const now = readClock(company.timeZone);
+    saveDrafts({ [now.date]: startShift(shift, now.time) });
+  }
+
+  function endNow(): void {
+    const now = readClock(company.timeZone);
+    saveDrafts(now.date === date ? { [date]: endShift(shift, now.time) } : splitAtMidnight(date, shift, now.time));
+  }
+
+  const splitShift = () => saveDrafts(splitAtMidnight(date, shift, end));
+  return { date, form, draft, changeDraft, startNow, endNow, splitShift };
+}
+
+/** The clock store may lag by 30 seconds, which at midnight would be the wrong date. */
+function readClock(timeZone: string): { date: string; time: string } {
+  const now = Date.now();
+  return { date: toLocalDate(now, timeZone), time: toLocalTime(now, timeZone) };
 }

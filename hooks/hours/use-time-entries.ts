@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { getWeekRange } from '@/lib/dates/calendar';
-import type { TimeEntryValues } from '@/lib/hours/shift';
+import { isSameShift, type TimeEntryValues } from '@/lib/hours/shift';
 import { replaceEntry, type OwnTimesheet, type TimeEntry } from '@/lib/hours/timesheet';
 import { api } from '@/stores/api';
 import { persistQuery, queryClient } from '@/stores/query-client';
@@ -8,6 +8,7 @@ import { useActionMutation } from '../api/use-action-mutation';
 import { useSaveRecord } from '../api/use-save-record';
 
 const OWN_TIMESHEET_KEY = ['timesheets', 'own'] as const;
+const SAVED_MESSAGE = 'Hours saved';
 
 /** The signed-in employee's week that contains `date`. */
 export function useOwnTimesheet(date: string) {
@@ -23,11 +24,23 @@ export function useSaveTimeEntry(existingId?: string) {
   return useSaveRecord({
     resource: 'timeEntries',
     existingId,
-    create: async (id, values: TimeEntryValues) =>
-      cacheEntry(id, await api.post('/time-entries', { body: { ...values, id } })),
-    update: async (id, values) => cacheEntry(id, await api.patch('/time-entries/{id}', { path: { id }, body: values })),
-    successMessage: 'Hours saved',
+    create: createEntry,
+    update: updateEntry,
+    successMessage: SAVED_MESSAGE,
   });
+}
+
+/** Like `useSaveTimeEntry`, for a draft, which stores its own `id`. */
+export function useSaveDraftEntry() {
+  return useActionMutation({
+    resource: 'timeEntries',
+    async mutationFn({ id, ...values }: TimeEntryValues & { id: string }) {
+      const storedEntry = await createEntry(id, values);
+      // After a lost response, the create is a replay that returns the values of the earlier attempt.
+      if (!isSameShift(storedEntry, values)) await updateEntry(id, values);
+    },
+    successMessage: SAVED_MESSAGE,
+  }).mutateAsync;
 }
 
 export function useDeleteTimeEntry() {
@@ -39,6 +52,18 @@ export function useDeleteTimeEntry() {
     },
     successMessage: 'Hours deleted',
   });
+}
+
+async function createEntry(id: string, values: TimeEntryValues): Promise<TimeEntry> {
+  const entry = await api.post('/time-entries', { body: { ...values, id } });
+  cacheEntry(id, entry);
+  return entry;
+}
+
+async function updateEntry(id: string, values: TimeEntryValues): Promise<TimeEntry> {
+  const entry = await api.patch('/time-entries/{id}', { path: { id }, body: values });
+  cacheEntry(id, entry);
+  return entry;
 }
 
 /** Shows a write at once, because the refetch that follows may be slow or fail. */

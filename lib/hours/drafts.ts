@@ -8,6 +8,8 @@ const draftSchema = z.object({
   breakMinutes: z.number(),
   /** "Start now" or "End now" recorded one of the times. */
   isClocked: z.boolean(),
+  /** Set by the first attempt to save, so that a retry is a replay even after a restart. */
+  entryId: z.string().optional(),
 });
 
 export const draftsSchema = z.record(z.iso.date(), draftSchema);
@@ -19,6 +21,11 @@ export type HoursDrafts = Record<string, HoursDraft>;
 
 export function isRunning(draft: HoursDraft | undefined): boolean {
   return draft?.end === '';
+}
+
+/** True for a shift that is still running after its day, or whose end precedes its start. */
+export function hasCrossedMidnight(date: string, draft: HoursDraft | undefined, today: string): boolean {
+  return draft !== undefined && date < today && (isRunning(draft) || draft.end < draft.start);
 }
 
 export function startShift(shift: Shift, time: string): HoursDraft {

@@ -129,6 +129,27 @@ describe('the hours draft', () => {
     await expectText('3.00 h');
   });
 
+  it('splits a night shift at the picked end time', async () => {
+    await openHours({}, '/hours?date=2027-05-31');
+    await pickDateTime('Start', '21:00');
+    await pickDateTime('End', '05:00');
+    await pressButton('Split at midnight');
+    await expectText('Hours for Tue 1 Jun are not saved yet.');
+  });
+
+  it('edits its own entry when the times changed after a lost response', async () => {
+    await openHours();
+    testApp.server.setError('post', '/time-entries', 503);
+    await pressButton('Save hours');
+    const [{ body }] = testApp.server.listRequests('post', '/time-entries');
+    testApp.server.addRecords('/time-entries', buildTimeEntry(body));
+    testApp.server.clearResponse('post', '/time-entries');
+    await restartApp('/hours');
+    await pickDateTime('End', '18:00');
+    await pressButton('Save hours');
+    expect(testApp.server.getRecords('/time-entries')).toMatchObject([{ id: body.id, end: '18:00' }]);
+  });
+
   it('is deleted when the server has the same times', async () => {
     await openHours({ lastEntry: buildTimeEntry() });
     await screen.findByText('Same as yesterday');

@@ -4,20 +4,15 @@ import { useFormatters, useToday } from '@/hooks/use-calendar';
 import { findDay, type OwnTimesheet } from '@/lib/hours/timesheet';
 import { SectionLabel } from '../ui/list-section';
 import { Notice } from '../ui/notice';
-import { DayForm } from './day-form';
 import { LeaveNotice } from './leave-notice';
 import { SavedEntry } from './saved-entry';
 
-/** The selected day: its form, its saved entry, or why it takes no hours. */
-export function DaySection({ date, timesheet }: { date: string; timesheet: OwnTimesheet | undefined }) {
+/** A day without a form: its saved entry, and why it takes no hours. */
+export function DaySummary({ date, timesheet }: { date: string; timesheet: OwnTimesheet | undefined }) {
   const [today, { formatDate }, { formatShiftTimes }] = [useToday(), useFormatters(), useHoursFormatters()];
   const { drafts, discardDraft } = useHoursDrafts();
   const draft = drafts[date];
   const { entry, leave, lockReason } = findDay(timesheet, date) ?? {};
-  const isEditable = !lockReason && date <= today;
-
-  // A draft keeps its form even when the day has an entry, so that the conflict is resolved by its author.
-  if (isEditable && (draft || !entry)) return <DayForm date={date} timesheet={timesheet} />;
 
   return (
     <>
@@ -37,7 +32,7 @@ export function DaySection({ date, timesheet }: { date: string; timesheet: OwnTi
           Your draft ({formatShiftTimes(draft)}) was not saved. Give these times to your manager.
         </Notice>
       )}
-      {entry && <SavedEntry entry={entry} isEditable={isEditable} />}
+      {entry && <SavedEntry entry={entry} isEditable={!lockReason} />}
     </>
   );
 }
