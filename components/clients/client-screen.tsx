@@ -18,26 +18,13 @@ import { ListSection } from '../ui/list-section';
 import { CLIENT_TYPE_LABELS, ClientTile } from './client-list-item';
 
 export function ClientScreen({ id }: { id: string }) {
-  const isAdmin = useHasRole('admin');
   return (
     <DetailScreen
       query={useClient(id)}
       relatedResources={['properties', 'jobs', 'callouts', 'appointments', 'callLogs']}
       getChrome={(client) => ({
         headerRight: (
-          <RecordMenu
-            resource="clients"
-            record={client}
-            name={client.name}
-            editHref={`/clients/${id}/edit`}
-            extraActions={[
-              isAdmin && {
-                label: 'Add a property',
-                icon: 'add-home',
-                onPress: () => router.push(`/properties/new?clientId=${id}`),
-              },
-            ]}
-          />
+          <RecordMenu resource="clients" record={client} name={client.name} editHref={`/clients/${id}/edit`} />
         ),
       })}
     >
@@ -49,6 +36,7 @@ export function ClientScreen({ id }: { id: string }) {
 function ClientProfile({ client }: { client: Schemas['Client'] }) {
   const { id, name, phone, email, legalEntityId, legalEntityName } = client;
   const propertiesQuery = useProperties({ clientId: id });
+  const canAddProperty = useHasRole('admin') && !client.archived;
   const callClient = useClientCall();
   const handleCall = () => phone && callClient({ id, name, phone });
   return (
@@ -69,7 +57,9 @@ function ClientProfile({ client }: { client: Schemas['Client'] }) {
       <RelatedSection
         title="Properties"
         query={propertiesQuery}
-        emptyText="No properties yet"
+        addAction={
+          canAddProperty && { label: 'Add a property', onPress: () => router.push(`/properties/new?clientId=${id}`) }
+        }
         renderItem={(property) => <PropertyListItem property={property} />}
       />
       <WorkHistory filter={{ clientId: id }} />

@@ -1,25 +1,38 @@
-import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '@/constants/theme';
 import { composeEmail } from '@/services/links';
-import { AppButton } from '../ui/app-button';
+import { AppButton, type AppButtonProps } from '../ui/app-button';
 import { Row } from '../ui/stack';
 
 interface ContactButtonsProps {
   phone: string | null;
   email: string | null;
   onCall(): void;
-  /** Another button, between Call and E-mail. */
-  children?: ReactNode;
+  messageAction?: Pick<AppButtonProps, 'onPress' | 'isLoading'>;
 }
 
-export function ContactButtons({ phone, email, onCall, children }: ContactButtonsProps) {
-  if (!phone && !email && !children) return null;
+export function ContactButtons({ phone, email, onCall, messageAction }: ContactButtonsProps) {
+  if (!phone && !email && !messageAction) return null;
+  const tileProps = { isCompact: true, style: styles.tile };
   return (
-    <Row canWrap>
-      {phone ? <AppButton label="Call" icon="call" isFlexible onPress={onCall} /> : null}
-      {children}
+    <Row align="stretch" canWrap>
+      {phone ? <AppButton {...tileProps} label="Call" icon="call" onPress={onCall} /> : null}
+      {messageAction && (
+        <AppButton {...tileProps} {...messageAction} label="Message" icon="chat-bubble" variant="secondary" />
+      )}
       {email ? (
-        <AppButton label="E-mail" icon="mail" variant="secondary" isFlexible onPress={() => void composeEmail(email)} />
+        <AppButton
+          {...tileProps}
+          label="E-mail"
+          icon="mail"
+          variant="secondary"
+          onPress={() => void composeEmail(email)}
+        />
       ) : null}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minWidth: 88, flexDirection: 'column', gap: 2, paddingHorizontal: SPACING.sm },
+});

@@ -4,6 +4,7 @@ import { AppText } from '../ui/app-text';
 import { Column, Row } from '../ui/stack';
 
 export const PROFILE_TILE_SIZE = 64;
+const LONG_TITLE_LENGTH = 24;
 
 interface ProfileHeaderProps {
   /** An avatar or an IconTile. */
@@ -17,7 +18,7 @@ export function ProfileHeader({ leading, title, subtitle }: ProfileHeaderProps) 
     <Row gap="lg" style={{ marginVertical: SPACING.xs }}>
       {leading}
       <Column isFlexible>
-        <AppText role="heading" variant="screenTitle" isCompact>
+        <AppText role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'cardTitle' : 'screenTitle'} isCompact>
           {title}
         </AppText>
         <AppText variant="secondary" color="secondaryText">

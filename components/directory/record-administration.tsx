@@ -9,26 +9,22 @@ interface RecordMenuProps {
   record: { id: string; archived: boolean };
   name: string;
   editHref: Href;
-  extraActions?: (MenuAction | false)[];
 }
 
 /** Edit, archive and restore, for administrators. */
-export function RecordMenu({ resource, record, name, editHref, extraActions = [] }: RecordMenuProps) {
+export function RecordMenu({ resource, record, name, editHref }: RecordMenuProps) {
   const isAdmin = useHasRole('admin');
   const { archiveRecord, restoreRecord } = useArchiveActions(resource, record.id);
-  const actions: RecordMenuProps['extraActions'] = [
-    isAdmin && { label: 'Edit', icon: 'edit', onPress: () => router.push(editHref) },
-    ...(record.archived ? [] : extraActions),
-    isAdmin && record.archived && { label: 'Restore', icon: 'unarchive', onPress: restoreRecord },
-    isAdmin &&
-      !record.archived && {
-        label: 'Archive',
-        icon: 'archive',
-        isDestructive: true,
-        onPress: () => void archiveRecord(name),
-      },
-  ];
-  return <ActionMenu title={name} actions={actions} />;
+  if (!isAdmin) return null;
+  const archiveAction: MenuAction = record.archived
+    ? { label: 'Restore', icon: 'unarchive', onPress: restoreRecord }
+    : { label: 'Archive', icon: 'archive', isDestructive: true, onPress: () => void archiveRecord(name) };
+  return (
+    <ActionMenu
+      title={name}
+      actions={[{ label: 'Edit', icon: 'edit', onPress: () => router.push(editHref) }, archiveAction]}
+    />
+  );
 }
 
 export function ArchivedNotice({ resource, record }: Pick<RecordMenuProps, 'resource' | 'record'>) {

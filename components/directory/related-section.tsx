@@ -1,7 +1,6 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { QueryContent } from '../screens/query-content';
 import type { ListQuery } from '../screens/query-list';
-import { AppButton } from '../ui/app-button';
 import { ListItem } from '../ui/list-item';
 import { ListSection, SectionLabel } from '../ui/list-section';
 import { Column } from '../ui/stack';
@@ -12,19 +11,20 @@ const ITEM_COUNT_STEP = 20;
 interface RelatedSectionProps<Item> {
   title: string;
   query: ListQuery<Item>;
-  emptyText: string;
   renderItem(item: Item): ReactElement;
   /** The items draw their own card. */
   hasCards?: boolean;
+  /** A last row that starts a new record. */
+  addAction?: { label: string; onPress(): void } | false;
 }
 
-/** The first records of a list on a profile, with a button that shows more. */
+/** The first records of a list on a profile, with a row that shows more. */
 export function RelatedSection<Item extends { id: string }>({
   title,
   query,
-  emptyText,
   renderItem,
   hasCards,
+  addAction,
 }: RelatedSectionProps<Item>) {
   const [visibleCount, setVisibleCount] = useState(INITIAL_ITEM_COUNT);
 
@@ -35,24 +35,26 @@ export function RelatedSection<Item extends { id: string }>({
   }
 
   function renderItems(items: readonly Item[]) {
-    if (items.length === 0)
-      return (
-        <ListSection>
-          <ListItem label={emptyText} color="secondaryText" />
-        </ListSection>
-      );
     const rows = items.slice(0, visibleCount).map((item) => <Fragment key={item.id}>{renderItem(item)}</Fragment>);
     return (
       <>
-        {hasCards ? rows : <ListSection>{rows}</ListSection>}
-        {(items.length > visibleCount || query.hasNextPage) && (
-          <AppButton
-            label={`Show more ${title.toLowerCase()}`}
-            variant="text"
-            isLoading={query.isFetchingNextPage}
-            onPress={() => showMoreItems(items.length)}
-          />
-        )}
+        {hasCards && rows}
+        <ListSection>
+          {!hasCards && rows}
+          {items.length === 0 && !addAction && (
+            <ListItem label={`No ${title.toLowerCase()} yet`} color="secondaryText" />
+          )}
+          {(items.length > visibleCount || query.hasNextPage) && (
+            <ListItem
+              icon="expand-more"
+              label={`Show more ${title.toLowerCase()}`}
+              trailing={null}
+              isDisabled={query.isFetchingNextPage}
+              onPress={() => showMoreItems(items.length)}
+            />
+          )}
+          {addAction && <ListItem icon="add" color="accent" trailing={null} {...addAction} />}
+        </ListSection>
       </>
     );
   }

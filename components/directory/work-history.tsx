@@ -9,16 +9,10 @@ export function WorkHistory({ filter }: { filter: { clientId: string } | { prope
   const [jobsQuery, calloutsQuery] = [useJobs(filter), useCallouts(filter)];
   return (
     <>
-      <RelatedSection
-        title="Jobs"
-        query={jobsQuery}
-        emptyText="No jobs yet"
-        renderItem={(job) => <JobListItem job={job} />}
-      />
+      <RelatedSection title="Jobs" query={jobsQuery} renderItem={(job) => <JobListItem job={job} />} />
       <RelatedSection
         title="Callouts"
         query={calloutsQuery}
-        emptyText="No callouts yet"
         hasCards
         renderItem={(callout) => <CalloutCard callout={callout} hidesSite={'propertyId' in filter} />}
       />

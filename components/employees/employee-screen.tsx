@@ -53,16 +53,15 @@ function ColleagueButtons({ employee: { id, phone, email } }: { employee: Employ
   const openConversation = useOpenConversation();
   if (id === profile.id) return null;
   return (
-    <ContactButtons phone={phone} email={email} onCall={() => void dialPhoneNumber(phone)}>
-      <AppButton
-        label="Message"
-        icon="chat-bubble"
-        variant="secondary"
-        isFlexible
-        isLoading={openConversation.isPending}
-        onPress={() => openConversation.run({ memberIds: [id] })}
-      />
-    </ContactButtons>
+    <ContactButtons
+      phone={phone}
+      email={email}
+      onCall={() => void dialPhoneNumber(phone)}
+      messageAction={{
+        isLoading: openConversation.isPending,
+        onPress: () => openConversation.run({ memberIds: [id] }),
+      }}
+    />
   );
 }
 

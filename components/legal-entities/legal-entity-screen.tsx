@@ -49,13 +49,11 @@ function LegalEntityProfile({ legalEntity }: { legalEntity: Schemas['LegalEntity
       <RelatedSection
         title="Clients"
         query={clientsQuery}
-        emptyText="No clients yet"
         renderItem={(client) => <ClientListItem client={client} />}
       />
       <RelatedSection
         title="Properties"
         query={propertiesQuery}
-        emptyText="No properties yet"
         renderItem={(property) => <PropertyListItem property={property} />}
       />
     </>

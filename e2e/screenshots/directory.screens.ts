@@ -35,7 +35,7 @@ test('directory and profiles', async ({ system, page, openAs, getSampleEmployee 
   await captureScreen(page, 'directory-no-matches');
   await setApiReachable(system, page, false);
   await page.reload();
-  await expect(page.getByText(/Last updated/)).toBeVisible();
+  await expect(page.getByText(/Last updated/).last()).toBeVisible();
   await captureScreen(page, 'directory-offline');
 });
 
@@ -53,13 +53,12 @@ test('record administration', async ({ page, openAs, getSampleEmployee }) => {
   await page.getByLabel('Address', { exact: true }).fill('148 chemin des Coteaux');
   await pressButton(page, 'Save client');
   await waitForHeading(page, LONG_NAME);
-  await pressButton(page, 'More actions');
-  await captureScreen(page, 'records-menu');
   await pressButton(page, 'Add a property');
   await waitForHeading(page, 'New property');
   await captureScreen(page, 'records-property-form');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'More actions');
+  await captureScreen(page, 'records-menu');
   await pressButton(page, 'Archive');
   await pressButton(page, 'Yes, archive');
   await expect(page.getByRole('button', { name: 'Restore' })).toBeVisible();
