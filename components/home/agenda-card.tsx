@@ -38,7 +38,7 @@ export function AgendaCard({ dayPlan }: { dayPlan: DayPlan }) {
       {jobs.length > 0 && <ProgressBar fraction={doneCount / jobs.length} label="Jobs done" />}
       {isOutdated && (
         <AppText variant="detail" color="secondaryText">
-          As planned at the last update. It may have changed since.
+          Saved earlier, so it may have changed.
         </AppText>
       )}
       <Column>

@@ -1,8 +1,8 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '@/constants/theme';
-import { useFormatters, useTimeZone, useToday } from '@/hooks/use-calendar';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
+import { useFormatters, useTimeZone, useToday, useUses24HourClock } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
 import { getCalloutTitle } from '@/lib/callouts/title';
 import { countDaysBetween } from '@/lib/dates/calendar';
@@ -53,7 +53,7 @@ function CalloutRow({ callout }: { callout: Schemas['Callout'] }) {
       href={callout.jobId ? `/jobs/${callout.jobId}` : `/callouts/${callout.id}`}
       startText={formatInstantTime(callout.createdAt)}
       title={getCalloutTitle(callout)}
-      description={joinDetails('Callout', callout.address, photoCount > 0 && formatCount(photoCount, 'photo'))}
+      description={joinDetails('Callout', photoCount > 0 ? formatCount(photoCount, 'photo') : callout.address)}
     >
       <StatusTag status="synced" />
       {callout.urgent && <StatusTag status="urgent" />}
@@ -69,7 +69,7 @@ function AppointmentRow({ appointment }: { appointment: Schemas['Appointment'] }
       startText={formatTime(appointment.start)}
       endText={formatTime(appointment.end)}
       title={appointment.title}
-      description={joinDetails(appointment.clientName, appointment.location)}
+      description={appointment.location || (appointment.clientName ?? '')}
     >
       <StatusTag label={appointment.kind === 'meeting' ? 'Meeting' : 'Appointment'} tone="info" />
     </TimedRow>
@@ -100,9 +100,11 @@ interface TimedRowProps {
 }
 
 function TimedRow({ href, startText, endText, title, description, children }: TimedRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const timeWidth = (useUses24HourClock() ? 50 : 76) * Math.min(fontScale, COMPACT_FONT_SCALE);
   return (
     <Touchable onPress={() => router.push(href)} style={styles.row}>
-      <Column style={styles.times}>
+      <Column style={{ width: timeWidth }}>
         <AppText variant="secondaryStrong" isCompact style={styles.startTime}>
           {startText}
         </AppText>
@@ -133,7 +135,6 @@ function TimedRow({ href, startText, endText, title, description, children }: Ti
 
 const styles = StyleSheet.create({
   row: { minHeight: 64, flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.md },
-  times: { minWidth: 48, maxWidth: 64 },
   startTime: { lineHeight: 22, fontVariant: ['tabular-nums'] },
   content: { rowGap: SPACING.xs },
   // Below this basis the tags move under the texts.

@@ -1,6 +1,5 @@
 import { useMarkRoof, type RoofState } from '@/hooks/open-roofs/use-mark-roof';
 import type { Schemas } from '@/lib/api/types';
-import { joinDetails } from '@/lib/text';
 import { AppButton } from '../ui/app-button';
 import { Row } from '../ui/stack';
 import { RoofCard } from './roof-card';
@@ -15,15 +14,10 @@ export function RoofQuestionCard({ job }: { job: Schemas['Job'] }) {
     onPress: () => markRoof(state),
   });
   return (
-    <RoofCard
-      isProminent
-      tone="warning"
-      title="How are you leaving the roof?"
-      description={joinDetails(job.title, job.address)}
-    >
+    <RoofCard isProminent tone="warning" title="How are you leaving the roof?" description={job.title}>
       <Row canWrap>
         <AppButton {...getButtonProps('open')} label="Still open" variant="secondary" />
-        <AppButton {...getButtonProps('covered')} label="Covered" icon="check" variant="secondary" />
+        <AppButton {...getButtonProps('covered')} label="Covered" variant="secondary" />
       </Row>
     </RoofCard>
   );

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+import { COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useFormatters, useTimeZone } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
 import { toLocalTime } from '@/lib/dates/time-zone';
@@ -8,11 +10,17 @@ import { AppText } from '../ui/app-text';
 import { Column, Row } from '../ui/stack';
 import { getSkyIcon } from './appearance';
 
+const MIN_CELL_WIDTH = 58;
+const CARD_INSET = SPACING.gutter + SPACING.lg;
+
+/** As many of `hours` as fit side by side. */
 export function HourlyStrip({ hours }: { hours: Schemas['WeatherReading'][] }) {
+  const { width, fontScale } = useWindowDimensions();
+  const cellCount = Math.floor((width - 2 * CARD_INSET) / (MIN_CELL_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE)));
   if (hours.length === 0) return null;
   return (
     <Row align="flex-start" style={{ gap: 0 }}>
-      {hours.map((hour) => (
+      {hours.slice(0, cellCount).map((hour) => (
         <HourCell key={hour.time} hour={hour} />
       ))}
     </Row>

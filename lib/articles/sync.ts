@@ -73,7 +73,7 @@ async function syncTexts(storedIndex: LibraryIndex, options: SyncOptions): Promi
 
 async function downloadMissingImages(mediaUrls: string[], { api, fileStorage, signal, onImage }: SyncOptions) {
   const storedNames = new Set(await fileStorage.listFiles(IMAGE_DIRECTORY));
-  let refusal: ApiError | undefined;
+  let responseError: ApiError | undefined;
 
   for (const mediaUrl of mediaUrls.filter((url) => !storedNames.has(getImageName(url)))) {
     try {
@@ -84,10 +84,10 @@ async function downloadMissingImages(mediaUrls: string[], { api, fileStorage, si
     } catch (error) {
       // One image that the server cannot send must not hold back the others. A 404 follows an edit that removed it.
       if (!(error instanceof ApiError) || error.kind !== 'response') throw error;
-      if (!hasErrorStatus(error, 404)) refusal = error;
+      if (!hasErrorStatus(error, 404)) responseError = error;
     }
   }
-  if (refusal) throw refusal;
+  if (responseError) throw responseError;
 }
 
 async function deleteOtherFiles(directory: string, usedNames: string[], { fileStorage, signal }: SyncOptions) {

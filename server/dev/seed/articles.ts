@@ -18,14 +18,14 @@ const ARTICLES: SampleArticle[] = [
   {
     section: 'news',
     ageInDays: 1,
-    title: 'We won the St Anne’s hall slate roof',
+    title: 'We won the town library roof',
     coverSvg: drawRoof('slate'),
-    body: `The parish signed on Friday: **640 m² of natural slate**, our largest job this year.
+    body: `The council has signed: **640 m² of natural slate**, our largest job this year.
 
 The photo reports from last autumn’s storm repairs made the difference, so thank you to everyone who took the time.
 
 - Scaffolding goes up the week before we start
-- The hall stays open, so the south path must stay clear
+- The library stays open, so the south path must stay clear
 - Both crews will take turns`,
   },
   {

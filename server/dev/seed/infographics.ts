@@ -9,9 +9,9 @@ function drawText(x: number, y: number, size: number, text: string, attributes =
 function drawPoster(title: string, subtitle: string, content: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1500" font-family="Inter, Helvetica, Arial, DejaVu Sans, sans-serif">
     <rect width="1200" height="1500" fill="#FFFFFF"/>
-    <rect width="1200" height="270" fill="#1C1C1E"/>
+    <rect width="1200" height="270" fill="#0B3A52"/>
     ${drawText(70, 135, 74, title, 'fill="#FFFFFF" font-weight="700"')}
-    ${drawText(70, 205, 38, subtitle, 'fill="#FF8F5E"')}
+    ${drawText(70, 205, 38, subtitle, 'fill="#FFB899"')}
     ${content}
   </svg>`;
 }
