@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { geocodeAddressTask } from '../../src/tasks/geocode-address.ts';
+import { createProperty } from '../factories/directory.ts';
 import { createEmployee } from '../factories/employees.ts';
 import { buildForecast, setForecast } from '../factories/forecasts.ts';
 import { createJob } from '../factories/jobs.ts';
@@ -101,5 +102,12 @@ describe('geocodeAddressTask', () => {
     await createJob(await createEmployee(), { address: '4 Mill Lane', ...jobValues });
     await geocodeAddressTask.run(testServer.context, { table: 'jobs', address: '4 Mill Lane' });
     expect(await listRows('jobs')).toMatchObject([expectedCoordinates]);
+  });
+
+  it('matches a property by its address and city', async () => {
+    vi.spyOn(testServer.context.geocoder, 'findCoordinates').mockResolvedValue(LYON);
+    await createProperty(await createEmployee(), { address: '4 Mill Lane', city: 'Bron' });
+    await geocodeAddressTask.run(testServer.context, { table: 'properties', address: '4 Mill Lane, Bron' });
+    expect(await listRows('properties')).toMatchObject([LYON]);
   });
 });
