@@ -25,7 +25,7 @@ export function buildTestEnvironment(environment) {
   return {
     PORT: '0',
     JWT_SECRET: 'test-secret-with-at-least-32-characters',
-    SMTP_URL: 'smtp://127.0.0.1:1',
+    SMTP_URL: 'smtp://mail.invalid',
     MAIL_FROM: 'no-reply@ridgecap.example',
     COMPANY_TIME_ZONE: 'Europe/Paris',
     ...environment,
