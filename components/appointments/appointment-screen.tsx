@@ -5,11 +5,9 @@ import { useFormatters } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
 import { APPOINTMENT_KINDS } from '@/lib/appointments/labels';
 import { openMaps } from '@/services/links';
-import { requestConfirmation } from '@/stores/feedback-store';
 import { CallableClientItem } from '../call-logs/callable-client-item';
 import { DetailScreen } from '../screens/detail-screen';
 import { goBack } from '../screens/navigation-header';
-import { ActionMenu } from '../ui/action-menu';
 import { AppText } from '../ui/app-text';
 import { TextCard } from '../ui/card';
 import { EmployeeAvatar } from '../ui/employee-avatar';
@@ -17,6 +15,7 @@ import { ListItem } from '../ui/list-item';
 import { ListSection } from '../ui/list-section';
 import { Row } from '../ui/stack';
 import { StatusTag } from '../ui/status-tag';
+import { EditDeleteMenu } from './edit-delete-menu';
 
 type Appointment = Schemas['Appointment'];
 
@@ -75,32 +74,13 @@ function AppointmentMenu({ appointment }: { appointment: Appointment }) {
   const { id, kind, title, attendees, allowedActions } = appointment;
   const deleteAppointment = useDeleteAppointment(appointment, goBack);
 
-  async function confirmDelete() {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete this ${kind}?`,
-      message: `“${title}” will be removed from ${attendees.length > 0 ? 'everyone’s' : 'the'} schedule.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteAppointment.run();
-  }
-
   return (
-    <ActionMenu
-      title={APPOINTMENT_KINDS[kind].label}
-      actions={[
-        allowedActions.includes('edit') && {
-          label: 'Edit',
-          icon: 'edit',
-          onPress: () => router.push(`/appointments/${id}/edit`),
-        },
-        allowedActions.includes('delete') && {
-          label: 'Delete',
-          icon: 'delete',
-          isDestructive: true,
-          onPress: confirmDelete,
-        },
-      ]}
+    <EditDeleteMenu
+      recordName={APPOINTMENT_KINDS[kind].label}
+      allowedActions={allowedActions}
+      editHref={`/appointments/${id}/edit`}
+      deleteMessage={`“${title}” will be removed from ${attendees.length > 0 ? 'everyone’s' : 'the'} schedule.`}
+      onDelete={deleteAppointment.run}
     />
   );
 }

@@ -4,10 +4,9 @@ import { useClientCall } from '@/hooks/call-logs/use-client-call';
 import { useFormatters } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
 import { DIRECTION_LABELS, getCallAppearance } from '@/lib/call-logs/labels';
-import { requestConfirmation } from '@/stores/feedback-store';
+import { EditDeleteMenu } from '../appointments/edit-delete-menu';
 import { DetailScreen } from '../screens/detail-screen';
 import { goBack } from '../screens/navigation-header';
-import { ActionMenu } from '../ui/action-menu';
 import { AppButton } from '../ui/app-button';
 import { AppText } from '../ui/app-text';
 import { TextCard } from '../ui/card';
@@ -85,32 +84,13 @@ function CallLogDetails({ callLog }: { callLog: CallLog }) {
 function CallLogMenu({ callLog: { id, clientName, allowedActions } }: { callLog: CallLog }) {
   const deleteCallLog = useDeleteCallLog(id, goBack);
 
-  async function confirmDelete() {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this call?',
-      message: `Your log of the call with ${clientName} and its follow-up will be removed.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteCallLog.run();
-  }
-
   return (
-    <ActionMenu
-      title="Call"
-      actions={[
-        allowedActions.includes('edit') && {
-          label: 'Edit',
-          icon: 'edit',
-          onPress: () => router.push(`/call-logs/${id}/edit`),
-        },
-        allowedActions.includes('delete') && {
-          label: 'Delete',
-          icon: 'delete',
-          isDestructive: true,
-          onPress: confirmDelete,
-        },
-      ]}
+    <EditDeleteMenu
+      recordName="Call"
+      allowedActions={allowedActions}
+      editHref={`/call-logs/${id}/edit`}
+      deleteMessage={`Your log of the call with ${clientName} and its follow-up will be removed.`}
+      onDelete={deleteCallLog.run}
     />
   );
 }

@@ -19,9 +19,6 @@ const BLOCK_GAP = 2;
 const FORECAST_MIN_MINUTES = 80;
 const TWO_LINE_MIN_MINUTES = 120;
 
-/** How much of the past stays visible when today opens at the current time. */
-const LOOKBACK_MINUTES = 120;
-
 interface DayTimelineProps {
   date: string;
   /** Sorted by start, and not empty. */
@@ -45,9 +42,9 @@ export function DayTimeline({ date, blocks, presenter, onFocusOffset }: DayTimel
   const hours = listTimelineHours([...startMarks, ...endMarks, ...workdayMarks, ...(isToday ? [nowMinutes] : [])]);
   const toOffset = (minutes: number) => (minutes - Math.min(...hours) * 60) * scale + LABEL_HEIGHT / 2;
 
-  // The view opens on the first block that had not ended a moment ago, and at most on the last one.
-  const focusBlock = blocks.find(({ endMinutes }) => !isToday || endMinutes > nowMinutes - LOOKBACK_MINUTES);
-  const focusMinutes = Math.floor((focusBlock?.startMinutes ?? Math.max(...startMarks)) / 60) * 60;
+  // A day under way opens on its first unfinished block, and any other day on its first block.
+  const unfinishedBlock = isToday ? blocks.find(({ endMinutes }) => endMinutes > nowMinutes) : undefined;
+  const focusMinutes = Math.floor((unfinishedBlock?.startMinutes ?? Math.min(...startMarks)) / 60) * 60;
   const focusOffset = toOffset(focusMinutes) - LABEL_HEIGHT / 2;
 
   return (

@@ -24,7 +24,7 @@ export function ListView({ query, presenter, bottomPadding }: ScheduleViewProps)
       >
         {entry.kind === 'job' && (
           <Row gap="xs" canWrap>
-            <StatusTag status={entry.job.status} />
+            {entry.job.status !== 'planned' && <StatusTag status={entry.job.status} />}
             <ForecastBadge forecast={forecast} />
           </Row>
         )}

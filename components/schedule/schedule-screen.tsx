@@ -46,6 +46,8 @@ export function ScheduleScreen() {
   });
   const chrome = { isTab: true, floatingAction: isSales && getFloatingAction(filter, date) };
   const viewProps = { query, presenter, bottomPadding: useContentBottomPadding(chrome) };
+  // A new key resets the scroll position.
+  const contentKey = [date, filter.scope, filter.employee?.id].join();
   const stepPeriod = (direction: -1 | 1) => setPickedDate(stepDate(view, date, direction));
 
   function openDay(openedDate: string) {
@@ -80,9 +82,9 @@ export function ScheduleScreen() {
         )}
       </Column>
       <SwipeView onStep={stepPeriod} style={styles.content}>
-        {view === 'day' && <DayView key={date} {...viewProps} date={date} />}
-        {view === 'week' && <WeekView key={range.from} {...viewProps} date={date} onOpenDay={openDay} />}
-        {view === 'list' && <ListView key={range.from} {...viewProps} />}
+        {view === 'day' && <DayView key={contentKey} {...viewProps} date={date} />}
+        {view === 'week' && <WeekView key={contentKey} {...viewProps} date={date} onOpenDay={openDay} />}
+        {view === 'list' && <ListView key={contentKey} {...viewProps} />}
       </SwipeView>
     </ScreenFrame>
   );
@@ -124,6 +126,6 @@ function getFloatingAction({ scope }: ScheduleFilter, date: string): FloatingAct
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
+  header: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
   content: { flex: 1 },
 });

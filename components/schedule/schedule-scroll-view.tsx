@@ -17,12 +17,13 @@ interface ScheduleScrollViewProps extends ScheduleViewProps {
 export function ScheduleScrollView({ ref, query, presenter, bottomPadding, children }: ScheduleScrollViewProps) {
   const refreshControl = useRefreshControl(query.refetch);
   return (
-    <Column gap="sm" isFlexible style={styles.container}>
-      <OfflineBanner query={query} />
+    <Column isFlexible>
+      <Column style={styles.banner}>
+        <OfflineBanner query={query} />
+      </Column>
       <ScrollView
         ref={ref}
         refreshControl={refreshControl}
-        style={styles.scroll}
         contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
       >
         <QueryContent query={query}>{() => children}</QueryContent>
@@ -33,7 +34,6 @@ export function ScheduleScrollView({ ref, query, presenter, bottomPadding, child
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.gutter },
-  scroll: { marginHorizontal: -SPACING.gutter },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  banner: { paddingHorizontal: SPACING.gutter },
+  content: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.gutter },
 });

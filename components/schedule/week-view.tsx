@@ -56,7 +56,7 @@ function DayRow({ date, entries, presenter, onOpen }: DayRowProps) {
   const hiddenCount = entries.length - MAX_ENTRIES_PER_DAY;
   return (
     <Row align="flex-start" style={styles.day}>
-      <Touchable aria-label={formatDate(date, 'long')} onPress={onOpen} style={styles.date}>
+      <Touchable accessibilityHint="Opens the day" onPress={onOpen} style={styles.date}>
         <AppText variant="caption" color="secondaryText" numberOfLines={1} isCompact>
           {formatDate(date, 'shortWeekday')}
         </AppText>
@@ -80,6 +80,6 @@ function DayRow({ date, entries, presenter, onOpen }: DayRowProps) {
 const styles = StyleSheet.create({
   week: { gap: 0, padding: 0 },
   day: { padding: SPACING.sm },
-  date: { width: SIZES.touchTarget, alignItems: 'center' },
+  date: { width: SIZES.touchTarget, alignItems: 'center', gap: 2 },
   entries: { alignSelf: 'stretch' },
 });

@@ -10,6 +10,7 @@ const LONG_TITLE = 'Survey of the north slope, both valleys and the chimney stac
 const selectOption = (page, name) => page.getByRole('radio', { name }).click();
 
 test('own schedule', async ({ system, page, openAs, getSampleEmployee }) => {
+  await page.clock.setFixedTime(toInstant(getDate(), '11:30', COMPANY_TIME_ZONE));
   await openAs(await getSampleEmployee('sam'), '/schedule');
   await expect(page.getByText('Safety briefing')).toBeVisible();
   await captureScreen(page, 'schedule-day');
@@ -93,7 +94,12 @@ test('call logs', async ({ page, openAs, getSampleEmployee }) => {
   await pressButton(page, 'Call back');
   await expect(page.getByText('Log this call?')).toBeVisible();
   await captureScreen(page, 'sales-call-offer');
-  await pressButton(page, 'Log call');
+});
+
+test('call log form', async ({ page, openAs, getSampleEmployee }) => {
+  const employee = await getSampleEmployee('chloe');
+  const [client] = (await employee.get('/clients?q=bakery')).items;
+  await openAs(employee, `/call-logs/new?clientId=${client.id}&durationMin=4`);
   await selectOption(page, 'In a week');
   await captureScreen(page, 'sales-call-form');
 });
