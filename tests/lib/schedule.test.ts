@@ -1,5 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isDateInRange, toTime } from '@/lib/dates/calendar';
 import { buildEntries, listOverlappingEntries } from '@/lib/schedule/entries';
 import { getOfflineRange, getViewRange } from '@/lib/schedule/periods';
