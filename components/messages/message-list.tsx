@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, FlatList } from 'react-native';
+import { ActivityIndicator, FlatList, ScrollView } from 'react-native';
 import { RADII, SPACING } from '@/constants/theme';
 import { useAccount } from '@/hooks/auth/use-account';
 import { useOutgoingMessages } from '@/hooks/messages/use-outgoing-messages';
@@ -12,7 +12,6 @@ import { PhotoViewer } from '../photos/photo-viewer';
 import type { ListQuery } from '../screens/query-list';
 import { EmptyView } from '../ui/empty-view';
 import { IconButton } from '../ui/icon-button';
-import { Column } from '../ui/stack';
 import { MessageItem } from './message-item';
 import { OutgoingMessageItem } from './outgoing-message-item';
 import { DaySeparator, UnreadSeparator } from './separators';
@@ -46,9 +45,9 @@ export function MessageList({ conversation, messages, pagination }: MessageListP
   const rows = buildThreadRows({ messages, outgoingMessages, employeeId, readCursor, timeZone });
   if (rows.length === 0) {
     return (
-      <Column isFlexible justify="center" style={styles.content}>
+      <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={[styles.content, styles.centered]}>
         <EmptyView icon="waving-hand" title="No messages yet" message="Write a message, or send a photo or a file." />
-      </Column>
+      </ScrollView>
     );
   }
 
@@ -128,6 +127,7 @@ function ThreadPhotoViewer({ messages, photoId, onClose }: { messages: Message[]
 
 const useStyles = createThemedStyles((colors) => ({
   content: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   spinner: { padding: SPACING.lg },
   latestButton: {
     position: 'absolute',
