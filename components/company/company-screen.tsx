@@ -34,7 +34,7 @@ function CompanyForm({ company }: { company: Schemas['Company'] }) {
   const { control } = form;
 
   return (
-    <FormScreen title="Company settings" form={form} submitLabel="Save settings">
+    <FormScreen title="Company" form={form} submitLabel="Save settings">
       <TextField control={control} name="name" label="Company name" kind="name" maxLength={200} />
       <TextField
         control={control}

@@ -54,7 +54,7 @@ export function WorkingDaysField<Values extends FieldValues, Output extends Fiel
 const useStyles = createThemedStyles((colors) => ({
   day: {
     flexGrow: 1,
-    minWidth: SIZES.touchTarget,
+    flexBasis: SIZES.touchTarget,
     maxWidth: SIZES.floatingButton,
     minHeight: SIZES.control,
     alignItems: 'center',

@@ -34,5 +34,5 @@ export function ContactButtons({ phone, email, onCall, messageAction }: ContactB
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: 88, flexDirection: 'column', gap: 2, paddingHorizontal: SPACING.sm },
+  tile: { flexGrow: 1, flexBasis: 88, flexDirection: 'column', gap: 2, paddingHorizontal: SPACING.sm },
 });

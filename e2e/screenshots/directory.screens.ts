@@ -101,7 +101,7 @@ test('employee and company administration', async ({ page, openAs, getSampleEmpl
   await waitForHeading(page, 'Work to hand over');
   await captureScreen(page, 'staff-last-admin');
   await openAs(admin, '/company');
-  await waitForHeading(page, 'Company settings');
+  await waitForHeading(page, 'Working days');
   await captureScreen(page, 'staff-company');
   await openAs(await getSampleEmployee('sam'), '/employees');
   await waitForHeading(page, 'Not available for your role');
