@@ -7,6 +7,7 @@ import { AvatarGroup, EmployeeAvatar } from '../ui/employee-avatar';
 import { ListItem } from '../ui/list-item';
 import { ListSection } from '../ui/list-section';
 import { ModalSheet } from '../ui/modal-sheet';
+import { StatusTag } from '../ui/status-tag';
 
 /** A row that opens the list of the crew, from which a manager can change it. */
 export function JobCrewItem({ job }: { job: Schemas['Job'] }) {
@@ -40,7 +41,9 @@ export function JobCrewItem({ job }: { job: Schemas['Job'] }) {
               leading={<EmployeeAvatar employee={employee} />}
               label={employee.name}
               onPress={() => openProfile(employee.id)}
-            />
+            >
+              {!employee.active && <StatusTag status="deactivated" />}
+            </ListItem>
           ))}
         </ListSection>
         {openPicker && <AppButton variant="secondary" label="Change crew" onPress={openPicker} />}

@@ -102,6 +102,6 @@ export function JobFormScreen({ introduction, ...options }: JobFormOptions & { i
 
 function describePreview(preview: Schemas['ConflictPreview'] | undefined): string | undefined {
   if (!preview || preview.items.length === 0) return undefined;
-  if (preview.blocksSaving) return 'The job cannot move until its crew and equipment are free.';
+  if (preview.blocksSaving) return 'Resolve the conflicts in red to move this job.';
   return `${formatCount(preview.items.length, 'conflict')}. You can still save.`;
 }

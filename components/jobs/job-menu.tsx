@@ -9,7 +9,7 @@ export function JobMenu({ job }: { job: Schemas['Job'] }) {
   const employeeId = useAccount().profile.id;
   const { changeStatus } = useJobStatusChange(job);
   const openConversation = useOpenConversation();
-  const memberIds = job.assigneeIds.filter((id) => id !== employeeId);
+  const memberIds = job.assignees.filter(({ id, active }) => active && id !== employeeId).map(({ id }) => id);
   // Without a title, two people share their direct conversation.
   const title = memberIds.length > 1 ? job.title : undefined;
 

@@ -23,7 +23,12 @@ test('job detail', async ({ system, page, openAs, getSampleEmployee }) => {
 
   await setApiReachable(system, page, false);
   await page.reload();
-  await expect(page.getByText(/Last updated/).first()).toBeVisible();
+  await expect(
+    page
+      .getByText(/Last updated/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
   await captureScreen(page, 'jobs-detail-offline');
 });
 
@@ -81,4 +86,16 @@ test('planning without the manager role', async ({ page, openAs, getSampleEmploy
   await openAs(await getSampleEmployee('sam'), '/planning');
   await expect(page.getByRole('heading')).toBeVisible();
   await captureScreen(page, 'jobs-planning-forbidden');
+});
+
+test('planning without a forecast', async ({ page, openAs, getSampleEmployee }) => {
+  const manager = await getSampleEmployee('marc');
+  const json = { items: [], jobsWithoutForecast: [await findJob(manager, 'Slate roof')] };
+  await page.route('**/planning/conflicts?*', (route) => route.fulfill({ json }));
+  await openAs(manager, '/planning');
+  await expect(page.getByText('No conflicts')).toBeVisible();
+  await captureScreen(page, 'jobs-planning-empty');
+
+  await page.getByRole('radio', { name: 'No forecast 1' }).click();
+  await captureScreen(page, 'jobs-planning-unknown');
 });

@@ -17,7 +17,7 @@ export function buildJob(values = {}) {
     start: '2027-06-02T06:00:00.000Z',
     end: '2027-06-02T14:00:00.000Z',
     assigneeIds: ['employee-1'],
-    assignees: [{ id: 'employee-1', name: 'Sam Rivière', photoUrl: null }],
+    assignees: [{ id: 'employee-1', name: 'Sam Rivière', photoUrl: null, active: true }],
     status: 'planned',
     notes: '',
     roofOpenedAt: null,

@@ -4,7 +4,16 @@ import { Linking } from 'react-native';
 import { buildProfile } from '../factories/account';
 import { buildJob } from '../factories/jobs';
 import { buildCrewConflict, buildWeatherConflict } from '../factories/planning';
-import { pickDateTime, pressButton, renderApp, restartApp, setOffline, testApp, typeText } from '../support/test-app';
+import {
+  advanceTime,
+  pickDateTime,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOffline,
+  testApp,
+  typeText,
+} from '../support/test-app';
 
 const MANAGER = { role: 'manager' };
 const CREW_ERROR = { code: 'crew_unavailable', message: 'Léa Martin is on leave on Friday 4 June.' };
@@ -55,6 +64,15 @@ describe('Job detail', () => {
     await setOffline(true);
     await pressButton('Start job');
     expect(await screen.findAllByText('Connection required')).not.toHaveLength(0);
+  });
+
+  it('leaves a deactivated assignee out of a message to the crew', async () => {
+    const assignees = [true, false].map((active) => ({ id: `active-${active}`, name: 'Léa', photoUrl: null, active }));
+    await openJob({ assignees });
+    await pressButton('More actions');
+    await pressButton('Message the crew');
+    await advanceTime(100);
+    expect(testApp.server.listRequests('post', '/conversations')[0].body.memberIds).toEqual(['active-true']);
   });
 
   it('asks before completing a job whose roof is open', async () => {

@@ -1,15 +1,18 @@
-import type { Context } from '../../src/context.ts';
+import type { Context, RequestContext } from '../../src/context.ts';
+import { createEquipment } from '../../src/modules/equipment/service.ts';
 import { addDaysToDate, getIsoWeekday, getToday } from '../../src/time/calendar.ts';
+import { drawEquipment } from './equipment-pictures.ts';
 import { insertEach } from './insert-each.ts';
 import { insertSampleJob } from './jobs.ts';
-import type { SampleCompany, SeedStep } from './sample-company.ts';
+import { uploadPicture } from './pictures.ts';
+import { createActorContext, type SampleCompany, type SeedStep } from './sample-company.ts';
 
 const FRIDAY = 5;
 
 const EQUIPMENT = {
-  hoist: { name: 'Slate hoist', reference: 'HOI-003', category: 'Lifting' },
-  damagedHarness: { name: 'Rope access kit', reference: 'SAF-031', category: 'Safety', condition: 'out_of_service' },
-  spareHarness: { name: 'Rope access kit', reference: 'SAF-032', category: 'Safety' },
+  hoist: { name: 'Slate hoist', reference: 'HOI-003', category: 'Lifting', drawing: 'hoist' },
+  damagedHarness: { name: 'Rope access kit', reference: 'SAF-031', category: 'Safety', drawing: 'harness' },
+  spareHarness: { name: 'Rope access kit', reference: 'SAF-032', category: 'Safety', drawing: 'harness' },
 } as const;
 
 /** One conflict of each kind. The next three weekdays are always within the next 7 days. */
@@ -47,13 +50,7 @@ async function seedWeatherAndEquipmentConflicts(
     end: '12:00',
     crew: ['southForeman', 'southRoofer'],
   });
-  const equipment = await insertEach(EQUIPMENT, (item) =>
-    database
-      .insertInto('equipment')
-      .values({ ...item, createdById: admin.id })
-      .returning('id')
-      .executeTakeFirstOrThrow(),
-  );
+  const equipment = await insertEquipment(createActorContext(context, admin));
   await database
     .insertInto('reservations')
     .values([
@@ -77,6 +74,19 @@ async function seedWeatherAndEquipmentConflicts(
       },
     ])
     .execute();
+}
+
+async function insertEquipment(adminContext: RequestContext) {
+  const equipment = await insertEach(EQUIPMENT, async ({ drawing, ...values }) => {
+    const photoId = await uploadPicture(adminContext, drawEquipment(drawing));
+    return (await createEquipment(adminContext, { ...values, photoId })).record;
+  });
+  await adminContext.database
+    .updateTable('equipment')
+    .set({ condition: 'out_of_service' })
+    .where('id', '=', equipment.damagedHarness.id)
+    .execute();
+  return equipment;
 }
 
 async function seedLeaveConflict(context: Context, company: SampleCompany, date: string) {

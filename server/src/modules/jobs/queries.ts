@@ -29,7 +29,12 @@ export function selectJobs({ database }: Context) {
       jsonArrayFrom(
         selectFrom('jobAssignees')
           .innerJoin('employees', 'employees.id', 'jobAssignees.employeeId')
-          .select(['employees.id', 'employees.name', selectMediaUrl('employees.photoId').as('photoUrl')])
+          .select([
+            'employees.id',
+            'employees.name',
+            'employees.active',
+            selectMediaUrl('employees.photoId').as('photoUrl'),
+          ])
           .whereRef('jobAssignees.jobId', '=', 'jobs.id')
           .orderBy('employees.name')
           .orderBy('employees.id'),

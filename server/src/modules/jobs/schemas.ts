@@ -39,7 +39,7 @@ export const jobSchema = z
     start: instantSchema,
     end: instantSchema,
     assigneeIds: z.array(z.string()),
-    assignees: z.array(employeeSummarySchema),
+    assignees: z.array(z.object({ ...employeeSummarySchema.shape, active: z.boolean() })),
     status: jobStatusSchema,
     notes: z.string(),
     roofOpenedAt: instantSchema.nullable().describe('Null while the roof is covered.'),
