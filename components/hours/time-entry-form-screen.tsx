@@ -10,7 +10,6 @@ import { findDay } from '@/lib/hours/timesheet';
 import { DatePickerField } from '../fields/date-time-fields';
 import { FormScreen } from '../screens/form-screen';
 import { RecordLoader } from '../screens/record-loader';
-import { AppButton } from '../ui/app-button';
 import { ListSection } from '../ui/list-section';
 import { LeaveNotice } from './leave-notice';
 import { ShiftFields, WorkedPreview } from './shift-fields';
@@ -48,9 +47,15 @@ function TimeEntryForm({ entryId, defaultValues }: { entryId?: string; defaultVa
   const date = useWatch({ control, name: 'date' });
   const leave = findDay(useOwnTimesheet(date).data, date)?.leave;
   const hasOtherEntry = useFormState({ control }).errors.root?.type === 'time_entry_exists';
+  const openOtherEntry = () => router.replace({ pathname: '/hours/edit', params: { date } });
 
   return (
-    <FormScreen title={entryId ? 'Edit hours' : 'Add hours'} form={form} submitLabel="Save hours">
+    <FormScreen
+      title={entryId ? 'Edit hours' : 'Add hours'}
+      form={form}
+      submitLabel="Save hours"
+      errorAction={hasOtherEntry ? { label: 'Edit that entry', onPress: openOtherEntry } : undefined}
+    >
       <ListSection>
         <DatePickerField
           control={control}
@@ -63,14 +68,6 @@ function TimeEntryForm({ entryId, defaultValues }: { entryId?: string; defaultVa
       {leave && <LeaveNotice leave={leave} isLogging />}
       <ShiftFields control={control} />
       <WorkedPreview control={control} />
-      {hasOtherEntry && (
-        <AppButton
-          variant="secondary"
-          icon="edit"
-          label="Edit that entry"
-          onPress={() => router.push({ pathname: '/hours/edit', params: { date } })}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -31,6 +31,15 @@ test('hours', async ({ system, page, openAs, getSampleEmployee }) => {
   await page.goto(`${system.previewUrl}/hours?date=${getLastWeekDate(-7)}`);
   await waitForText(page, /approved this week/);
   await captureScreen(page, 'hours-locked');
+
+  await page.goto(`${system.previewUrl}/hours?date=${getDate(1)}`);
+  await waitForText(page, /has not started yet/);
+  await captureScreen(page, 'hours-future');
+
+  await setApiReachable(system, page, false);
+  await page.goto(`${system.previewUrl}/hours?date=${getDate(-28)}`);
+  await waitForText(page, /^No connection/);
+  await captureScreen(page, 'hours-offline-uncached');
 });
 
 test('a saved entry', async ({ page, openAs, getSampleEmployee }) => {
@@ -42,6 +51,10 @@ test('a saved entry', async ({ page, openAs, getSampleEmployee }) => {
   await pressButton(page, 'Save hours');
   await waitForText(page, /You already logged/);
   await captureScreen(page, 'hours-second-entry');
+
+  await pressButton(page, 'Edit that entry');
+  await expect(page.getByRole('heading', { name: 'Edit hours' })).toBeVisible();
+  await captureScreen(page, 'hours-edit');
 });
 
 test('a draft that crossed midnight', async ({ system, page, openAs, createEmployee }) => {
