@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useFormState } from 'react-hook-form';
 import { SPACING } from '@/constants/theme';
 import type { DayFormState } from '@/hooks/hours/use-day-form';
-import { useTheme } from '@/hooks/use-theme';
+import { createThemedStyles } from '@/hooks/use-theme';
 import type { TimeEntry } from '@/lib/hours/timesheet';
 import { SubmitButton } from '../fields/submit-button';
 import { Notice } from '../ui/notice';
@@ -16,9 +16,9 @@ interface DayFormFooterProps {
 
 /** Pinned above the tab bar, so that saving needs no scrolling on a small phone. */
 export function DayFormFooter(props: DayFormFooterProps) {
-  const backgroundColor = useTheme().background;
+  const styles = useStyles();
   return (
-    <Column gap="sm" style={{ paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm, backgroundColor }}>
+    <Column gap="sm" style={styles.footer}>
       <SaveError {...props} />
       <SubmitButton form={props.state.form} label="Save hours" />
     </Column>
@@ -46,3 +46,13 @@ function SaveError({ state: { date, form, draft }, entry }: DayFormFooterProps) 
   }
   return message ? <Notice tone="danger">{message}</Notice> : null;
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  footer: {
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+    backgroundColor: colors.background,
+  },
+}));

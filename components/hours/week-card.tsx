@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING } from '@/constants/theme';
 import { useHoursFormatters } from '@/hooks/hours/use-hours-formatters';
 import { useToday } from '@/hooks/use-calendar';
@@ -14,7 +14,9 @@ import { StatusTag } from '../ui/status-tag';
 import { WeekSelector } from '../ui/week-selector';
 import { DayMark } from './day-mark';
 
-const BAR_HEIGHT = 60;
+const BAR_HEIGHTS = { regular: 60, short: 24 };
+/** Below this window height, short bars leave room for the form. */
+const SHORT_WINDOW_HEIGHT = 700;
 const EMPTY_BAR_HEIGHT = 5;
 /** The bar of a day of leave, and the lowest top of the scale. */
 const FULL_DAY_MINUTES = 8 * 60;
@@ -61,11 +63,12 @@ export function WeekCard({ date, timesheet, drafts, onSelectDate }: WeekCardProp
 
 function DayBar({ day, maxMinutes }: { day: TimesheetDay | undefined; maxMinutes: number }) {
   const styles = useStyles();
+  const trackHeight = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? BAR_HEIGHTS.short : BAR_HEIGHTS.regular;
   const leave = day?.isWorkingDay && day.leave?.status === 'approved' ? day.leave : null;
   const leaveMinutes = leave?.halfDay ? FULL_DAY_MINUTES / 2 : FULL_DAY_MINUTES;
-  const getHeight = (minutes: number) => Math.max(EMPTY_BAR_HEIGHT, (minutes / maxMinutes) * BAR_HEIGHT);
+  const getHeight = (minutes: number) => Math.max(EMPTY_BAR_HEIGHT, (minutes / maxMinutes) * trackHeight);
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, { height: trackHeight }]}>
       {leave && <View style={[styles.bar, styles.leaveBar, { height: getHeight(leaveMinutes) }]} />}
       {day?.entry && <View style={[styles.bar, styles.workedBar, { height: getHeight(day.entry.minutes) }]} />}
       {!leave && !day?.entry && <View style={styles.bar} />}
@@ -78,7 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
   summary: { paddingHorizontal: SPACING.sm },
   // The 44-point button must not make the row taller than the total beside it.
   todayButton: { marginVertical: -SPACING.sm },
-  track: { width: 24, height: BAR_HEIGHT, marginBottom: SPACING.xs },
+  track: { width: 24, marginBottom: SPACING.xs },
   bar: {
     position: 'absolute',
     bottom: 0,
