@@ -42,15 +42,18 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => openTab(routeName)}
             style={styles.tab}
           >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <AppIcon name={icon} color={color} />
+            <View style={styles.content}>
+              <View style={[styles.pill, isSelected && styles.selectedPill]}>
+                <AppIcon name={icon} color={color} />
+              </View>
+              <AppText variant="caption" color={color} numberOfLines={1} isCompact>
+                {label}
+              </AppText>
+              {/* Last, so that the visible text is in the order of aria-label. */}
               <View style={styles.badge}>
                 <CountBadge count={badgeCount} />
               </View>
             </View>
-            <AppText variant="caption" color={color} numberOfLines={1} isCompact>
-              {label}
-            </AppText>
           </Touchable>
         );
       })}
@@ -66,8 +69,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADII.tabBar,
     backgroundColor: colors.tabBar,
   },
-  tab: { flex: 1, minHeight: SIZES.tabBar, alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
+  tab: { flex: 1, minHeight: SIZES.tabBar, justifyContent: 'flex-end' },
+  content: { alignItems: 'center', gap: SPACING.xs },
   pill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
   selectedPill: { backgroundColor: colors.accentFill },
-  badge: { position: 'absolute', top: -6, right: 0 },
+  badge: { position: 'absolute', top: -6, left: '50%', marginLeft: SPACING.sm },
 }));

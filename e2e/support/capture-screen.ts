@@ -1,9 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { scaleText } from './scale-text';
 
 const VIEWPORTS = { large: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
 
-/** Saves the screen in both themes and at both sizes under screenshots/, and fails on a serious accessibility violation. */
+/**
+ * Saves the screen under screenshots/ in both themes, at both sizes and with 200% text.
+ * Fails on a serious accessibility violation.
+ */
 export async function captureScreen(page, name, { isLoading = false } = {}) {
   if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
 
@@ -22,6 +26,12 @@ export async function captureScreen(page, name, { isLoading = false } = {}) {
     .analyze();
   const seriousViolations = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect.soft(seriousViolations.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html}`)).toEqual([]);
+
+  await scaleText(page, 2);
+  await waitForRendering(page);
+  await page.screenshot({ path: `screenshots/${name}.light-text200.png` });
+  await scaleText(page, 1);
+  await waitForRendering(page);
 }
 
 function waitForRendering(page) {
