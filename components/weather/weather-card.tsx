@@ -96,7 +96,7 @@ function WindWarningNotice({ warning: { start, peakKmh, isPeakGust } }: { warnin
   return (
     <Notice tone="warning">
       <AppText variant="secondaryStrong" color="warning">
-        {isPeakGust ? 'Strong gusts' : 'Strong wind'} {start ? `from ${formatInstantTime(start)}` : 'today'}
+        {isPeakGust ? 'Gusts' : 'High wind'} {start ? `from ${formatInstantTime(start)}` : 'today'}
       </AppText>
       , up to {formatMeasurement(peakKmh, 'speed')}
     </Notice>

@@ -4,7 +4,7 @@ import { useActionMutation } from '../api/use-action-mutation';
 export type RoofState = 'open' | 'covered';
 
 const SUCCESS_MESSAGES: Record<RoofState, string> = {
-  open: 'Roof marked as open. We’ll watch the weather.',
+  open: 'Roof marked as open',
   covered: 'Roof marked as covered',
 };
 

@@ -8,11 +8,11 @@ export function formatMeasurement(value: number | null, unit: keyof typeof UNIT_
   return value === null ? '–' : `${Math.round(value)}${UNIT_SUFFIXES[unit]}`;
 }
 
-/** `Good for roofing`, `Rain and high wind` */
+/** `No alert`, `Rain and high wind` */
 export function describeOutlook({ outlook, hasRain, hasHighWind }: Schemas['WeatherSummary']): string {
   if (hasRain) return hasHighWind ? 'Rain and high wind' : 'Rain likely';
   if (hasHighWind) return 'High wind';
-  return outlook === 'good' ? 'Good for roofing' : 'No forecast';
+  return outlook === 'good' ? 'No alert' : 'No forecast';
 }
 
 /** `12° · Rain 20% · Wind 31 km/h, gusts 47`, without the values that were not reported. */
