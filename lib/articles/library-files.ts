@@ -23,7 +23,7 @@ export interface LibraryIndex {
   articles: ArticleSummary[];
 }
 
-export const EMPTY_INDEX: LibraryIndex = { syncedAt: 0, variant: '', articles: [] };
+const EMPTY_INDEX: LibraryIndex = { syncedAt: 0, variant: '', articles: [] };
 
 const indexSchema = z.object({
   syncedAt: z.number(),

@@ -7,7 +7,7 @@ const CACHE_TTL_MS = 15 * 60_000;
 export const FORECAST_DAY_COUNT = 16;
 
 /** Speeds are whole numbers, so a displayed speed agrees with its high-wind flag. Null means not reported. */
-export interface WeatherReading {
+interface WeatherReading {
   /** For an hourly reading, the start of the hour. */
   time: string;
   tempC: number | null;

@@ -1,8 +1,8 @@
 import type { Forecast, HourlyReading } from '../../integrations/weather-provider.ts';
 import type { Sky, WeatherSummary } from './schemas.ts';
 
-export const HIGH_WIND_KMH = 40;
-export const RAIN_CHANCE_PERCENT = 60;
+const HIGH_WIND_KMH = 40;
+const RAIN_CHANCE_PERCENT = 60;
 export const HOUR_MS = 3_600_000;
 
 /** The half-open interval `[start, end)` between two instants. */
