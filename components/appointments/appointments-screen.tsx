@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useAppointments } from '@/hooks/appointments/use-appointments';
-import { useAccount, useHasRole } from '@/hooks/auth/use-account';
+import { useAccount } from '@/hooks/auth/use-account';
 import { useFormatters, useToday } from '@/hooks/use-calendar';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { addDaysToDate } from '@/lib/dates/calendar';
 import { ListScreen } from '../screens/list-screen';
 import { AppButton } from '../ui/app-button';
 import type { EmptyViewProps } from '../ui/empty-view';
-import { FilterChips } from '../ui/filter-chips';
-import { toOptions } from '../ui/options';
 import { SearchBar } from '../ui/search-bar';
 import { AppointmentItem } from './appointment-item';
+import { SalesFilterChips } from './sales-filter-chips';
 
 const FILTER_LABELS = { upcoming: 'Upcoming', past: 'Past', team: 'Team' };
 
@@ -25,7 +24,7 @@ const EMPTY_STATES: Record<Filter | 'search', EmptyViewProps> = {
 };
 
 export function AppointmentsScreen() {
-  const [{ profile }, isManager, today] = [useAccount(), useHasRole('manager'), useToday()];
+  const [{ profile }, today] = [useAccount(), useToday()];
   const { formatDay } = useFormatters();
   const [filter, setFilter] = useState<Filter>('upcoming');
   const [searchText, setSearchText] = useState('');
@@ -48,12 +47,7 @@ export function AppointmentsScreen() {
       header={
         <>
           <SearchBar value={searchText} placeholder="Title, client or location" onChange={setSearchText} />
-          <FilterChips
-            label="Show"
-            options={toOptions(FILTER_LABELS).filter(({ value }) => isManager || value !== 'team')}
-            value={filter}
-            onChange={setFilter}
-          />
+          <SalesFilterChips labels={FILTER_LABELS} value={filter} onChange={setFilter} />
         </>
       }
       query={query}

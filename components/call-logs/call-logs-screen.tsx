@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useAccount, useHasRole } from '@/hooks/auth/use-account';
+import { useAccount } from '@/hooks/auth/use-account';
 import { useCallLogs } from '@/hooks/call-logs/use-call-logs';
 import { useFormatters, useTimeZone, useToday } from '@/hooks/use-calendar';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { toLocalDate } from '@/lib/dates/time-zone';
+import { SalesFilterChips } from '../appointments/sales-filter-chips';
 import { ListScreen } from '../screens/list-screen';
 import type { EmptyViewProps } from '../ui/empty-view';
-import { FilterChips } from '../ui/filter-chips';
-import { toOptions } from '../ui/options';
 import { SearchBar } from '../ui/search-bar';
 import { CallLogItem } from './call-log-item';
 
@@ -32,7 +31,7 @@ const EMPTY_STATES: Record<Filter | 'search', EmptyViewProps> = {
 };
 
 export function CallLogsScreen() {
-  const [{ profile }, isManager, today, timeZone] = [useAccount(), useHasRole('manager'), useToday(), useTimeZone()];
+  const [{ profile }, today, timeZone] = [useAccount(), useToday(), useTimeZone()];
   const { formatDay } = useFormatters();
   const [filter, setFilter] = useState<Filter>('own');
   const [searchText, setSearchText] = useState('');
@@ -50,12 +49,7 @@ export function CallLogsScreen() {
       header={
         <>
           <SearchBar value={searchText} placeholder="Client or notes" onChange={setSearchText} />
-          <FilterChips
-            label="Show"
-            options={toOptions(FILTER_LABELS).filter(({ value }) => isManager || value !== 'team')}
-            value={filter}
-            onChange={setFilter}
-          />
+          <SalesFilterChips labels={FILTER_LABELS} value={filter} onChange={setFilter} />
         </>
       }
       query={query}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RequestBody, Schemas } from '../api/types';
 import { toMinutes, toTime } from '../dates/calendar';
+import { selectionSchema, toSelection } from '../directory/form-fields';
 
 const DEFAULT_DURATION_MINUTES = 60;
 const DEFAULT_START = '09:00';
@@ -11,7 +12,7 @@ export const appointmentFormSchema = z
   .object({
     kind: z.enum(['appointment', 'meeting']),
     title: z.string().trim().min(1, 'Enter a title.'),
-    client: z.object({ id: z.string(), name: z.string() }).nullable(),
+    client: selectionSchema,
     attendees: z.array(z.object({ id: z.string(), name: z.string(), photoUrl: z.string().nullable() })),
     date: z.string(),
     start: z.string(),
@@ -43,7 +44,7 @@ export function buildNewAppointmentValues({ date, currentTime, client }: NewAppo
   return {
     kind: 'appointment',
     title: '',
-    client: client ? { id: client.id, name: client.name } : null,
+    client: toSelection(client?.id, client?.name),
     attendees: [],
     date,
     start: toTime(startMinutes),
@@ -55,8 +56,7 @@ export function buildNewAppointmentValues({ date, currentTime, client }: NewAppo
 
 export function toAppointmentValues(appointment: Schemas['Appointment']): AppointmentFormValues {
   const { kind, title, clientId, clientName, attendees, date, start, end, location, notes } = appointment;
-  const client = clientId === null ? null : { id: clientId, name: clientName ?? '' };
-  return { kind, title, client, attendees, date, start, end, location, notes };
+  return { kind, title, client: toSelection(clientId, clientName), attendees, date, start, end, location, notes };
 }
 
 export function toAppointmentBody({

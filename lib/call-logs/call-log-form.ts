@@ -1,15 +1,13 @@
 import { z } from 'zod';
 import type { RequestBody, Schemas } from '../api/types';
 import { toInstant, toLocalDate, toLocalTime } from '../dates/time-zone';
+import { selectionSchema, toSelection } from '../directory/form-fields';
 
 /** A longer absence from the app was more than the call. */
 const MAX_ESTIMATED_MINUTES = 120;
 
 export const callLogFormSchema = z.object({
-  client: z
-    .object({ id: z.string(), name: z.string() })
-    .nullable()
-    .pipe(z.object({ id: z.string(), name: z.string() }, 'Choose a client.')),
+  client: selectionSchema.pipe(z.object(selectionSchema.unwrap().shape, 'Choose a client.')),
   date: z.string(),
   time: z.string(),
   direction: z.enum(['in', 'out']),
@@ -41,7 +39,7 @@ export function buildNewCallLogValues(
   timeZone: string,
 ): CallLogFormValues {
   return {
-    client: client ? { id: client.id, name: client.name } : null,
+    client: toSelection(client?.id, client?.name),
     date: toLocalDate(at, timeZone),
     time: toLocalTime(at, timeZone),
     direction: 'out',
