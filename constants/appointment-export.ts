@@ -5,7 +5,7 @@ export const EXPORT_LAYOUT = {
   titleHeight: 96,
   lineHeight: 14,
   cellPadding: 6,
-  averageCharacterWidth: 5.6,
+  averageCharacterWidth: 5.3,
 } as const;
 
 export const EXPORT_STYLES = `
@@ -15,7 +15,8 @@ export const EXPORT_STYLES = `
     @bottom-right { content: counter(page) ' / ' counter(pages); font: 9px Helvetica, Roboto, Arial, sans-serif; color: #5A5F66; }
   }
   body {
-    margin: 0;
+    max-width: ${EXPORT_LAYOUT.pageWidth}px;
+    margin: 0 auto;
     font: 10.5px/${EXPORT_LAYOUT.lineHeight}px Helvetica, Roboto, Arial, sans-serif;
     color: #14181C;
     -webkit-print-color-adjust: exact;

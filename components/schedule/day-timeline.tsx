@@ -15,9 +15,12 @@ const LABEL_WIDTHS = { hours24: 48, hours12: 68 };
 const LABEL_HEIGHT = TYPOGRAPHY.detail.lineHeight;
 const BLOCK_GAP = 2;
 
-// The durations from which a block has room for its forecast, and for two lines of each text.
+// The durations from which a block has room for a one-line forecast, and for two lines of each text.
 const FORECAST_MIN_MINUTES = 80;
 const TWO_LINE_MIN_MINUTES = 120;
+
+/** A block that starts within this distance of the top is visible on the smallest phone without scrolling. */
+const MAX_UNSCROLLED_OFFSET = 180;
 
 interface DayTimelineProps {
   date: string;
@@ -50,7 +53,9 @@ export function DayTimeline({ date, blocks, presenter, onFocusOffset }: DayTimel
   return (
     <View
       style={{ height: toOffset(Math.max(Math.max(...hours) * 60, ...endMarks)) + LABEL_HEIGHT }}
-      onLayout={({ nativeEvent }) => onFocusOffset(focusOffset > 0 ? nativeEvent.layout.y + focusOffset : 0)}
+      onLayout={({ nativeEvent }) =>
+        onFocusOffset(focusOffset > MAX_UNSCROLLED_OFFSET ? nativeEvent.layout.y + focusOffset : 0)
+      }
     >
       {hours.map((hour) => (
         <View key={hour} aria-hidden style={[styles.hour, { top: toOffset(hour * 60) - LABEL_HEIGHT / 2 }]}>
@@ -99,7 +104,7 @@ function PositionedBlock({ block, presenter, toOffset }: PositionedBlockProps) {
     <View style={[styles.frame, frame]}>
       <EntryBlock
         {...presenter.presentEntry(item)}
-        isShort={minuteCount < FORECAST_MIN_MINUTES}
+        hasIconForecast={minuteCount < FORECAST_MIN_MINUTES * columnCount || columnCount > 2}
         lineCount={minuteCount >= TWO_LINE_MIN_MINUTES ? 2 : 1}
         isNarrow={columnCount > 1}
         style={styles.block}

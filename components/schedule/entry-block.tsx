@@ -14,17 +14,17 @@ interface EntryBlockProps extends EntryPresentation {
   lineCount?: number;
   /** Leaves the width of the icon to the title. */
   isNarrow?: boolean;
-  /** Has no room for the forecast's badge, and shows its icon. */
-  isShort?: boolean;
+  /** Shows the forecast as an icon, where its badge would not fit. */
+  hasIconForecast?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** An entry on its tint, for the day and week views. */
 export function EntryBlock(props: EntryBlockProps) {
-  const { title, description, appearance, forecast, onPress, lineCount = 2, isNarrow, isShort, style } = props;
+  const { title, description, appearance, forecast, onPress, lineCount = 2, isNarrow, hasIconForecast, style } = props;
   const { foreground, background } = TONES[appearance.tone];
   const backgroundColor = useTheme()[background];
-  const icon = forecast && isShort ? getOutlookAppearance(forecast).icon : !isNarrow && appearance.icon;
+  const icon = forecast && hasIconForecast ? getOutlookAppearance(forecast).icon : !isNarrow && appearance.icon;
   return (
     <Touchable
       accessibilityHint={appearance.label}
@@ -40,7 +40,7 @@ export function EntryBlock(props: EntryBlockProps) {
       <AppText variant="detail" color={foreground} numberOfLines={lineCount} isCompact>
         {description}
       </AppText>
-      {forecast && !isShort && (
+      {forecast && !hasIconForecast && (
         <Row style={styles.forecast}>
           <ForecastBadge forecast={forecast} />
         </Row>

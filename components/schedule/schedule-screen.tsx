@@ -126,6 +126,6 @@ function getFloatingAction({ scope }: ScheduleFilter, date: string): FloatingAct
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
+  header: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
   content: { flex: 1 },
 });

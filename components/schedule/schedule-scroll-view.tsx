@@ -35,5 +35,5 @@ export function ScheduleScrollView({ ref, query, presenter, bottomPadding, child
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.gutter },
-  content: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  content: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingHorizontal: SPACING.gutter },
 });
