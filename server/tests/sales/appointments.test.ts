@@ -91,9 +91,8 @@ describe('access', () => {
   ])('returns 403 for %s by a field employee', async (method, suffix) => {
     const employee = await createEmployee();
     const { id } = await createAppointment(await createSalesEmployee(), { attendees: [employee] });
-    const response = await requestAs(employee)
-      [method](`/appointments${suffix.replace('{id}', id)}`)
-      .send(INPUT);
+    const path = `/appointments${suffix.replace('{id}', id)}`;
+    const response = await requestAs(employee)[method](path).send(INPUT);
     expect(response.status).toBe(403);
   });
 

@@ -68,9 +68,8 @@ describe('access', () => {
     ['patch', `/call-logs/${randomUUID()}`],
     ['delete', `/call-logs/${randomUUID()}`],
   ])('returns 403 for %s by a field employee', async (method, path) => {
-    const response = await requestAs(await createEmployee())
-      [method](path)
-      .send(INPUT);
+    const agent = requestAs(await createEmployee());
+    const response = await agent[method](path).send(INPUT);
     expect(response.status).toBe(403);
   });
 
