@@ -14,6 +14,9 @@ import { Column, Row } from '../ui/stack';
 import { StatusTag } from '../ui/status-tag';
 import { Touchable } from '../ui/touchable';
 
+/** With less room than this, the tags move under the texts. */
+const MIN_TEXT_WIDTH = 150;
+
 export function AgendaRow({ item }: { item: AgendaItem }) {
   switch (item.kind) {
     case 'job':
@@ -80,7 +83,7 @@ function FollowUpRow({ callLog }: { callLog: Schemas['CallLog'] }) {
   return (
     <TimedRow
       href={`/call-logs/${callLog.id}`}
-      startText="Any time"
+      startText={'Any\ntime'}
       title={callLog.clientName}
       description={callLog.notes}
     >
@@ -104,7 +107,7 @@ function TimedRow({ href, startText, endText, title, description, children }: Ti
   const timeWidth = (useUses24HourClock() ? 50 : 76) * Math.min(fontScale, COMPACT_FONT_SCALE);
   return (
     <Touchable onPress={() => router.push(href)} style={styles.row}>
-      <Column style={{ width: timeWidth }}>
+      <Column style={{ minWidth: timeWidth }}>
         <AppText variant="secondaryStrong" isCompact style={styles.startTime}>
           {startText}
         </AppText>
@@ -115,7 +118,7 @@ function TimedRow({ href, startText, endText, title, description, children }: Ti
         )}
       </Column>
       <Row isFlexible canWrap style={styles.content}>
-        <Column style={styles.texts}>
+        <Column style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="bodyStrong" numberOfLines={3}>
             {title}
           </AppText>
@@ -137,6 +140,5 @@ const styles = StyleSheet.create({
   row: { minHeight: 64, flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.md },
   startTime: { lineHeight: 22, fontVariant: ['tabular-nums'] },
   content: { rowGap: SPACING.xs },
-  // Below this basis the tags move under the texts.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
