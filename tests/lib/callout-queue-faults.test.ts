@@ -1,5 +1,5 @@
 import { expect, it } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { FAULTS, SimulatedPhone } from '../support/callout-simulation';
 
 const AUTHOR_IDS = ['sam', 'lea'];

@@ -1,0 +1,119 @@
+import { chooseFiles, pressButton, setApiReachable } from '../support/actions';
+import { createCallout, typeClientName } from '../support/callouts';
+import { captureScreen } from '../support/capture-screen';
+import { expect, test } from '../support/fixtures';
+
+const LONG_NAME = 'Syndicat des copropriétaires de la résidence Les Terrasses du Parc de la Tête d’Or';
+
+async function findSampleCallout(employee) {
+  return (await employee.get('/callouts?q=valley')).items[0];
+}
+
+async function downloadSamplePhotos(system, employee) {
+  const headers = { Authorization: `Bearer ${employee.tokens.accessToken}` };
+  const downloadPhoto = async ({ url }) => {
+    const response = await fetch(system.apiUrl + url, { headers });
+    return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(await response.arrayBuffer()) };
+  };
+  return Promise.all((await findSampleCallout(employee)).photos.map(downloadPhoto));
+}
+
+test('callout list and detail', async ({ page, openAs, getSampleEmployee }) => {
+  const manager = await getSampleEmployee('marc');
+  await openAs(manager, '/callouts');
+  await expect(page.getByText('Six cracked tiles near the valley')).toBeVisible();
+  await captureScreen(page, 'callouts-list');
+
+  await page.getByRole('radio', { name: 'No job' }).click();
+  await expect(page.getByText('Slates sliding above the side door')).toBeVisible();
+  await captureScreen(page, 'callouts-list-no-job');
+
+  await pressButton(page, /Slates sliding/);
+  await captureScreen(page, 'callouts-detail-urgent');
+
+  await openAs(manager, `/callouts/${(await findSampleCallout(manager)).id}`);
+  await pressButton(page, 'Edit captions');
+  await captureScreen(page, 'callouts-detail');
+
+  await openAs(manager, '/callouts/00000000-0000-4000-8000-000000000000');
+  await expect(page.getByText('Not found')).toBeVisible();
+  await captureScreen(page, 'callouts-detail-missing');
+});
+
+test('callout list, empty and with long texts', async ({ page, openAs, createEmployee }) => {
+  const roofer = await createEmployee();
+  await openAs(roofer, '/callouts');
+  await page.getByRole('radio', { name: 'Mine' }).click();
+  await expect(page.getByText('No callouts from you yet')).toBeVisible();
+  await captureScreen(page, 'callouts-list-empty');
+
+  await createCallout(roofer, { clientName: LONG_NAME, urgent: true, photos: Array(6).fill({}) });
+  await page.reload();
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await captureScreen(page, 'callouts-list-long');
+  await pressButton(page, /^Syndicat/);
+  await captureScreen(page, 'callouts-detail-long');
+});
+
+test('callout form', async ({ system, page, openAs, getSampleEmployee }) => {
+  const foreman = await getSampleEmployee('sam');
+  await openAs(foreman, '/callouts/new');
+  await pressButton(page, 'Submit callout');
+  await captureScreen(page, 'callouts-form-errors');
+
+  await openAs(foreman, `/jobs/${(await findSampleCallout(foreman)).jobId}`);
+  await expect(page.getByRole('button', { name: 'Share photo report' })).toBeVisible();
+  await setApiReachable(system, page, false);
+  await page.context().setOffline(true);
+  await pressButton(page, 'New callout');
+  await page.getByLabel('Comments').fill('Six cracked tiles near the valley. Underlay is wet, tarp fitted.');
+  await chooseFiles(page, 'Gallery', await downloadSamplePhotos(system, foreman));
+  await expect(page.getByText('Photos · 3 of 20')).toBeVisible();
+  await page.getByRole('button', { name: 'Photo 1', exact: true }).click();
+  await page.getByRole('radio', { name: 'Before' }).click();
+  await page.getByLabel('Caption', { exact: true }).fill('Cracked tiles left of the valley');
+  await captureScreen(page, 'callouts-form-caption');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'callouts-form-offline');
+
+  await pressButton(page, 'Submit callout');
+  await page.getByRole('button', { name: 'Share photo report' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'callouts-job-section');
+  await pressButton(page, /Pending/);
+  await captureScreen(page, 'callouts-unsent-pending');
+});
+
+test('unsent callouts', async ({ system, page, openAs, createEmployee }) => {
+  const roofer = await createEmployee();
+  const photoFiles = await downloadSamplePhotos(system, roofer);
+  async function fillCallout(clientName, address) {
+    await pressButton(page, 'New callout');
+    await typeClientName(page, clientName);
+    await page.getByLabel('Address', { exact: true }).fill(address);
+    await chooseFiles(page, 'Gallery', photoFiles.reverse());
+    await expect(page.getByText('Photos · 3 of 20')).toBeVisible();
+  }
+  await openAs(roofer, '/callouts');
+  await fillCallout('Hélène Garnier', '4 Mill Lane');
+  await pressButton(page, 'Discard callout');
+  await captureScreen(page, 'callouts-form-discard');
+  await pressButton(page, 'Keep it');
+  await pressButton(page, 'Cancel');
+
+  const json = { code: 'invalid_input', message: 'This job no longer exists. Choose another, or none.' };
+  await page.route(`${system.apiUrl}/callouts`, (route) => route.fulfill({ status: 422, json }));
+  await fillCallout('Quay Street Bakery', '7 Quay Street');
+  await pressButton(page, 'Submit callout');
+  await pressButton(page, /Failed/);
+  await captureScreen(page, 'callouts-unsent-rejected');
+  await pressButton(page, 'Back');
+
+  let uploadCount = 0;
+  await page.route(`${system.apiUrl}/media`, (route) => ++uploadCount === 1 && route.continue());
+  await fillCallout('Thomas Nguyen', '9 Vineyard Close');
+  await pressButton(page, 'Submit callout');
+  await expect(page.getByText('Sending photo 2 of 3')).toBeVisible();
+  await captureScreen(page, 'callouts-unsent-list');
+  await pressButton(page, /9 Vineyard Close/);
+  await captureScreen(page, 'callouts-unsent-sending');
+});
