@@ -64,7 +64,7 @@ test('a callout with one photo takes 3 taps from Job detail', async ({ page, ope
   await chooseFiles(page, 'Camera', [await createPhotoFile()]);
   await pressButton(page, 'Submit callout');
 
-  await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Photo 1 of 1', exact: true })).toBeVisible();
   expect(await listOwnCallouts(roofer)).toMatchObject([{ jobId: job.id, address: '4 Mill Lane', photos: [{}] }]);
 });
 

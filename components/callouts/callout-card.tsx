@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
-import { SIZES } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { primeCallout } from '@/hooks/callouts/use-callouts';
 import { useFormatters } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
 import { getCalloutTitle } from '@/lib/callouts/title';
 import { joinDetails } from '@/lib/text';
+import { AppIcon } from '../ui/app-icon';
 import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
-import { Column, Row } from '../ui/stack';
+import { Row } from '../ui/stack';
 import { StatusTag } from '../ui/status-tag';
 import { Touchable } from '../ui/touchable';
 import { CreateJobButton } from './create-job-button';
@@ -32,25 +33,24 @@ export function CalloutCard({ callout, hidesSite, updatedAt }: CalloutCardProps)
 
   return (
     <Card>
-      <Touchable onPress={openCallout} style={{ minHeight: SIZES.touchTarget }}>
-        <Row gap="md" align="flex-start">
-          <Column isFlexible>
-            <AppText variant="bodyStrong" numberOfLines={2}>
-              {title}
-            </AppText>
-            {!hidesSite && (
-              <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
-                {joinDetails(title !== callout.clientName && callout.clientName, callout.address)}
-              </AppText>
-            )}
-            <AppText variant="detail" color="secondaryText">
-              {joinDetails(formatInstant(callout.createdAt), callout.authorName)}
-            </AppText>
-          </Column>
-          <Column gap="xs" align="flex-end">
-            {callout.urgent && <StatusTag status="urgent" />}
-            <StatusTag status="synced" />
-          </Column>
+      <Touchable onPress={openCallout} style={{ minHeight: SIZES.touchTarget, gap: SPACING.xs }}>
+        <Row justify="space-between" align="flex-start">
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppIcon name="chevron-right" />
+        </Row>
+        {!hidesSite && (
+          <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
+            {joinDetails(title !== callout.clientName && callout.clientName, callout.address)}
+          </AppText>
+        )}
+        <Row canWrap style={{ rowGap: SPACING.xs }}>
+          {callout.urgent && <StatusTag status="urgent" />}
+          <StatusTag status="synced" />
+          <AppText variant="detail" color="secondaryText">
+            {joinDetails(formatInstant(callout.createdAt), callout.authorName)}
+          </AppText>
         </Row>
       </Touchable>
       {callout.photos.length > 0 && <PhotoStrip key={callout.id} photos={callout.photos} />}

@@ -71,13 +71,14 @@ export function CalloutForm({ id, title, initialFields }: CalloutFormProps) {
       />
 
       <SectionLabel>{`Photos · ${photos.length} of ${MAX_PHOTO_COUNT}`}</SectionLabel>
+      {/* Above the grid, so that the buttons do not move as photos are added. */}
+      <PhotoSourceButtons {...pickerOptions} />
       <PhotoGrid
         photos={photos}
         onPress={(photo) => setSelectedPhotoId(photo.id)}
         onRemove={actions.removePhoto}
         renderOverlay={(photo) => <PhotoLabelOverlay label={photo} />}
       />
-      <PhotoSourceButtons {...pickerOptions} />
       {photos.length > 0 && (
         <AppText variant="detail" color="secondaryText">
           Tap a photo to add a caption, or to tag it before or after.

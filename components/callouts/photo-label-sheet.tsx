@@ -24,13 +24,6 @@ export function PhotoLabelSheet(props: PhotoLabelSheetProps) {
 
   return (
     <ModalSheet isVisible title="Caption and tag" onClose={hasFailed ? props.onClose : () => void form.submit()}>
-      <PhotoImage photo={props.photo} contentFit="contain" style={styles.photo} />
-      <SegmentSelector
-        label="Tag"
-        options={TAG_OPTIONS}
-        value={tagField.value ?? 'none'}
-        onChange={(tag) => tagField.onChange(tag === 'none' ? null : tag)}
-      />
       <TextField
         control={form.control}
         name="caption"
@@ -40,6 +33,13 @@ export function PhotoLabelSheet(props: PhotoLabelSheetProps) {
         enterKeyHint="done"
         onSubmitEditing={() => void form.submit()}
       />
+      <SegmentSelector
+        label="Tag"
+        options={TAG_OPTIONS}
+        value={tagField.value ?? 'none'}
+        onChange={(tag) => tagField.onChange(tag === 'none' ? null : tag)}
+      />
+      <PhotoImage photo={props.photo} contentFit="contain" style={styles.photo} />
       <FormError control={form.control} />
       <SubmitButton form={form} label="Done" />
     </ModalSheet>

@@ -49,7 +49,7 @@ test('callout list, empty and with long texts', async ({ page, openAs, createEmp
 
   await createCallout(roofer, { clientName: LONG_NAME, urgent: true, photos: Array(6).fill({}) });
   await page.reload();
-  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await expect(page.getByRole('button', { name: LONG_NAME })).toBeVisible();
   await captureScreen(page, 'callouts-list-long');
   await pressButton(page, /^Syndicat/);
   await captureScreen(page, 'callouts-detail-long');

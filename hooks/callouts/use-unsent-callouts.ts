@@ -5,6 +5,7 @@ import { getAppServices } from '@/services/app-services';
 import { getCalloutOutbox, useCalloutStore } from '@/stores/callout-store';
 import { requestConfirmation } from '@/stores/feedback-store';
 import { useAccount } from '../auth/use-account';
+import { useIsOnline } from '../use-is-online';
 
 export function useCalloutOutbox() {
   const authorId = useAccount().profile.id;
@@ -42,7 +43,9 @@ export function useIsCalloutUnsaved(id: string): boolean {
 /** The upload progress of each photo from 0 to 1, while the callout is being sent. */
 export function useUploadProgress({ id, photos }: LocalCallout) {
   const progress = useCalloutStore((state) => (state.progress?.calloutId === id ? state.progress : null));
-  if (!progress) return null;
+  const isOnline = useIsOnline();
+  // An attempt without signal is not shown until it has sent something.
+  if (!progress || (!isOnline && progress.fraction === 0)) return null;
   const getFraction = (photo: LocalPhoto) => {
     if (photo.isUploaded) return 1;
     return photo.id === progress.photoId ? progress.fraction : 0;

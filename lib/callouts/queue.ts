@@ -141,6 +141,7 @@ export class CalloutQueue {
     const reportProgress = (fraction: number) => onProgress({ calloutId, photoId: id, fraction });
 
     this.assertRunning();
+    reportProgress(0);
     const media = await transport.uploadPhoto({ ...file, id, takenAt, onProgress: reportProgress }).catch((error) => {
       throw isRejection(error) ? new RejectedPhotoError(photoIndex, getErrorMessage(error)) : error;
     });
