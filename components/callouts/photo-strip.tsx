@@ -19,15 +19,16 @@ export function PhotoStrip({ photos }: { photos: DisplayPhoto[] }) {
   function renderSlot(index: number) {
     const photo = photos[index];
     if (!photo) return <View key={index} style={styles.slot} />;
+    const showsHiddenCount = index === SLOT_COUNT - 1 && hiddenCount > 0;
     return (
       <Touchable
         key={index}
-        aria-label={`Photo ${index + 1} of ${photos.length}`}
+        aria-label={`Photo ${index + 1} of ${photos.length}${showsHiddenCount ? `, +${hiddenCount} more` : ''}`}
         onPress={() => setViewerIndex(index)}
         style={styles.slot}
       >
         <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
-        {index === SLOT_COUNT - 1 && hiddenCount > 0 && (
+        {showsHiddenCount && (
           <View style={[StyleSheet.absoluteFill, styles.hiddenCount]}>
             <AppText variant="cardTitle" color="onAccent" isCompact>
               +{hiddenCount}

@@ -112,7 +112,7 @@ test('unsent callouts', async ({ system, page, openAs, createEmployee }) => {
   await page.route(`${system.apiUrl}/media`, (route) => ++uploadCount === 1 && route.continue());
   await fillCallout('Thomas Nguyen', '9 Vineyard Close');
   await pressButton(page, 'Submit callout');
-  await expect(page.getByText('Sending photo 2 of 3')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sending photo 2 of 3' })).toBeVisible();
   await captureScreen(page, 'callouts-unsent-list');
   await pressButton(page, /9 Vineyard Close/);
   await captureScreen(page, 'callouts-unsent-sending');
