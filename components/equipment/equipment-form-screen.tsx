@@ -35,7 +35,7 @@ export function EquipmentFormScreen({ equipment }: { equipment?: Schemas['Equipm
         label="Reference"
         kind="code"
         maxLength={50}
-        hint="The number marked on the item, such as LAD-014."
+        hint="The number marked on the item."
       />
       <TextField control={control} name="category" label="Category" maxLength={50} />
       {categories.length > 0 && (

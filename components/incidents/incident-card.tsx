@@ -70,7 +70,6 @@ function ResolveButton({ incident: { id, equipment } }: { incident: Incident }) 
   return (
     <AppButton
       label="Resolve"
-      icon="check"
       variant="secondary"
       isCompact
       isFlexible

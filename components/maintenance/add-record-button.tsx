@@ -6,7 +6,6 @@ export function AddRecordButton({ equipmentId }: { equipmentId: string }) {
     <AppButton
       label="Add record"
       aria-label="Add record of maintenance"
-      icon="add"
       variant="secondary"
       isCompact
       isFlexible

@@ -8,6 +8,6 @@ export function DueTag({ equipment }: { equipment: Schemas['Equipment'] }) {
   const [today, { formatDate }] = [useToday(), useFormatters()];
   if (!equipment.nextDue) return null;
   const dateText = formatDate(equipment.nextDue, 'short');
-  if (isMaintenanceOverdue(equipment, today)) return <StatusTag status="overdue" label={`Overdue since ${dateText}`} />;
+  if (isMaintenanceOverdue(equipment, today)) return <StatusTag status="overdue" label={`Was due ${dateText}`} />;
   return <StatusTag tone={equipment.isMaintenanceDue ? 'warning' : 'neutral'} label={`Due ${dateText}`} />;
 }

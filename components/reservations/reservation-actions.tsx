@@ -15,7 +15,7 @@ const BUTTONS: Record<ButtonAction, Pick<AppButtonProps, 'label' | 'icon' | 'var
   reject: { label: 'Reject', variant: 'secondary' },
   approve: { label: 'Approve', icon: 'check' },
   cancel: { label: 'Cancel reservation', variant: 'secondary' },
-  return: { label: 'Return', icon: 'assignment-return' },
+  return: { label: 'Return', icon: 'assignment-return', variant: 'secondary' },
 };
 
 /** A reviewer declines a pending request with Reject, so Cancel is not offered beside it. */
@@ -45,7 +45,7 @@ export function ReservationActions({ reservation, isCompact }: { reservation: Re
     },
     return: {
       title: 'Is the item back?',
-      message: `${summary}. Any remaining days become free for others.`,
+      message: `${summary}. It becomes free for others to reserve.`,
       confirmLabel: 'Yes, it is back',
       cancelLabel: 'Not yet',
     },
@@ -65,6 +65,7 @@ export function ReservationActions({ reservation, isCompact }: { reservation: Re
           <AppButton
             key={action}
             {...BUTTONS[action]}
+            {...(reservation.isOverdue && { variant: 'primary' })}
             aria-label={`${BUTTONS[action].label}: ${summary}, ${requester.name}`}
             isCompact={isCompact}
             isFlexible

@@ -84,22 +84,30 @@ function ReservationForm({ equipment, ...options }: ReservationFormProps & { equ
     field.onChange(jobDates);
   }
 
+  function getCalendarPrompt(): string {
+    if (!dates) return 'Tap the first day';
+    return anchorDate ? 'Tap the last day, or keep one day' : 'Your days';
+  }
+
+  function getFooterNote(): string {
+    if (!dates) return 'A manager will review your request.';
+    return joinDetails(formatDateRange(dates), conflictingBooking ? 'Includes booked days' : formatDayCount(dates));
+  }
+
   return (
     <FormScreen
       title={options.reservationId ? 'Edit request' : 'Reserve'}
       form={form}
       submitLabel={options.reservationId ? 'Save request' : 'Send request'}
       isSubmitDisabled={Boolean(conflictingBooking) || !equipment.allowedActions.includes('reserve')}
-      footerNote={
-        dates ? joinDetails(formatDateRange(dates), formatDayCount(dates)) : 'A manager will review your request.'
-      }
+      footerNote={getFooterNote()}
     >
       <ListSection>
         <EquipmentListItem equipment={equipment} />
         <JobPickerField control={form.control} name="job" label="Job" onPick={prefillDates} />
       </ListSection>
       <UnavailabilityNotice equipment={equipment} />
-      <SectionLabel>{anchorDate ? 'Tap the last day, or keep one day' : 'Tap the first day'}</SectionLabel>
+      <SectionLabel>{getCalendarPrompt()}</SectionLabel>
       <FieldErrorText message={fieldState.error?.message} />
       {/* A new key turns the calendar to the month of the job's dates. */}
       <BookingCalendar

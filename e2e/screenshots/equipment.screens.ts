@@ -94,10 +94,10 @@ test('maintenance', async ({ page, openAs, getSampleEmployee }) => {
   await openAs(manager, '/maintenance');
   await captureAfter(page, 'The safety tip sticks', 'maintenance-incidents');
   await selectOption(page, /^Due/);
-  await captureAfter(page, 'Overdue since', 'maintenance-due');
+  await captureAfter(page, 'Was due', 'maintenance-due');
   await selectOption(page, /^Out of use/);
   await captureAfter(page, 'Coil nailer', 'maintenance-out-of-use');
-  await pressButton(page, 'Add record');
+  await page.getByRole('button', { name: 'Add record' }).first().click();
   await captureAfter(page, 'Incidents this resolves', 'maintenance-record');
   await openAs(manager, await findEquipmentPath(manager, 'SCA-001'));
   await captureAfter(page, 'Two wheel brakes', 'detail-manager');
