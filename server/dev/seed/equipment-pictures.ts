@@ -3,7 +3,7 @@ const DARK = '#2F3A45';
 const ORANGE = '#E2641F';
 const YELLOW = '#F2B827';
 
-function repeat(count: number, draw: (index: number) => string): string {
+function drawSeries(count: number, draw: (index: number) => string): string {
   return Array.from({ length: count }, (_, index) => draw(index)).join('');
 }
 
@@ -24,7 +24,7 @@ const DRAWINGS = {
   ladder: {
     background: '#DCE9F2',
     shapes:
-      repeat(7, (index) => drawLine(`M${39.5 + index * 1.7} ${78 - index * 9}h17`, STEEL, 2.2)) +
+      drawSeries(7, (index) => drawLine(`M${39.5 + index * 1.7} ${78 - index * 9}h17`, STEEL, 2.2)) +
       drawLine('M38 85 51 17q3-6 10-1M55 85 68 17q3-6 10-1', DARK, 3) +
       drawLine('M38 85l.8-4M55 85l.8-4', ORANGE, 4.4),
   },
@@ -40,9 +40,9 @@ const DRAWINGS = {
   hoist: {
     background: '#F5E8D5',
     shapes:
-      repeat(8, (index) => drawLine(`M${30 + index * 5} ${77 - index * 8}l7 4`, STEEL, 1.6)) +
+      drawSeries(8, (index) => drawLine(`M${30 + index * 5} ${77 - index * 8}l7 4`, STEEL, 1.6)) +
       drawLine('M26 83 68 16h10M35 85 74 22', DARK, 2.6) +
-      repeat(3, (index) => drawBox(30, 43 - index * 5, 17, 4, '#B5532A', 1.5)) +
+      drawSeries(3, (index) => drawBox(30, 43 - index * 5, 17, 4, '#B5532A', 1.5)) +
       drawLine('M27 49h24l4-9', YELLOW, 3) +
       drawBox(40, 71, 20, 14, ORANGE, 3) +
       drawWheel(50, 78, 4.5),
@@ -64,12 +64,12 @@ const DRAWINGS = {
       drawLine('M22 82V36M50 82V36M78 82V36', DARK, 3) +
       drawLine('M15 41h70M15 57h70', YELLOW, 4.4) +
       drawBox(14, 70, 72, 7, ORANGE, 1) +
-      repeat(3, (index) => drawBox(15 + index * 28, 81, 14, 5, STEEL)),
+      drawSeries(3, (index) => drawBox(15 + index * 28, 81, 14, 5, STEEL)),
   },
   truck: {
     background: '#D9E6EE',
     shapes:
-      repeat(3, (index) => drawBox(17 + index * 13, 47, 11, 14, '#B5532A', 1)) +
+      drawSeries(3, (index) => drawBox(17 + index * 13, 47, 11, 14, '#B5532A', 1)) +
       drawBox(12, 59, 47, 13, STEEL, 1) +
       `<path d="M60 76V42h15l12 17v17z" fill="${ORANGE}"/><path d="M65 47h8l8 12H65z" fill="#EAF4FA"/>` +
       drawBox(11, 72, 78, 5, DARK) +
@@ -83,7 +83,7 @@ const DRAWINGS = {
       drawBox(18, 44, 28, 14, DARK, 6) +
       drawBox(40, 39, 22, 24, ORANGE, 5) +
       `<path d="M62 44h12l13 4v6l-13 4H62z" fill="${STEEL}"/>` +
-      repeat(3, (index) => drawLine(`M${46 + index * 5} 45v12`, DARK, 1.4)),
+      drawSeries(3, (index) => drawLine(`M${46 + index * 5} 45v12`, DARK, 1.4)),
   },
   nailer: {
     background: '#EFEBD8',

@@ -3,7 +3,7 @@ import type { Context, RequestContext } from '../../context.ts';
 import { createConflictError, createForbiddenError, createNotFoundError } from '../../http/errors.ts';
 import { getToday } from '../../time/calendar.ts';
 import { isOwnOrManaged, loadReviewPermission } from '../employees/access.ts';
-import { findRefusal } from './rules.ts';
+import { findGuardFailure } from './rules.ts';
 import type { ReservationAction } from './schemas.ts';
 
 export type LockedReservation = InferResult<ReturnType<typeof selectReservationsForUpdate>>[number];
@@ -35,9 +35,9 @@ export async function lockReservationForAction(
     canReview: canReview(getRequester(reservation)),
   };
 
-  const refusal = findRefusal(action, reservation, caller, getToday(context));
-  if (refusal?.kind === 'forbidden') throw createForbiddenError(refusal.message);
-  if (refusal) throw createConflictError('invalid_transition', refusal.message);
+  const guardFailure = findGuardFailure(action, reservation, caller, getToday(context));
+  if (guardFailure?.kind === 'forbidden') throw createForbiddenError(guardFailure.message);
+  if (guardFailure) throw createConflictError('invalid_transition', guardFailure.message);
   return reservation;
 }
 

@@ -8,7 +8,7 @@ import { isOwnOrManaged, loadReviewPermission } from '../employees/access.ts';
 import { describeBooking, describeUnusableEquipment } from '../equipment/availability.ts';
 import { selectEquipmentSummary } from '../equipment/queries.ts';
 import { selectMediaUrl } from '../media/urls.ts';
-import { EXPIRED_MESSAGE, findRefusal, OPEN_STATUSES } from './rules.ts';
+import { EXPIRED_MESSAGE, findGuardFailure, OPEN_STATUSES } from './rules.ts';
 import type { ListReservationsQuery, ReservationAction } from './schemas.ts';
 
 const ACTIONS: ReservationAction[] = ['edit', 'approve', 'reject', 'cancel', 'return'];
@@ -153,7 +153,7 @@ async function loadRowMapper(context: RequestContext) {
       requester: { id: row.requesterId, name: row.requesterName, photoUrl: row.requesterPhotoUrl },
       approvalBlockedReason,
       allowedActions: ACTIONS.filter(
-        (action) => !findRefusal(action, row, caller, today) && !(action === 'approve' && approvalBlockedReason),
+        (action) => !findGuardFailure(action, row, caller, today) && !(action === 'approve' && approvalBlockedReason),
       ),
     };
   };

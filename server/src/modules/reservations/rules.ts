@@ -16,36 +16,36 @@ interface Caller {
 }
 
 /** Why an action is refused, in the user's words. `forbidden` depends on the caller, `conflict` on the reservation. */
-interface Refusal {
+interface GuardFailure {
   kind: 'forbidden' | 'conflict';
   message: string;
 }
 
 /** The state machine. Returns null when the status, the dates and the caller allow `action`. */
-export function findRefusal(
+export function findGuardFailure(
   action: ReservationAction,
   { status, from }: ReservationState,
   { isRequester, canReview }: Caller,
   today: string,
-): Refusal | null {
+): GuardFailure | null {
   const hasStarted = from <= today;
-  const statusRefusal: Refusal = { kind: 'conflict', message: describeStatus(status) };
+  const statusFailure: GuardFailure = { kind: 'conflict', message: describeStatus(status) };
   switch (action) {
     case 'edit':
       if (!isRequester) return { kind: 'forbidden', message: 'Only the requester can change a request.' };
-      return status === 'pending' ? null : statusRefusal;
+      return status === 'pending' ? null : statusFailure;
     case 'approve':
     case 'reject':
       if (!canReview) return { kind: 'forbidden', message: 'Another manager has to review your own request.' };
-      return status === 'pending' ? null : statusRefusal;
+      return status === 'pending' ? null : statusFailure;
     case 'cancel':
-      if (!isOpenStatus(status)) return statusRefusal;
+      if (!isOpenStatus(status)) return statusFailure;
       if (!hasStarted || (status === 'pending' && isRequester)) return null;
       return status === 'pending'
         ? { kind: 'conflict', message: 'The start date has come. Reject this request instead.' }
         : { kind: 'conflict', message: 'This reservation has started. Record the return instead.' };
     case 'return':
-      if (status !== 'approved') return statusRefusal;
+      if (status !== 'approved') return statusFailure;
       return hasStarted ? null : { kind: 'conflict', message: 'This reservation has not started. Cancel it instead.' };
   }
 }
