@@ -86,7 +86,7 @@ function MaintenanceForm({ equipment, incidents, ...options }: MaintenanceFormPr
   }
 
   return (
-    <FormScreen title="Maintenance record" form={form} submitLabel="Save record" footerNote={describeOutcome()}>
+    <FormScreen title="Maintenance" form={form} submitLabel="Save record" footerNote={describeOutcome()}>
       <ListSection>
         <EquipmentListItem equipment={equipment} />
       </ListSection>

@@ -120,3 +120,19 @@ test('administration', async ({ page, openAs, getSampleEmployee }) => {
   await captureAfter(page, 'Edit item', 'edit');
   await admin.post(`/equipment/${id}/archive`);
 });
+
+test('corrections', async ({ page, openAs, getSampleEmployee }) => {
+  await openAs(await getSampleEmployee('sam'), '/reservations');
+  await pressButton(page, /^Mobile scaffold tower/);
+  await pressButton(page, 'Edit');
+  await captureAfter(page, 'Your days', 'reservation-edit');
+  await pressButton(page, 'Save request');
+  await expect(page.getByText('Request changed')).toBeVisible();
+
+  const manager = await getSampleEmployee('marc');
+  await openAs(manager, await findEquipmentPath(manager, 'SCA-001'));
+  await pressButton(page, /Two wheel brakes/);
+  await captureAfter(page, 'Next due', 'maintenance-edit');
+  await pressButton(page, 'Save record');
+  await expect(page.getByText('Maintenance record saved')).toBeVisible();
+});

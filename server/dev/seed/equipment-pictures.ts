@@ -97,7 +97,7 @@ const DRAWINGS = {
   },
 };
 
-export type EquipmentDrawing = keyof typeof DRAWINGS;
+type EquipmentDrawing = keyof typeof DRAWINGS;
 
 /** Returns the SVG of an item, centred so that a square or a wide crop shows all of it. */
 export function drawEquipment(name: EquipmentDrawing): string {
