@@ -1,5 +1,10 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import type { PickedFile } from '@/lib/messages/outbox';
 import { EMPTY_DRAFT, isDraftEmpty } from '@/lib/messages/outbox-state';
 import { pickDocument } from '@/services/files';
+import { getPendingPhotos, resizePhoto, type ResizedPhoto } from '@/services/photos';
+import { showSnackbar } from '@/stores/feedback-store';
 import { outbox, useMessageStore } from '@/stores/message-store';
 import { useActionMutation } from '../api/use-action-mutation';
 import { usePhotoPicker } from '../photos/use-photo-picker';
@@ -15,8 +20,9 @@ export function useComposer(conversationId: string) {
   const remainingCount = MAX_ATTACHMENT_COUNT - draft.attachments.length;
   const { openPicker, activeSource, isCameraDenied } = usePhotoPicker({
     remainingCount,
-    onPhoto: ({ uri, ...imageSize }) =>
-      outbox.addAttachment(conversationId, { uri, imageSize, fileName: 'photo.jpg', mimeType: 'image/jpeg' }),
+    onBeforeOpen: () => outbox.setPickerConversation(conversationId),
+    onAfterClose: () => outbox.setPickerConversation(undefined),
+    onPhoto: (photo) => outbox.addAttachment(conversationId, toPickedFile(photo)),
   });
   const documentPicking = useActionMutation({
     async mutationFn() {
@@ -37,4 +43,30 @@ export function useComposer(conversationId: string) {
     setText: (text: string) => outbox.setDraftText(conversationId, text),
     sendDraft: () => void outbox.sendDraft(conversationId),
   };
+}
+
+/** Restores drafts, and reopens the thread with the photo that the camera returned after Android killed the app. */
+export function useOutboxRestore(): void {
+  useEffect(() => {
+    void outbox.restore().then(recoverPendingPhotos);
+  }, []);
+}
+
+async function recoverPendingPhotos(): Promise<void> {
+  try {
+    const conversationId = await outbox.recoverPickerResult(resizePendingPhotos);
+    if (conversationId) router.push(`/conversations/${conversationId}`);
+  } catch {
+    showSnackbar('The last photo could not be added to your message. Take it again.', 'danger');
+  }
+}
+
+async function resizePendingPhotos(): Promise<PickedFile[]> {
+  const files = [];
+  for (const uri of await getPendingPhotos()) files.push(toPickedFile(await resizePhoto(uri)));
+  return files;
+}
+
+function toPickedFile({ uri, ...imageSize }: ResizedPhoto): PickedFile {
+  return { uri, imageSize, fileName: 'photo.jpg', mimeType: 'image/jpeg' };
 }

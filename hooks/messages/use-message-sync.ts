@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { createCatchUp } from '@/lib/messages/catch-up';
 import type { RealtimeEvent } from '@/lib/realtime/client';
 import { api } from '@/stores/api';
-import { outbox, receiveMessages, refreshConversations } from '@/stores/message-store';
+import { receiveMessages, refreshConversations } from '@/stores/message-store';
 import { queryClient } from '@/stores/query-client';
 import { realtimeEvents } from '@/stores/realtime-events';
 import { useAccount } from '../auth/use-account';
@@ -11,10 +11,7 @@ import { getConversationKey } from './use-conversations';
 /** Keeps threads, conversations and unread counts current for the whole session. */
 export function useMessageSync(): void {
   const employeeId = useAccount().profile.id;
-  useEffect(() => {
-    void outbox.restore();
-    return startMessageSync(employeeId);
-  }, [employeeId]);
+  useEffect(() => startMessageSync(employeeId), [employeeId]);
 }
 
 /** Returns a function that stops it. */

@@ -1,4 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
+import { countUnsentMessages } from '@/lib/messages/outbox-state';
 import { requestConfirmation } from '@/stores/feedback-store';
 import { outbox, useMessageStore } from '@/stores/message-store';
 
@@ -7,6 +8,11 @@ export function useOutgoingMessages(conversationId: string) {
   return useMessageStore(
     useShallow((state) => state.outgoingMessages.filter((message) => message.conversationId === conversationId)),
   );
+}
+
+/** Counts what a sign-out would delete: unconfirmed messages, and drafts with text or an attachment. */
+export function useUnsentMessageCount(): number {
+  return useMessageStore(countUnsentMessages);
 }
 
 /** Undefined until the upload starts. */

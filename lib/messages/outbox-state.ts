@@ -29,6 +29,8 @@ export const outboxStateSchema = z.object({
   drafts: z.record(z.string(), draftSchema),
   /** Oldest first. */
   outgoingMessages: z.array(outgoingMessageSchema),
+  /** The conversation whose camera or gallery is open. */
+  pickerConversationId: z.string().optional(),
 });
 
 export type Attachment = z.output<typeof attachmentSchema>;
@@ -41,4 +43,8 @@ export const EMPTY_OUTBOX_STATE: OutboxState = { drafts: {}, outgoingMessages: [
 
 export function isDraftEmpty({ text, attachments }: Draft): boolean {
   return text.trim() === '' && attachments.length === 0;
+}
+
+export function countUnsentMessages({ drafts, outgoingMessages }: OutboxState): number {
+  return outgoingMessages.length + Object.values(drafts).filter((draft) => !isDraftEmpty(draft)).length;
 }

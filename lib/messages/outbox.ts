@@ -17,6 +17,8 @@ import type { Message } from './thread';
 const STORAGE_KEY = `${CACHE_KEY_PREFIX}message-outbox`;
 const INTERRUPTED_MESSAGE = 'The app was closed';
 
+export type PickedFile = Omit<Attachment, 'id' | 'byteSize'>;
+
 interface OutboxOptions {
   api: ApiClient;
   storage: KeyValueStorage;
@@ -52,7 +54,7 @@ export class Outbox {
       attachment.uri = await this.options.getFileStorage().getUri(getStoredFileName(attachment.id));
     }
     for (const message of outgoingMessages) message.errorMessage ??= INTERRUPTED_MESSAGE;
-    this.saveState(storedState);
+    void this.saveState(storedState);
   }
 
   /** Forgets what is in memory, so nothing queued is sent in the next employee's session. */
@@ -66,13 +68,31 @@ export class Outbox {
     this.updateDraft(conversationId, { text });
   }
 
-  async addAttachment(conversationId: string, file: Omit<Attachment, 'id' | 'byteSize'>): Promise<void> {
+  async addAttachment(conversationId: string, file: PickedFile): Promise<void> {
     const fileStorage = this.options.getFileStorage();
     const id = this.options.createId();
     await fileStorage.importFile(file.uri, getStoredFileName(id));
     const uri = await fileStorage.getUri(getStoredFileName(id));
     const attachment = { ...file, id, uri, byteSize: await fileStorage.getByteSize(uri) };
     this.updateDraft(conversationId, { attachments: [...this.getDraft(conversationId).attachments, attachment] });
+  }
+
+  /** Resolves once stored, because Android may kill the app while the picker is open. */
+  setPickerConversation(pickerConversationId: string | undefined): Promise<void> {
+    return this.saveState({ pickerConversationId });
+  }
+
+  /**
+   * Call it after `restore`. Adds the files that `collectPendingFiles` yields to the draft that opened the picker, and
+   * resolves to its conversation's id if there were any.
+   */
+  async recoverPickerResult(collectPendingFiles: () => Promise<PickedFile[]>): Promise<string | null> {
+    const conversationId = this.state.pickerConversationId;
+    if (!conversationId) return null;
+    await this.setPickerConversation(undefined);
+    const files = await collectPendingFiles();
+    for (const file of files) await this.addAttachment(conversationId, file);
+    return files.length > 0 ? conversationId : null;
   }
 
   removeAttachment(conversationId: string, attachmentId: string): void {
@@ -89,7 +109,7 @@ export class Outbox {
       ...(text ? [{ id: this.options.createId(), conversationId, text }] : []),
       ...draft.attachments.map((attachment) => ({ id: attachment.id, conversationId, attachment })),
     ];
-    this.saveState({ drafts, outgoingMessages: [...this.state.outgoingMessages, ...messages] });
+    void this.saveState({ drafts, outgoingMessages: [...this.state.outgoingMessages, ...messages] });
     await Promise.all(messages.map((message) => this.enqueueMessage(message)));
   }
 
@@ -104,7 +124,7 @@ export class Outbox {
   removeMessages(ids: string[]): void {
     const removedMessages = this.state.outgoingMessages.filter(({ id }) => ids.includes(id));
     if (removedMessages.length === 0) return;
-    this.saveState({ outgoingMessages: this.state.outgoingMessages.filter(({ id }) => !ids.includes(id)) });
+    void this.saveState({ outgoingMessages: this.state.outgoingMessages.filter(({ id }) => !ids.includes(id)) });
     for (const { attachment } of removedMessages) if (attachment) this.deleteStoredFile(attachment.id);
   }
 
@@ -147,7 +167,7 @@ export class Outbox {
 
   private updateDraft(conversationId: string, changes: Partial<Draft>): void {
     const draft = { ...this.getDraft(conversationId), ...changes };
-    this.saveState({ drafts: { ...this.state.drafts, [conversationId]: draft } });
+    void this.saveState({ drafts: { ...this.state.drafts, [conversationId]: draft } });
   }
 
   private findMessage(id: string): OutgoingMessage | undefined {
@@ -156,18 +176,18 @@ export class Outbox {
 
   private updateMessage(id: string, changes: Partial<OutgoingMessage>): void {
     if (!this.findMessage(id)) return;
-    this.saveState({
+    void this.saveState({
       outgoingMessages: this.state.outgoingMessages.map((message) =>
         message.id === id ? { ...message, ...changes } : message,
       ),
     });
   }
 
-  private saveState(changes: Partial<OutboxState>): void {
+  private saveState(changes: Partial<OutboxState>): Promise<void> {
     this.state = { ...this.state, ...changes };
     this.options.onChange(this.state);
     // With storage full, messages are still sent from memory.
-    this.options.storage.setItem(STORAGE_KEY, JSON.stringify(this.state)).catch(() => undefined);
+    return this.options.storage.setItem(STORAGE_KEY, JSON.stringify(this.state)).catch(() => undefined);
   }
 
   private deleteStoredFile(attachmentId: string): void {

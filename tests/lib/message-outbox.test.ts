@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, jest } from '@jest/globals';
 import { ApiError } from '@/lib/api/errors';
 import { Outbox } from '@/lib/messages/outbox';
+import { countUnsentMessages } from '@/lib/messages/outbox-state';
 import { createInMemoryFileStorage, createInMemoryStorage } from '../support/in-memory-storage';
 
 const CONVERSATION_ID = 'conversation-1';
@@ -111,5 +112,43 @@ describe('Outbox', () => {
     phone.outbox.reset();
     await sending;
     expect(phone.api.post).not.toHaveBeenCalled();
+  });
+});
+
+describe('recoverPickerResult', () => {
+  async function restartWithPickerConversation(conversationId) {
+    const previousPhone = createPhone();
+    await previousPhone.outbox.setPickerConversation(conversationId);
+    previousPhone.fileStorage.files.set(PICKED_FILE.uri, 'Quote');
+    return restartPhone(previousPhone);
+  }
+
+  it('adds the pending file to the draft that opened the picker', async () => {
+    const phone = await restartWithPickerConversation(CONVERSATION_ID);
+    await phone.outbox.recoverPickerResult(async () => [PICKED_FILE]);
+    expect(phone.state.drafts[CONVERSATION_ID].attachments).toMatchObject([{ fileName: 'quote.pdf' }]);
+  });
+
+  it('leaves the result of a picker that another screen opened', async () => {
+    const phone = await restartWithPickerConversation(undefined);
+    expect(await phone.outbox.recoverPickerResult(async () => [PICKED_FILE])).toBeNull();
+  });
+
+  it('takes no result after a second restart', async () => {
+    const previousPhone = await restartWithPickerConversation(CONVERSATION_ID);
+    await previousPhone.outbox.recoverPickerResult(async () => []);
+    const phone = await restartPhone(previousPhone);
+    expect(await phone.outbox.recoverPickerResult(async () => [PICKED_FILE])).toBeNull();
+  });
+});
+
+describe('countUnsentMessages', () => {
+  it('counts failed messages and drafts that are not empty', async () => {
+    const phone = createPhone();
+    phone.api.post.mockRejectedValueOnce(new ApiError('timeout'));
+    await sendText(phone, 'Hello');
+    await attachFile(phone);
+    phone.outbox.setDraftText('conversation-2', ' ');
+    expect(countUnsentMessages(phone.state)).toBe(2);
   });
 });
