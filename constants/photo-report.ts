@@ -15,6 +15,7 @@ export const PHOTO_REPORT_STYLES = `
   dl { display: flex; gap: 24pt; margin-top: 8pt; }
   dt, .muted { font-size: 8.5pt; font-weight: 400; color: ${secondaryText}; }
   .comments { margin-top: 3pt; white-space: pre-wrap; }
+  .comments + .row { break-before: avoid; }
   .row { padding-top: 10pt; font-size: 0; break-inside: avoid; page-break-inside: avoid; }
   figure { display: inline-block; width: 48.75%; vertical-align: top; font-size: 9.5pt; }
   figure + figure { margin-left: 2.4%; }

@@ -114,6 +114,6 @@ test('unsent callouts', async ({ system, page, openAs, createEmployee }) => {
   await pressButton(page, 'Submit callout');
   await expect(page.getByRole('button', { name: 'Sending photo 2 of 3' })).toBeVisible();
   await captureScreen(page, 'callouts-unsent-list');
-  await pressButton(page, /9 Vineyard Close/);
+  await pressButton(page, 'Sending photo 2 of 3');
   await captureScreen(page, 'callouts-unsent-sending');
 });
