@@ -110,16 +110,17 @@ function CrewCard({ conflict, onChangeCrew }: ConflictCardProps<Schemas['CrewCon
   const { job, kind, employees } = conflict;
   const { formatInstantRange } = useFormatters();
   const jobLoader = useJobLoader(onChangeCrew);
+  const isDoubleAssignment = kind === 'double_assignment';
   const otherJobTitles = [...new Set(employees.map(({ otherJobTitle }) => otherJobTitle))].join(', ');
 
   return (
     <PlanningCard
       jobId={job.id}
-      icon={kind === 'leave' ? 'event-busy' : 'groups'}
+      icon={isDoubleAssignment ? 'groups' : 'event-busy'}
       tone="info"
       title={describeCrewConflict(conflict)}
       details={[
-        kind === 'leave' ? `Assigned to ${job.title}` : `${job.title} overlaps ${otherJobTitles}`,
+        isDoubleAssignment ? `${job.title} overlaps ${otherJobTitles}` : `Assigned to ${job.title}`,
         formatInstantRange(job.start, job.end),
       ]}
     >

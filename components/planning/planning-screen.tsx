@@ -15,7 +15,13 @@ import { PlanningCard } from './planning-card';
 
 const EXTENDED_DAY_COUNT = 14;
 const FILTER_LABELS = { all: 'All', weather: 'Weather', crew: 'Crew', equipment: 'Equipment', unknown: 'No forecast' };
-const FILTERS_BY_KIND = { weather: 'weather', leave: 'crew', double_assignment: 'crew', equipment: 'equipment' };
+const FILTERS_BY_KIND: Record<Schemas['Conflict']['kind'], Filter> = {
+  weather: 'weather',
+  leave: 'crew',
+  unavailable: 'crew',
+  double_assignment: 'crew',
+  equipment: 'equipment',
+};
 
 type Filter = keyof typeof FILTER_LABELS;
 type PlanningItem = Schemas['Conflict'] | Schemas['PlannedJob'];

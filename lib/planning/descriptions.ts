@@ -4,6 +4,12 @@ import type { Formatters } from '../dates/formatters';
 
 const DAYS_PER_WEEK = 7;
 
+const CREW_PROBLEMS: Record<Schemas['CrewConflict']['kind'], string> = {
+  leave: 'on leave',
+  unavailable: 'unavailable',
+  double_assignment: 'on two jobs at once',
+};
+
 const EQUIPMENT_PROBLEMS: Record<Schemas['EquipmentConflict']['problem'], string> = {
   out_of_service: 'is out of service',
   in_maintenance: 'is in maintenance',
@@ -34,8 +40,7 @@ export function describeSuggestion(dayName: string, hasCrew: boolean, equipmentN
 export function describeCrewConflict({ kind, employees }: Schemas['CrewConflict']): string {
   const [firstEmployee] = employees;
   const subject = employees.length === 1 ? `${firstEmployee?.name} is` : `${employees.length} of the crew are`;
-  if (kind === 'double_assignment') return `${subject} on two jobs at once`;
-  return `${subject} ${employees.every(({ reason }) => reason === 'leave') ? 'on leave' : 'unavailable'}`;
+  return `${subject} ${CREW_PROBLEMS[kind]}`;
 }
 
 export function describeEquipmentConflict({ equipment, problem }: Schemas['EquipmentConflict']): string {

@@ -15,8 +15,8 @@ it.each([
 
 it.each([
   ['leave', ['leave'], 'Léa Martin is on leave'],
-  ['leave', ['undisclosed'], 'Léa Martin is unavailable'],
-  ['leave', ['leave', 'undisclosed'], '2 of the crew are unavailable'],
+  ['unavailable', ['undisclosed'], 'Léa Martin is unavailable'],
+  ['leave', ['leave', 'leave'], '2 of the crew are on leave'],
   ['double_assignment', ['other_job'], 'Léa Martin is on two jobs at once'],
 ])('describeCrewConflict returns for %s and %j: %s', (kind, reasons, expectedText) => {
   expect(describeCrewConflict(buildCrewConflict(kind, ...reasons))).toBe(expectedText);

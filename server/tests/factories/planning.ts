@@ -15,7 +15,7 @@ export const COMPANY = {
 export const PLAN_DATES = { from: '2027-06-02', to: '2027-06-17' };
 const PLAN_DAYS = listCalendarDays(COMPANY, PLAN_DATES);
 
-export function formatJuneDate(day) {
+function formatJuneDate(day) {
   return `2027-06-${String(day).padStart(2, '0')}`;
 }
 

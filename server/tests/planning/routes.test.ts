@@ -184,3 +184,21 @@ describe('POST /planning/preview', () => {
     });
   });
 });
+
+describe("another team's leave", () => {
+  it.each([
+    ['GET /planning/conflicts', (client) => client.get('/planning/conflicts')],
+    ['GET /planning/availability', (client) => client.get('/planning/availability').query(buildPeriod(8))],
+    [
+      'POST /planning/preview',
+      (client, { id }) => client.post('/planning/preview').send({ ...buildPeriod(8), assigneeIds: [id] }),
+    ],
+  ])('is undisclosed and never named by %s', async (_, sendRequest) => {
+    const [employee, manager] = [await createEmployee(), await createEmployee({ role: 'manager', team: 'South' })];
+    await createJob(manager, { ...buildJuneTimes(8), assignees: [employee] });
+    await createApprovedLeave(employee, 8);
+    const { text } = await sendRequest(requestAs(manager), employee);
+    expect(text).toContain('undisclosed');
+    expect(text).not.toMatch(/leave|paid/i);
+  });
+});

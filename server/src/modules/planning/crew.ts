@@ -49,8 +49,10 @@ export function findCrewConflicts(
     });
     return { id: `${kind}:${job.id}`, kind, jobId: job.id, job, employees };
   };
+  // The kind and the id must not name leave that the caller may not see.
   return [
-    buildConflict('leave', (employee) => findLeave(plan, employee, periods)),
+    buildConflict('leave', (employee) => (employee.isLeaveVisible ? findLeave(plan, employee, periods) : null)),
+    buildConflict('unavailable', (employee) => (employee.isLeaveVisible ? null : findLeave(plan, employee, periods))),
     buildConflict('double_assignment', (employee) => findOtherAssignment(plan, employee, periods, isCompetingJob)),
   ].filter(({ employees }) => employees.length > 0);
 }

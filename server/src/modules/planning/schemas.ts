@@ -14,7 +14,7 @@ const unavailabilitySchema = z
   .object({
     reason: z
       .enum(['leave', 'other_job', 'undisclosed'])
-      .describe('`undisclosed` for leave that the caller may not see.'),
+      .describe('`undisclosed` when the caller may not see the reason.'),
     date: z.string().describe('The first day of the job that it affects.'),
     otherJobTitle: z.string().nullable(),
   })
@@ -41,7 +41,7 @@ const weatherConflictSchema = z
 
 const crewConflictSchema = z
   .object({
-    kind: z.enum(['leave', 'double_assignment']),
+    kind: z.enum(['leave', 'unavailable', 'double_assignment']),
     ...conflictFields,
     employees: z.array(z.object({ id: z.string(), name: z.string(), ...unavailabilitySchema.shape })),
   })
