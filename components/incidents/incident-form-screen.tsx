@@ -26,11 +26,11 @@ export function IncidentFormScreen({ equipmentId }: { equipmentId: string }) {
 }
 
 function IncidentForm({ equipment }: { equipment: Schemas['Equipment'] }) {
-  const { form, progressById } = useIncidentForm(equipment.id, goBack);
+  const { form, progressById, isReportSent } = useIncidentForm(equipment.id, goBack);
   const { control } = form;
   const isHighSeverity = useWatch({ control, name: 'severity' }) === 'high';
   return (
-    <FormScreen title="Report incident" form={form} submitLabel="Send report">
+    <FormScreen title="Report incident" form={form} submitLabel={isReportSent ? 'Send photos' : 'Send report'}>
       <ListSection>
         <EquipmentListItem equipment={equipment} />
         <PickerField

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { z } from 'zod';
+import { DisplayableError, getErrorMessage } from '@/lib/api/errors';
 import type { RequestBody } from '@/lib/api/types';
 import { api } from '@/stores/api';
+import { useActionMutation } from '../api/use-action-mutation';
 import { useSaveRecord } from '../api/use-save-record';
 import { markCachedEquipmentOutOfService } from '../equipment/use-equipment';
 import { useAppForm } from '../forms/use-app-form';
-import { formPhotosSchema, uploadFormPhotos } from '../photos/form-photos';
+import { formPhotosSchema, uploadFormPhotos, type FormPhoto } from '../photos/form-photos';
 
 const incidentFormSchema = z.object({
   description: z.string().trim().min(1, 'Describe what happened.'),
@@ -14,24 +16,39 @@ const incidentFormSchema = z.object({
   photos: formPhotosSchema,
 });
 
+/** The report goes before its photos, so that a slow or failed upload never keeps an unsafe item in service. */
 export function useIncidentForm(equipmentId: string, onSaved: () => void) {
   const [progressById, setProgressById] = useState<Record<string, number>>({});
+  const [sentIncidentId, setSentIncidentId] = useState<string>();
   const saveIncident = useSaveRecord({
     resource: 'incidents',
+    existingId: sentIncidentId,
     create: (id, values: Omit<RequestBody<'createIncident'>, 'equipmentId'>) =>
       api.post('/incidents', { body: { ...values, id, equipmentId } }),
     update: (id, body) => api.patch('/incidents/{id}', { path: { id }, body }),
     successMessage: 'Incident reported',
   });
+  const photoAttachment = useActionMutation({
+    resource: 'incidents',
+    async mutationFn({ id, photos }: { id: string; photos: FormPhoto[] }) {
+      const photoIds = await uploadFormPhotos(photos, (photoId, fraction) => setProgressById({ [photoId]: fraction }));
+      await api.patch('/incidents/{id}', { path: { id }, body: { photoIds } });
+    },
+  });
   const form = useAppForm({
     schema: incidentFormSchema,
     defaultValues: { description: '', severity: '', photos: [] },
     async onSubmit({ photos, ...values }) {
-      const photoIds = await uploadFormPhotos(photos, (id, fraction) => setProgressById({ [id]: fraction }));
-      const { equipment } = await saveIncident({ ...values, photoIds });
+      const { id, equipment } = await saveIncident(values);
+      setSentIncidentId(id);
       if (equipment.condition === 'out_of_service') markCachedEquipmentOutOfService(equipmentId);
+      if (photos.length > 0) await photoAttachment.mutateAsync({ id, photos }).catch(rethrowPhotoError);
       onSaved();
     },
   });
-  return { form, progressById };
+  return { form, progressById, isReportSent: sentIncidentId !== undefined };
+}
+
+function rethrowPhotoError(error: unknown): never {
+  throw new DisplayableError(`Your report was sent, but not its photos. ${getErrorMessage(error)}`);
 }
