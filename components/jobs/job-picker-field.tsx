@@ -11,7 +11,7 @@ import { JobListItem } from './job-list-item';
 type Job = Schemas['Job'];
 
 /** The field's value, or null. */
-export type JobSelection = Pick<Job, 'id' | 'title'>;
+type JobSelection = Pick<Job, 'id' | 'title'>;
 
 interface JobPickerOptions {
   /** Called with the picked job, to fill other fields. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { getDate, pickDateTime, pressButton, setApiReachable } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
@@ -65,6 +66,53 @@ test('job form', async ({ page, openAs, getSampleEmployee }) => {
   await pickDateTime(page, 'Start date', otherJob.start.slice(0, 10));
   await page.getByText(/is on “Flat roof repair”/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'jobs-form-conflicts');
+});
+
+test('job forecast', async ({ page, openAs, getSampleEmployee }) => {
+  const foreman = await getSampleEmployee('sam');
+  await openAs(foreman, `/jobs/${(await findJob(foreman, 'Slate roof')).id}`);
+  await page.getByRole('heading', { name: 'Site forecast' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'jobs-detail-forecast');
+
+  await openAs(foreman, `/jobs/${randomUUID()}`);
+  await expect(page.getByText(/not found/i)).toBeVisible();
+  await captureScreen(page, 'jobs-detail-missing');
+});
+
+test('job form with a property', async ({ page, openAs, getSampleEmployee }) => {
+  const manager = await getSampleEmployee('marc');
+  const [property] = (await manager.get('/properties?q=Anne')).items;
+  await openAs(manager, `/jobs/new?propertyId=${property.id}`);
+  await expect(page.getByLabel('Address')).toHaveValue(property.fullAddress);
+  await captureScreen(page, 'jobs-form-property');
+
+  await pressButton(page, /^Property/);
+  await captureScreen(page, 'jobs-form-property-picker');
+
+  await pressButton(page, /block B/);
+  await expect(page.getByLabel('Address')).toHaveValue('20 Orchard Road, Lyon');
+  await page.getByLabel('Title').fill('Ridge repointing');
+  await pickDateTime(page, 'Start date', getDate(20));
+  await pressButton(page, 'Create job');
+  await expect(page.getByText(/No room for the truck/)).toBeVisible();
+  await captureScreen(page, 'jobs-detail-property');
+});
+
+test('job picker', async ({ page, openAs, getSampleEmployee }) => {
+  const foreman = await getSampleEmployee('sam');
+  const [ladder] = (await foreman.get('/equipment?q=LAD-014')).items;
+  await openAs(foreman, `/reservations/new?equipmentId=${ladder.id}`);
+  await pressButton(page, /^Job/);
+  await captureScreen(page, 'jobs-picker');
+
+  await page.getByRole('searchbox').fill('xylophone');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await captureScreen(page, 'jobs-picker-empty');
+
+  await page.getByRole('searchbox').fill('Skylight fitting');
+  await pressButton(page, /^Skylight fitting/);
+  await expect(page.getByText('Your days')).toBeVisible();
+  await captureScreen(page, 'jobs-picker-picked');
 });
 
 test('planning', async ({ system, page, openAs, getSampleEmployee }) => {

@@ -49,7 +49,7 @@ export async function primeJobs(jobs: readonly Job[], updatedAt = Date.now()): P
 }
 
 /** The jobs from yesterday on: the employee's own, or everyone's for a manager. */
-export function useCurrentJobs() {
+function useCurrentJobs() {
   const [today, employeeId, isManager] = [useToday(), useAccount().profile.id, useHasRole('manager')];
   const query = { from: addDaysToDate(today, -1), assigneeId: isManager ? undefined : employeeId };
   // The key has no date, so that yesterday's list is still found offline.

@@ -37,6 +37,7 @@ export function buildReservation(values = {}) {
     reviewerName: null,
     reason: null,
     createdAt: '2027-06-01T08:00:00.000Z',
+    isEquipmentOverdue: false,
     competingRequestCount: 0,
     approvalBlockedReason: null,
     allowedActions: ['edit', 'cancel'],

@@ -1,7 +1,14 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { buildEquipment, buildIncident, buildReservation } from '../factories/equipment';
+import { buildJob } from '../factories/jobs';
 import { advanceTime, pressButton, renderApp, setOffline, testApp, typeText } from '../support/test-app';
+
+jest.mock('@/services/photos', () => ({
+  pickPhotos: async () => ['file:///cache/camera.jpg'],
+  getPendingPhotos: async () => [],
+  resizePhoto: async (uri) => ({ uri, width: 2000, height: 1500 }),
+}));
 
 const OUT_OF_SERVICE = { condition: 'out_of_service', status: 'out_of_service', allowedActions: ['report_incident'] };
 const OTHER_BOOKING = { from: '2027-06-14', to: '2027-06-15', reservationId: null, requester: null };
@@ -74,6 +81,18 @@ describe('reserve', () => {
     expect(getSentBodies('/reservations')).toMatchObject([{ from: '2027-06-08', to: '2027-06-10', jobId: null }]);
   });
 
+  it('takes the dates of the picked job', async () => {
+    testApp.server.addRecords(
+      '/jobs',
+      buildJob({ start: '2027-06-08T06:00:00.000Z', end: '2027-06-09T14:00:00.000Z' }),
+    );
+    await openWithEquipment(FORM_URL);
+    await pressButton(/^Job/);
+    await pressButton(new RegExp(buildJob().title));
+    await pressButton('Send request');
+    expect(getSentBodies('/reservations')).toMatchObject([{ from: '2027-06-08', to: '2027-06-09', jobId: 'job-1' }]);
+  });
+
   it('asks for the days when none is chosen', async () => {
     await openWithEquipment(FORM_URL);
     await pressButton('Send request');
@@ -107,6 +126,12 @@ describe('reservation actions', () => {
     expect(getSentBodies('/reservations/{id}/reject')).toEqual([{ reason: 'Needed elsewhere' }]);
   });
 
+  it('warns the reviewer that the item is overdue', async () => {
+    testApp.server.addRecords('/reservations', buildReservation({ isEquipmentOverdue: true }));
+    await renderApp('/reservations/reservation-1', { id: 'manager-1', role: 'manager' });
+    expect(await screen.findByText(/has not been returned yet/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['Yes, cancel it', 1],
     ['Keep it', 0],
@@ -137,6 +162,31 @@ describe('incident report', () => {
     testApp.server.setError('get', '/equipment/{id}', 503);
     await pressButton('Send report');
     expect(await screen.findByText('Out of service')).toBeOnTheScreen();
+  });
+
+  async function sendReportWithFailingPhoto() {
+    testApp.services.fileStorage.files.set('file:///cache/camera.jpg', 'brake');
+    testApp.server.setResponse('post', '/incidents', buildIncident());
+    testApp.server.addRecords('/incidents', buildIncident());
+    testApp.server.setError('post', '/media', 503);
+    await fillReport();
+    await pressButton('Camera');
+    await pressButton('Send report');
+    await screen.findByText(/Your report was sent, but not its photos/);
+  }
+
+  it('sends the report although a photo fails to upload', async () => {
+    await sendReportWithFailingPhoto();
+    expect(getSentBodies('/incidents')).toMatchObject([{ severity: 'high' }]);
+  });
+
+  it('attaches the photos to the same report on a retry', async () => {
+    await sendReportWithFailingPhoto();
+    testApp.server.setResponse('post', '/media', ({ body }) => ({ id: body.id }));
+    await pressButton('Send photos');
+    await advanceTime(0);
+    expect(getSentBodies('/incidents')).toHaveLength(1);
+    expect(testApp.server.getRecords('/incidents')[0].photoIds).toHaveLength(1);
   });
 
   it('keeps the description without a connection', async () => {

@@ -16,6 +16,14 @@ import {
 } from '../support/test-app';
 
 const MANAGER = { role: 'manager' };
+const PROPERTY = {
+  id: 'property-1',
+  label: 'Barn',
+  address: '1 Farm Track',
+  fullAddress: '1 Farm Track, Lyon',
+  clientId: 'client-7',
+  clientName: 'Mr Roux',
+};
 const CREW_ERROR = { code: 'crew_unavailable', message: 'Léa Martin is on leave on Friday 4 June.' };
 
 function openJob(values = {}, profileValues = {}) {
@@ -95,6 +103,21 @@ describe('job form', () => {
     await pressButton('Save job');
     const [{ body }] = testApp.server.listRequests('patch', '/jobs/{id}');
     expect(body).toEqual({ start: '2027-06-04T06:00:00.000Z', end: '2027-06-04T14:00:00.000Z' });
+  });
+
+  it.each([
+    ['in the URL', '/jobs/new?propertyId=property-1', []],
+    ['picked in the form', '/jobs/new', [/^Property/, /Barn/]],
+  ])('takes the address and client of a property %s', async (_, url, buttonNames) => {
+    testApp.server.addRecords('/properties', PROPERTY);
+    testApp.server.setResponse('post', '/jobs', buildJob());
+    await openForm(url);
+    for (const buttonName of buttonNames) await pressButton(buttonName);
+    await typeText('Title', 'Valley');
+    await pressButton('Create job');
+    expect(testApp.server.listRequests('post', '/jobs')).toMatchObject([
+      { body: { propertyId: 'property-1', clientId: 'client-7', address: '1 Farm Track, Lyon' } },
+    ]);
   });
 
   it('applies the suggested day', async () => {

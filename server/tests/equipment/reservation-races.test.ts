@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { createEmployee } from '../factories/employees.ts';
-import { createReservation } from '../factories/equipment.ts';
+import { createEquipment, createReservation } from '../factories/equipment.ts';
+import { buildJuneTimes, createJob } from '../factories/jobs.ts';
 import { requestAs, setUpTestServer, testServer } from '../support/test-server.ts';
 import {
   createTeamWithEquipment,
@@ -107,5 +108,52 @@ describe('a maintenance record against a high-severity incident', () => {
       .send({ equipmentId: equipment.id, date: '2027-06-02', description: 'Greased', resolvedIncidentIds: [] });
     await raceRequests('equipment', equipment.id, [reportIncident(requester, equipment), recordRequest]);
     expect((await fetchEquipment(manager, equipment)).status).toBe('out_of_service');
+  });
+});
+
+describe('a job change against a reservation change', () => {
+  /** A job on 7 June with two approved items. */
+  async function createJobWithEquipment() {
+    const team = await createTeamWithEquipment();
+    const job = await createJob(team.manager, buildJuneTimes(7));
+    const values = { status: 'approved', jobId: job.id, fromDate: '2027-06-07', toDate: '2027-06-07' };
+    const reservation = await createReservation(team.requester, team.equipment, values);
+    await createReservation(team.requester, await createEquipment(team.manager), values);
+    const moveRequest = requestAs(team.manager)
+      .post(`/jobs/${job.id}/reschedule`)
+      .send({ start: buildJuneTimes(8).startAt });
+    return { ...team, job, reservation, moveRequest };
+  }
+
+  it.each([[['move', 'approve']], [['approve', 'move']]])(
+    'in the order %j books the same day once',
+    async (actions) => {
+      const { requester, manager, equipment, moveRequest } = await createJobWithEquipment();
+      const approvalRequest = sendAction(manager, await createReservation(requester, equipment), 'approve');
+      const requests = actions.map((action) => (action === 'move' ? moveRequest : approvalRequest));
+      expect(await raceRequests('equipment', equipment.id, requests)).toEqual([200, 409]);
+    },
+  );
+
+  it.each([[['move', 'swap']], [['swap', 'move']]])(
+    'in the order %j applies both without a deadlock',
+    async (actions) => {
+      const { manager, reservation, moveRequest } = await createJobWithEquipment();
+      const { id: equipmentId } = await createEquipment(manager);
+      const swapRequest = sendAction(manager, reservation, 'swap', { equipmentId });
+      const requests = actions.map((action) => (action === 'move' ? moveRequest : swapRequest));
+      expect(await raceRequests('reservations', reservation.id, requests)).toEqual([200, 200]);
+      expect(await readReservation(reservation)).toMatchObject({ equipmentId, fromDate: '2027-06-08' });
+    },
+  );
+
+  it('refuses a request for a job whose cancellation commits first', async () => {
+    const { requester, manager, equipment, job } = await createJobWithEquipment();
+    const input = { equipmentId: equipment.id, jobId: job.id, from: '2027-06-14', to: '2027-06-14' };
+    const requests = [
+      requestAs(manager).post(`/jobs/${job.id}/cancel`),
+      requestAs(requester).post('/reservations').send(input),
+    ];
+    expect(await raceRequests('jobs', job.id, requests)).toEqual([200, 422]);
   });
 });

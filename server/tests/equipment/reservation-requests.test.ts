@@ -129,6 +129,16 @@ describe('GET /reservations', () => {
     expect((await requestAs(requester).get('/reservations')).body.items).toMatchObject([{ isOverdue }]);
   });
 
+  it.each([
+    ['past', true],
+    ['ending', false],
+  ])('for an item whose booking is %s returns isEquipmentOverdue=%s', async (period, isEquipmentOverdue) => {
+    const { requester, manager, equipment } = await createTeamWithEquipment();
+    await createReservation(manager, equipment, { status: 'approved', ...PERIODS[period] });
+    await createReservation(requester, equipment);
+    expect((await requestAs(requester).get('/reservations')).body.items).toMatchObject([{ isEquipmentOverdue }]);
+  });
+
   it('counts a competing request of another team without listing it', async () => {
     const { requester, manager, equipment } = await createTeamWithEquipment();
     await createReservation(requester, equipment);

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { EquipmentCondition } from '../../db/tables.ts';
 import { createConflictError, createNotFoundError } from '../../http/errors.ts';
@@ -39,7 +39,7 @@ export function describeBooking(equipment: NamedEquipment, booking: DateRange): 
 }
 
 /** The SQL condition that the item in `equipmentIdColumn` has an approved reservation that ended before `today`. */
-export function isEquipmentOverdue(equipmentIdColumn: string, today: string): RawBuilder<SqlBool> {
+export function isEquipmentOverdue(equipmentIdColumn: string, today: string): RawBuilder<boolean> {
   return sql`exists (
     select from reservations overdue
     where overdue.equipment_id = ${sql.ref(equipmentIdColumn)} and overdue.status = 'approved' and overdue.to_date < ${today}

@@ -5,7 +5,7 @@ import { createNotFoundError } from '../../http/errors.ts';
 import { buildPage, isAfterCursor } from '../../http/pagination.ts';
 import { getToday } from '../../time/calendar.ts';
 import { isOwnOrManaged, loadReviewPermission } from '../employees/access.ts';
-import { describeBooking, describeUnusableEquipment } from '../equipment/availability.ts';
+import { describeBooking, describeUnusableEquipment, isEquipmentOverdue } from '../equipment/availability.ts';
 import { selectEquipmentSummary } from '../equipment/queries.ts';
 import { selectMediaUrl } from '../media/urls.ts';
 import { EXPIRED_MESSAGE, findGuardFailure, OPEN_STATUSES } from './rules.ts';
@@ -36,6 +36,7 @@ function selectReservations(context: RequestContext) {
       'reviewers.name as reviewerName',
       'jobs.title as jobTitle',
       isReservationOverdue(context).as('isOverdue'),
+      isEquipmentOverdue('reservations.equipmentId', getToday(context)).as('isEquipmentOverdue'),
       selectEquipmentSummary('reservations.equipmentId').as('equipment'),
     ])
     .select(({ selectFrom, fn }) => {

@@ -44,6 +44,7 @@ export const reservationSchema = z
     reviewerName: z.string().nullable(),
     reason: z.string().nullable(),
     createdAt: instantSchema,
+    isEquipmentOverdue: z.boolean().describe('Whether any reservation of the item is overdue.'),
     competingRequestCount: z.number().describe('Other pending requests, of any team, that overlap a pending one.'),
     approvalBlockedReason: z.string().nullable().describe('Why a pending request cannot be approved now.'),
     allowedActions: z.array(z.enum(['edit', 'approve', 'reject', 'cancel', 'return'])),
