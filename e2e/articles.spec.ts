@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { chooseFiles, createPhotoFile, pressButton } from './support/actions';
+import { chooseFiles, createPhotoFile, pressButton, setApiReachable } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 10: a process that was never opened reads fully in airplane mode', async ({
+  system,
   page,
   context,
   openAs,
@@ -14,8 +15,11 @@ test('acceptance check 10: a process that was never opened reads fully in airpla
   await openAs(employee, '/more');
   await expect.poll(() => listStoredFileNames(page)).toContainEqual(expect.stringContaining(imageId));
 
-  await context.setOffline(true);
+  // The reload ends the requests in flight, and loads the preview's own files while the browser still can.
+  await setApiReachable(system, page, false);
+  await page.reload();
   await pressButton(page, /General area/);
+  await context.setOffline(true);
   await page.getByRole('radio', { name: 'Processes' }).click();
   await pressButton(page, /Leaving a roof open overnight/);
 
