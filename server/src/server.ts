@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 import type { RequestHandler } from 'express';
@@ -18,10 +18,16 @@ import { deriveSigningKeys } from './modules/auth/tokens.ts';
 import { startRealtime } from './realtime/endpoint.ts';
 import { startTaskQueue } from './tasks/queue.ts';
 
+/** Allows 10 MB at 12 kB/s. Node's default of five minutes would cut a large upload on a weak signal. */
+const REQUEST_TIMEOUT_MS = 15 * 60_000;
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
 export interface ServerOptions {
   /** Replaces the parts of the context that `config` would build. */
   overrides?: Partial<Context>;
   middleware?: RequestHandler[];
+  /** How long `stop` waits for a request in progress before it closes the connection. */
+  shutdownTimeoutMs?: number;
 }
 
 export interface RunningServer {
@@ -33,7 +39,7 @@ export interface RunningServer {
 
 export async function startServer(
   config: Config,
-  { overrides = {}, middleware }: ServerOptions = {},
+  { overrides = {}, middleware, shutdownTimeoutMs = SHUTDOWN_TIMEOUT_MS }: ServerOptions = {},
 ): Promise<RunningServer> {
   await assertMigrationsApplied(config.DATABASE_URL);
 
@@ -56,7 +62,8 @@ export async function startServer(
     ...overrides,
   };
 
-  const httpServer = createServer(createApp(context, { trustedProxyCount: config.TRUST_PROXY, middleware }));
+  const app = createApp(context, { trustedProxyCount: config.TRUST_PROXY, middleware });
+  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app);
   const realtime = await startRealtime(context, httpServer, config.DATABASE_URL);
   await taskQueue.startWorkers(context);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
@@ -65,9 +72,16 @@ export async function startServer(
     context,
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      await Promise.all([promisify(httpServer.close).call(httpServer), realtime.stop()]);
+      await Promise.all([closeHttpServer(httpServer, shutdownTimeoutMs), realtime.stop()]);
       await taskQueue.stop();
       await pool.end();
     },
   };
+}
+
+/** Without the timeout, one stalled upload would block the shutdown. */
+async function closeHttpServer(httpServer: Server, timeoutMs: number): Promise<void> {
+  const timer = setTimeout(() => httpServer.closeAllConnections(), timeoutMs);
+  await promisify(httpServer.close).call(httpServer);
+  clearTimeout(timer);
 }

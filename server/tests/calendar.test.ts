@@ -1,9 +1,28 @@
 import { expect, it } from 'vitest';
-import { getWeekStart, listDates, toInstantRange, toLocalDate } from '../src/time/calendar.ts';
+import {
+  addDaysToDate,
+  getWeekStart,
+  listDates,
+  toInstantRange,
+  toLocalDate,
+  toLocalTime,
+} from '../src/time/calendar.ts';
 import { formatDateRange } from '../src/time/format.ts';
 
 it('puts 00:30 in the company time zone on that date', () => {
   expect(toLocalDate('2027-06-01T22:30:00Z', 'Europe/Paris')).toBe('2027-06-02');
+});
+
+it.each([
+  ['2027-03-28T00:59:00Z', 'Europe/Paris', '01:59'],
+  ['2027-03-28T01:00:00Z', 'Europe/Paris', '03:00'],
+  ['2027-01-11T02:00:00Z', 'America/St_Johns', '22:30'],
+])('converts %s in %s to %s', (instant, timeZone, expectedTime) => {
+  expect(toLocalTime(instant, timeZone)).toBe(expectedTime);
+});
+
+it('adds days across a leap day', () => {
+  expect(addDaysToDate('2028-02-28', 2)).toBe('2028-03-01');
 });
 
 it('gives the day that daylight saving starts 23 hours', () => {

@@ -27,6 +27,14 @@ describe('POST /media', () => {
     expect({ width, height, exif }).toEqual({ width: 30, height: 40, exif: undefined });
   });
 
+  it.each([
+    [4000, 2000],
+    [1999, 1999],
+  ])('stores an image of %i px with a long edge of %i px', async (width, expectedWidth) => {
+    const media = await uploadFile(await createEmployee(), await createImage({ width }).toBuffer());
+    expect(media.width).toBe(expectedWidth);
+  });
+
   it('takes the file type from the content', async () => {
     const media = await uploadFile(await createEmployee(), Buffer.from('<script></script>'), 'photo.jpg');
     expect(media.kind).toBe('file');

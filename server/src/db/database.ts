@@ -5,6 +5,13 @@ import type { DB } from './tables.ts';
 
 export type Database = Kysely<DB>;
 
+/** Only TCP keepalive detects a connection that is lost silently. The system's default delay is two hours. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
+
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
 
@@ -19,7 +26,7 @@ export function createPool(databaseUrl: string, onConnectionError: (error: Error
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types: typeParsers,
-    connectionTimeoutMillis: 10_000,
+    ...CONNECTION_OPTIONS,
     // JIT compilation costs more than any query here takes to run.
     options: '-c TimeZone=UTC -c jit=off',
   });
@@ -34,7 +41,7 @@ export function createDatabase(pool: pg.Pool, log?: LogConfig): Database {
 }
 
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const client = new pg.Client({ connectionString: databaseUrl, ...CONNECTION_OPTIONS });
   try {
     await client.connect();
     return client;

@@ -1,9 +1,8 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { CONNECTION_OPTIONS } from '../db/database.ts';
 
 const RECONNECT_DELAY_MS = 1000;
-/** The connection never writes, so only TCP keepalive detects a silent loss. The system default is two hours. */
-const KEEP_ALIVE_DELAY_MS = 10_000;
 
 interface ListenerOptions {
   databaseUrl: string;
@@ -23,12 +22,7 @@ export async function startListener(options: ListenerOptions): Promise<{ stop():
   let isStopped = false;
 
   async function openConnection(): Promise<void> {
-    client = new pg.Client({
-      connectionString: databaseUrl,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-      connectionTimeoutMillis: 10_000,
-    });
+    client = new pg.Client({ connectionString: databaseUrl, ...CONNECTION_OPTIONS });
     client.on('error', (error) => logger.warn({ err: error }, 'Listener connection lost'));
     client.on('notification', ({ channel, payload = '[]' }) => options.onNotification(channel, JSON.parse(payload)));
     try {

@@ -1,10 +1,9 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, format, startOfISOWeek } from 'date-fns';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { Context } from '../context.ts';
 
 // A date is a `YYYY-MM-DD` string, a time is `HH:mm` and an instant is an ISO 8601 string.
-
-const DATE_FORMAT = 'yyyy-MM-dd';
+// Date arithmetic runs in UTC, where every day has 24 hours.
 
 /** Both ends are included. */
 export interface DateRange {
@@ -21,11 +20,13 @@ export function getToday(context: Pick<Context, 'clock' | 'timeZone'>): string {
 }
 
 export function toLocalDate(instant: string, timeZone: string): string {
-  return format(new TZDate(instant, timeZone), DATE_FORMAT);
+  return formatUtcDate(toWallClockMs(instant, timeZone));
 }
 
 export function toLocalTime(instant: string, timeZone: string): string {
-  return format(new TZDate(instant, timeZone), 'HH:mm');
+  return new Date(toWallClockMs(instant, timeZone))
+    .toISOString()
+    .slice('YYYY-MM-DDT'.length, 'YYYY-MM-DDTHH:mm'.length);
 }
 
 /** Converts a wall-clock time in `timeZone`. `24:00` is the start of the next day. */
@@ -41,11 +42,11 @@ export function toInstantRange({ from, to }: DateRange, timeZone: string): { sta
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
-  return format(addDays(parseDate(date), dayCount), DATE_FORMAT);
+  return formatUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
 export function countDaysBetween(earlierDate: string, laterDate: string): number {
-  return differenceInCalendarDays(parseDate(laterDate), parseDate(earlierDate));
+  return (Date.parse(laterDate) - Date.parse(earlierDate)) / millisecondsInDay;
 }
 
 export function listDates({ from, to }: DateRange): string[] {
@@ -53,7 +54,7 @@ export function listDates({ from, to }: DateRange): string[] {
 }
 
 export function getWeekStart(date: string): string {
-  return format(startOfISOWeek(parseDate(date)), DATE_FORMAT);
+  return addDaysToDate(date, 1 - getIsoWeekday(date));
 }
 
 /** 1 is Monday and 7 is Sunday. */
@@ -61,6 +62,12 @@ export function getIsoWeekday(date: string): number {
   return new Date(date).getUTCDay() || 7;
 }
 
-function parseDate(date: string): TZDate {
-  return new TZDate(date, 'UTC');
+/** The timestamp whose UTC date and time equal those of `instant` in `timeZone`. */
+function toWallClockMs(instant: string, timeZone: string): number {
+  const date = new Date(instant);
+  return date.getTime() + tzOffset(timeZone, date) * millisecondsInMinute;
+}
+
+function formatUtcDate(timestampMs: number): string {
+  return new Date(timestampMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }

@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import { createFieldError } from '../../http/errors.ts';
 
 const MAX_INPUT_PIXELS = 64_000_000;
-const MAX_EDGE_PIXELS = 4096;
+/** The size to which the app reduces its photos. */
+const MAX_EDGE_PIXELS = 2000;
 const PRINT_EDGE_PIXELS = 1000;
 const THUMBNAIL_EDGE_PIXELS = 480;
 
