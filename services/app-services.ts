@@ -37,6 +37,8 @@ export interface AppServices {
   printToPdf(html: string): Promise<string>;
   /** Opens the share sheet for a copy of the file named `fileName`. */
   shareFile(file: LocalFile): Promise<void>;
+  /** Themes what the system draws: the keyboard, pickers and dialogs. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
   pushGateway?: PushGateway;
 }
 

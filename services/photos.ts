@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { MAX_PHOTO_EDGE_PIXELS } from '@/constants/limits';
 
@@ -31,17 +31,21 @@ export async function getPendingPhotos(): Promise<string[]> {
 
 /** Returns an upright JPEG whose long edge is at most MAX_PHOTO_EDGE_PIXELS. It never enlarges. */
 export async function resizePhoto(uri: string): Promise<ResizedPhoto> {
-  // The picker's dimensions can be 0 or swapped, so the rendered image is measured.
   const context = ImageManipulator.manipulate(uri);
-  const original = await context.renderAsync();
-  const longEdge = original.width >= original.height ? 'width' : 'height';
-  const isTooLarge = original[longEdge] > MAX_PHOTO_EDGE_PIXELS;
-  const image = isTooLarge ? await context.resize({ [longEdge]: MAX_PHOTO_EDGE_PIXELS }).renderAsync() : original;
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-
-  // Twenty decoded photos would exhaust native memory before the garbage collector frees them.
-  for (const nativeObject of new Set([context, original, image])) nativeObject.release();
-  return { uri: result.uri, width: result.width, height: result.height };
+  let original: ImageRef | undefined;
+  let resized: ImageRef | undefined;
+  try {
+    // The picker's dimensions can be 0 or swapped, so the rendered image is measured.
+    original = await context.renderAsync();
+    const longEdge = original.width >= original.height ? 'width' : 'height';
+    if (original[longEdge] > MAX_PHOTO_EDGE_PIXELS)
+      resized = await context.resize({ [longEdge]: MAX_PHOTO_EDGE_PIXELS }).renderAsync();
+    const result = await (resized ?? original).saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return { uri: result.uri, width: result.width, height: result.height };
+  } finally {
+    // Twenty decoded photos would exhaust native memory before the garbage collector frees them.
+    for (const nativeObject of [context, original, resized]) nativeObject?.release();
+  }
 }
 
 function listUris({ assets }: ImagePicker.ImagePickerResult): string[] {

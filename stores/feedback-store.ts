@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 import type { Schemas } from '@/lib/api/types';
+import { sessionEnds } from './session-store';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
@@ -9,13 +10,30 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
+export interface PendingConfirmation extends Confirmation {
+  resolve(isConfirmed: boolean): void;
+}
+
 interface FeedbackState {
   snackbar: { message: string; tone: 'success' | 'danger' } | null;
   banner: Schemas['Notification'] | null;
-  confirmation: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
+  confirmation: PendingConfirmation | null;
+  /** The open modals, from bottom to top. */
+  modalIds: string[];
 }
 
-export const useFeedbackStore = create<FeedbackState>(() => ({ snackbar: null, banner: null, confirmation: null }));
+export const useFeedbackStore = create<FeedbackState>(() => ({
+  snackbar: null,
+  banner: null,
+  confirmation: null,
+  modalIds: [],
+}));
+
+// The next employee on this phone must not see any of it.
+sessionEnds.subscribe(() => {
+  dismissConfirmation();
+  useFeedbackStore.setState({ snackbar: null, banner: null });
+});
 
 export function showSnackbar(message: string, tone: 'success' | 'danger' = 'success'): void {
   useFeedbackStore.setState({ snackbar: { message, tone } });
@@ -25,8 +43,9 @@ export function showBanner(notification: Schemas['Notification']): void {
   useFeedbackStore.setState({ banner: notification });
 }
 
-/** Opens the ConfirmDialog and resolves to the user's choice. iOS shows it only when no other sheet is open. */
+/** Opens the ConfirmDialog and resolves to the user's choice. A later request resolves this one to false. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  dismissConfirmation();
   return new Promise((resolvePromise) => {
     const resolve = (isConfirmed: boolean) => {
       useFeedbackStore.setState({ confirmation: null });
@@ -34,4 +53,14 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
     };
     useFeedbackStore.setState({ confirmation: { ...confirmation, resolve } });
   });
+}
+
+/** Returns a function that unregisters the modal. */
+export function registerModal(modalId: string): () => void {
+  useFeedbackStore.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
+  return () => useFeedbackStore.setState(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) }));
+}
+
+function dismissConfirmation(): void {
+  useFeedbackStore.getState().confirmation?.resolve(false);
 }

@@ -20,8 +20,8 @@ export interface Account {
 
 interface SessionState {
   account: Account | null;
-  /** Set once a session has ended. `message` is the server's reason, unless the employee signed out. */
-  endedSession: { message?: string } | null;
+  /** The server's reason for ending the last session. */
+  endedSessionMessage?: string;
 }
 
 const storedAccountSchema = z.object({
@@ -29,7 +29,7 @@ const storedAccountSchema = z.object({
   company: z.looseObject({ timeZone: z.string() }),
 });
 
-export const useSessionStore = create<SessionState>(() => ({ account: null, endedSession: null }));
+export const useSessionStore = create<SessionState>(() => ({ account: null, endedSessionMessage: undefined }));
 
 /** A store that holds an employee's data in memory subscribes to reset itself. */
 export const sessionEnds = createEmitter();
@@ -73,12 +73,12 @@ async function fetchAccount(): Promise<Account> {
 async function storeAccount(account: Account): Promise<void> {
   const accountJson = JSON.stringify(account);
   if (accountJson === JSON.stringify(useSessionStore.getState().account)) return;
-  useSessionStore.setState({ account, endedSession: null });
+  useSessionStore.setState({ account, endedSessionMessage: undefined });
   await AsyncStorage.setItem(ACCOUNT_KEY, accountJson);
 }
 
 async function endSession(message?: string): Promise<string | undefined> {
-  useSessionStore.setState({ account: null, endedSession: { message } });
+  useSessionStore.setState({ account: null, endedSessionMessage: message });
   sessionEnds.emit();
   const refreshToken = await tokenManager.clearTokens();
   await clearCaches();

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { CODE_LENGTH, useCodeForm, useCodeResend } from '@/hooks/auth/use-sign-in';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { FieldErrorText } from '../fields/field';
 import { FormError } from '../fields/form-error';
 import { SubmitButton } from '../fields/submit-button';
@@ -17,6 +18,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const form = useCodeForm(email);
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
   const { resend, remainingSeconds } = useCodeResend(email);
+  useAndroidBack(onChangeEmail);
 
   function handleCodeChange(code: string) {
     const isNewCode = code !== field.value;

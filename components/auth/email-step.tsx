@@ -15,7 +15,7 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const form = useEmailForm(initialEmail, onCodeSent);
   const { isSubmitted } = useFormState({ control: form.control });
-  const endedSessionMessage = useSessionStore((state) => state.endedSession?.message);
+  const endedSessionMessage = useSessionStore((state) => state.endedSessionMessage);
   return (
     <>
       <AppText role="heading" variant="screenTitle">

@@ -24,9 +24,7 @@ export function DatePickerField<Values extends FieldValues, Output extends Field
   props: PickerRowProps<Values, Output> & DateLimits,
 ) {
   const [{ formatDate }, today] = [useFormatters(), useToday()];
-  return (
-    <PickerRow icon="event" {...props} mode="date" initialValue={props.minimumDate ?? today} formatValue={formatDate} />
-  );
+  return <PickerRow icon="event" {...props} mode="date" initialValue={today} formatValue={formatDate} />;
 }
 
 /** The value is `HH:mm`, or empty. With `isEnd`, midnight is `24:00`. */
@@ -46,6 +44,12 @@ export function TimePickerField<Values extends FieldValues, Output extends Field
       toFieldValue={toFieldValue}
     />
   );
+}
+
+/** iOS draws an out-of-range value as the nearest limit without reporting a change. */
+function clampValue(value: string, { minimumDate, maximumDate }: DateLimits): string {
+  if (minimumDate && value < minimumDate) return minimumDate;
+  return maximumDate && value > maximumDate ? maximumDate : value;
 }
 
 interface ModeProps extends DateLimits, Pick<DateTimePickerProps, 'mode'> {
@@ -106,7 +110,7 @@ function PickerRow<Values extends FieldValues, Output extends FieldValues>(
         <DateTimePicker
           {...pickerProps}
           title={label}
-          value={value?.replace('24:00', '00:00') || initialValue}
+          value={clampValue(value?.replace('24:00', '00:00') || initialValue, pickerProps)}
           onConfirm={handleConfirm}
           onCancel={() => setIsOpen(false)}
         />

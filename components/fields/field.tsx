@@ -1,4 +1,5 @@
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { AppText } from '../ui/app-text';
 import { ListItem, type ListItemProps } from '../ui/list-item';
 
@@ -19,9 +20,14 @@ export function FieldErrorText({ message }: { message: string | undefined }) {
 }
 
 /** A row of a ListSection that shows a field's value and error, and opens its picker. */
-export function FieldRow({ errorMessage, ...props }: ListItemProps & { errorMessage?: string }) {
+export function FieldRow({ errorMessage, onPress, ...props }: ListItemProps & { errorMessage?: string }) {
+  function openPicker() {
+    // A text field that keeps the focus would bring the keyboard back when the picker closes.
+    Keyboard.dismiss();
+    onPress?.();
+  }
   return (
-    <ListItem {...props}>
+    <ListItem {...props} onPress={onPress && openPicker}>
       <FieldErrorText message={errorMessage} />
     </ListItem>
   );

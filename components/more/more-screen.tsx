@@ -75,5 +75,5 @@ function ManageSection() {
 }
 
 function LinkItem({ href, ...props }: ListItemProps & { href: Href }) {
-  return <ListItem {...props} onPress={() => router.push(href)} />;
+  return <ListItem {...props} onPress={() => router.navigate(href)} />;
 }

@@ -10,7 +10,7 @@ export function NotificationBell() {
       label="Notifications"
       color="text"
       badgeCount={unreadCount}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { AppModal } from '../ui/app-modal';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/stack';
@@ -26,15 +26,9 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
 
   const showNeighbour = (direction: 1 | -1) => setIndex(photos[index + direction] ? index + direction : index);
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Photo viewer"
-      onRequestClose={onClose}
-    >
+    <AppModal label="Photo viewer" onClose={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView
+      <View
         style={{
           flex: 1,
           paddingTop: insets.top,
@@ -84,8 +78,8 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
             />
           </Row>
         )}
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </AppModal>
   );
 }
 

@@ -1,11 +1,15 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { HeaderBackContext } from 'expo-router/react-navigation';
+import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '@/constants/theme';
 import { AppIcon } from '../ui/app-icon';
 import { AppText } from '../ui/app-text';
 import { Row } from '../ui/stack';
 import { Touchable } from '../ui/touchable';
+
+/** A longer title of the previous screen is replaced by "Back", as in the system's header. */
+const MAX_BACK_TITLE_LENGTH = 14;
 
 /** A screen opened by a link has nothing under it, and returns to Home. */
 export function goBack(): void {
@@ -23,13 +27,19 @@ interface NavigationHeaderProps {
 
 export function NavigationHeader({ formTitle, cancelLabel = 'Cancel', right }: NavigationHeaderProps) {
   const isForm = formTitle !== undefined;
+  const previousTitle = use(HeaderBackContext)?.title ?? '';
+  const backTitle = previousTitle.length <= MAX_BACK_TITLE_LENGTH ? previousTitle : '';
   return (
     <Row style={styles.header}>
       <Row style={isForm ? styles.formSide : styles.side}>
-        <Touchable onPress={goBack} style={[styles.backButton, !isForm && styles.chevronOffset]}>
+        <Touchable
+          aria-label={!isForm && backTitle ? `Back to ${backTitle}` : undefined}
+          onPress={goBack}
+          style={[styles.backButton, !isForm && styles.chevronOffset]}
+        >
           {!isForm && <AppIcon name="chevron-left" size={28} color="accent" />}
-          <AppText color="accent" isCompact>
-            {isForm ? cancelLabel : 'Back'}
+          <AppText color="accent" numberOfLines={1} isCompact>
+            {isForm ? cancelLabel : backTitle || 'Back'}
           </AppText>
         </Touchable>
       </Row>

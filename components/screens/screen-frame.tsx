@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '@/constants/theme';
@@ -36,6 +37,7 @@ export function ScreenFrame({ isTab, headerRight, floatingAction, children }: Sc
 }
 
 export function ScreenTitle({ title, subtitle, isTab, headerRight }: ScreenChrome) {
+  useRouteTitle(title, isTab);
   if (title === undefined) return null;
   return (
     <Row justify="space-between" style={{ marginTop: isTab ? SPACING.md : SPACING.xs }}>
@@ -52,6 +54,14 @@ export function ScreenTitle({ title, subtitle, isTab, headerRight }: ScreenChrom
       {isTab && headerRight}
     </Row>
   );
+}
+
+/** Sets the title that the next screen's back button shows. The tabs share one route of the stack. */
+function useRouteTitle(title: string | undefined, isTab: boolean | undefined): void {
+  const [navigation, isFocused] = [useNavigation(), useIsFocused()];
+  useEffect(() => {
+    if (isFocused && title !== undefined) (isTab ? navigation.getParent() : navigation)?.setOptions({ title });
+  }, [navigation, isFocused, isTab, title]);
 }
 
 /** The space that scrolling content leaves for the home indicator and the floating action. */

@@ -11,8 +11,7 @@ import { useTheme, useThemeName } from '@/hooks/use-theme';
 import { restorePreferences } from '@/stores/preferences-store';
 import { queryClient } from '@/stores/query-client';
 import { restoreSession } from '@/stores/session-store';
-import { ConfirmDialog } from '../ui/confirm-dialog';
-import { Snackbar } from './snackbar';
+import { RootFeedback } from './root-feedback';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -38,9 +37,8 @@ export function RootLayout() {
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
             <StatusBar style={isDark ? 'light' : 'dark'} />
-            <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
-            <Snackbar />
-            <ConfirmDialog />
+            <Stack screenOptions={{ headerShown: false, title: '', animation: 'fade' }} />
+            <RootFeedback />
           </ThemeProvider>
         </QueryClientProvider>
       </KeyboardProvider>

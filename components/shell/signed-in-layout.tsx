@@ -11,13 +11,15 @@ const FORM_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } a
 
 export function SignedInLayout() {
   const isSignedIn = useSessionStore((state) => state.account !== null);
-  if (!isSignedIn) return <SignInRedirect />;
+  const [wasSignedInAtMount] = useState(isSignedIn);
+  if (!isSignedIn) return <SignInRedirect hasSessionEnded={wasSignedInAtMount} />;
   return (
     <>
       <SessionEffects />
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
+          title: '',
           ...(FORM_ROUTE_PATTERN.test(route.name) && FORM_OPTIONS),
         })}
       />
@@ -27,8 +29,7 @@ export function SignedInLayout() {
 }
 
 /** A link opened while signed out continues after sign-in. The last screen of an ended session does not. */
-function SignInRedirect() {
+function SignInRedirect({ hasSessionEnded }: { hasSessionEnded: boolean }) {
   const [href] = useState(useUnstableGlobalHref());
-  const hasSessionEnded = useSessionStore((state) => state.endedSession !== null);
   return <Redirect href={{ pathname: '/sign-in', params: hasSessionEnded || href === '/' ? {} : { next: href } }} />;
 }

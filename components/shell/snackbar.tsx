@@ -8,7 +8,7 @@ const APPEARANCES = {
   danger: { icon: 'error', durationMs: 6000 },
 } as const;
 
-/** Mounted once; `showSnackbar` fills it. */
+/** `showSnackbar` fills it. */
 export function Snackbar() {
   const snackbar = useFeedbackStore((state) => state.snackbar);
   if (!snackbar) return null;

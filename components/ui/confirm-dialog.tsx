@@ -1,18 +1,16 @@
-import { useFeedbackStore } from '@/stores/feedback-store';
+import type { PendingConfirmation } from '@/stores/feedback-store';
 import { AppButton } from './app-button';
 import { AppText } from './app-text';
-import { ModalSheet } from './modal-sheet';
+import { Sheet } from './sheet';
 
-/** Mounted once; `requestConfirmation` opens it. */
-export function ConfirmDialog() {
-  const confirmation = useFeedbackStore((state) => state.confirmation);
-  if (!confirmation) return null;
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, resolve } = confirmation;
+/** `requestConfirmation` opens it. */
+export function ConfirmDialog(props: PendingConfirmation) {
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, resolve } = props;
   return (
-    <ModalSheet isVisible title={title} onClose={() => resolve(false)}>
+    <Sheet title={title} onClose={() => resolve(false)}>
       <AppText color="secondaryText">{message}</AppText>
       <AppButton label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => resolve(true)} />
       <AppButton label={cancelLabel} variant="secondary" onPress={() => resolve(false)} />
-    </ModalSheet>
+    </Sheet>
   );
 }

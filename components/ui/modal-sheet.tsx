@@ -1,108 +1,12 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
-import { RADII, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/use-theme';
-import { AppText } from './app-text';
-
-const CLOSE_DRAG_DISTANCE = 80;
-
-interface ModalSheetProps {
-  isVisible: boolean;
-  title: string;
-  onClose(): void;
-  children: ReactNode;
-  /** Fills the screen, for content that scrolls by itself. */
-  isFullHeight?: boolean;
-}
+import { AppModal } from './app-modal';
+import { Sheet, type SheetProps } from './sheet';
 
 /** Closes on the backdrop, a drag of its header and Android Back. Its children are mounted only while it is visible. */
-export function ModalSheet({ isVisible, ...props }: ModalSheetProps) {
+export function ModalSheet({ isVisible, ...props }: SheetProps & { isVisible: boolean }) {
   if (!isVisible) return null;
-  // Without a native animation, iOS can present a picker or another sheet as soon as this one closes.
   return (
-    <Modal
-      transparent
-      animationType="none"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
-      <SheetContent {...props} />
-    </Modal>
+    <AppModal label={props.title} onClose={props.onClose}>
+      <Sheet {...props} />
+    </AppModal>
   );
 }
-
-function SheetContent({ title, onClose, children, isFullHeight }: Omit<ModalSheetProps, 'isVisible'>) {
-  const [styles, insets] = [useStyles(), useSafeAreaInsets()];
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
-  const dragGesture = Gesture.Pan()
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      dragOffset.set(withTiming(0));
-      if (translationY > CLOSE_DRAG_DISTANCE) scheduleOnRN(onClose);
-    });
-  const heightStyle = isFullHeight ? styles.fill : styles.shrink;
-
-  return (
-    <GestureHandlerRootView style={styles.scrim}>
-      <Pressable role="button" aria-label="Close" onPress={() => onClose()} style={StyleSheet.absoluteFill} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { marginTop: insets.top + SPACING.xxl }]}>
-        <Animated.View entering={SlideInDown.duration(220)} style={heightStyle}>
-          <Animated.View style={[styles.sheet, heightStyle, dragStyle, { paddingBottom: insets.bottom + SPACING.lg }]}>
-            <GestureDetector gesture={dragGesture}>
-              <View style={styles.header}>
-                <View style={styles.handle} />
-                <AppText role="heading" variant="cardTitle">
-                  {title}
-                </AppText>
-              </View>
-            </GestureDetector>
-            {isFullHeight ? (
-              <View style={[styles.content, styles.fill]}>{children}</View>
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
-          </Animated.View>
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </GestureHandlerRootView>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
-  sheet: {
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.separator,
-    backgroundColor: colors.background,
-  },
-  header: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 5,
-    borderRadius: RADII.pill,
-    opacity: 0.5,
-    backgroundColor: colors.secondaryText,
-  },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
-}));

@@ -85,7 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: '14.28%' },
   day: { minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'flex-end' },
-  highlight: { borderRadius: RADII.pill },
-  marked: { backgroundColor: colors.infoTint },
+  highlight: { borderRadius: RADII.pill, borderWidth: 1, borderColor: colors.transparent },
+  marked: { borderColor: colors.info, backgroundColor: colors.infoTint },
   inSelection: { backgroundColor: colors.accentTint },
 }));

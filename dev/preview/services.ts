@@ -17,6 +17,9 @@ export function createPreviewServices(apiUrl: string): AppServices {
     },
     fileStorage: previewFileStorage,
     DateTimePicker: PreviewDateTimePicker,
+    setColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
+    },
     // A page cannot print to a file, so the document downloads as the HTML that a phone would print.
     printToPdf: async (html) => URL.createObjectURL(new Blob([html], { type: 'text/html' })),
     async shareFile({ uri, fileName }) {

@@ -1,6 +1,7 @@
 import { pressButton, setApiReachable } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
+import { createJob } from '../support/jobs';
 
 test('sign-in', async ({ page, openAs }) => {
   await openAs(null);
@@ -36,4 +37,45 @@ test('notifications', async ({ system, page, openAs, getSampleEmployee }) => {
   await page.reload();
   await expect(page.getByText('Connection required').last()).toBeVisible();
   await captureScreen(page, 'notifications-offline');
+});
+
+test('empty notifications and the banner', async ({ page, openAs, createEmployee }) => {
+  const [manager, employee] = [await createEmployee({ role: 'manager' }), await createEmployee()];
+  const socketReady = page.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived'));
+  await openAs(employee, '/notifications');
+  await expect(page.getByText('No notifications yet')).toBeVisible();
+  await captureScreen(page, 'notifications-empty');
+
+  await socketReady;
+  await createJob(manager, { assigneeIds: [employee.id] });
+  await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
+  await captureScreen(page, 'notifications-banner');
+});
+
+test('profile with an 80-character name', async ({ page, openAs, createEmployee }) => {
+  const name = 'Marie-Clémentine de la Rochefoucauld-Montmorency Saint-Exupéry-Villeneuve-Dumont';
+  await openAs(await createEmployee({ name }), '/profile');
+  await expect(page.getByRole('heading', { name: 'Profile' })).toBeVisible();
+  await captureScreen(page, 'profile-long-name');
+});
+
+test('shared states', async ({ system, page, openAs, createEmployee }) => {
+  const listUrl = (url) => url.origin === system.apiUrl && url.pathname === '/notifications';
+  await page.route(listUrl, () => undefined);
+  await openAs(await createEmployee(), '/notifications');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'state-loading', { isLoading: true });
+
+  await page.route(listUrl, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(page.getByText('This did not load')).toBeVisible();
+  await captureScreen(page, 'state-error');
+
+  await page.goto(`${system.previewUrl}/no-such-screen`);
+  await expect(page.getByText('Not found')).toBeVisible();
+  await captureScreen(page, 'state-not-found');
+
+  await page.goto(`${system.previewUrl}/company`);
+  await expect(page.getByText('Not available for your role')).toBeVisible();
+  await captureScreen(page, 'state-forbidden');
 });

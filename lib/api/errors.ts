@@ -30,10 +30,20 @@ export class ApiError extends DisplayableError {
 export function toApiError(error: unknown): unknown {
   if (!isAxiosError<Partial<Schemas['ApiError']>>(error)) return error;
   if (error.response) {
-    const { status, data } = error.response;
+    const { status, data: rawData } = error.response;
+    const data = rawData instanceof ArrayBuffer ? parseBinaryBody(rawData) : rawData;
     return new ApiError('response', status, typeof data?.code === 'string' ? data : {});
   }
   return new ApiError(error.code === 'ERR_NETWORK' ? 'offline' : 'timeout');
+}
+
+/** The error body of a download arrives as bytes. Returns an empty object when it is not JSON. */
+function parseBinaryBody(bytes: ArrayBuffer): Partial<Schemas['ApiError']> {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    return {};
+  }
 }
 
 export function isConnectionError(error: unknown): boolean {

@@ -40,6 +40,7 @@ function AndroidPicker(props: DateTimePickerProps) {
       firstDayOfWeek: 1,
       onValueChange: (_event, date) => props.onConfirm(toFieldValue(props.mode, date)),
       onDismiss: props.onCancel,
+      onError: props.onCancel,
     }),
   );
   useEffect(() => openDialog(), []);

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import type { AppServices } from '../app-services';
 import { DeviceDateTimePicker } from './date-time-picker';
 import { printToPdf, shareFile } from './documents';
@@ -12,5 +13,6 @@ export function createDeviceServices(apiUrl: string): AppServices {
     DateTimePicker: DeviceDateTimePicker,
     printToPdf,
     shareFile,
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   };
 }

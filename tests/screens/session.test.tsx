@@ -1,6 +1,9 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+import { BackHandler, Platform } from 'react-native';
+import { restorePreferences } from '@/stores/preferences-store';
 import { createFakePushGateway } from '../../dev/fake-push-gateway';
 import { buildTokens } from '../factories/account';
 import { buildNotification } from '../factories/notifications';
@@ -33,6 +36,19 @@ async function openCodeStep(url) {
   return app;
 }
 
+async function signOutFromProfile() {
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+  await screen.findByLabelText('Work e-mail');
+}
+
+async function completeSignIn() {
+  testApp.server.setResponse('post', '/auth/request', undefined);
+  testApp.server.setResponse('post', '/auth/verify', buildTokens());
+  await requestCode();
+  await typeText('6-digit code', '481516');
+}
+
 describe('sign-in', () => {
   it('submits a pasted code without its spaces', async () => {
     await openCodeStep('/profile');
@@ -45,6 +61,31 @@ describe('sign-in', () => {
     await typeText('6-digit code', '481516');
     expect(await screen.findByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
   });
+
+  it('continues to a link that was opened after a sign-out', async () => {
+    await renderApp('/profile');
+    await signOutFromProfile();
+    await act(async () => router.navigate('/notifications'));
+    await completeSignIn();
+    expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
+  });
+
+  it('opens Home, not the last screen of the previous session', async () => {
+    const app = await renderApp('/profile');
+    await signOutFromProfile();
+    await completeSignIn();
+    await screen.findByRole('tab', { name: 'Home' });
+    expect(app.getPathname()).toBe('/');
+  });
+
+  if (Platform.OS === 'android') {
+    it('returns from the code to the e-mail on Android Back', async () => {
+      const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+      await openCodeStep();
+      await act(async () => addBackListener.mock.lastCall[1]());
+      expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue('sam@ridgecap.example');
+    });
+  }
 
   it('shows the server message for an incorrect code', async () => {
     await openCodeStep();
@@ -100,15 +141,51 @@ describe('session', () => {
   it('clears the tokens and caches on a sign-out offline', async () => {
     await renderApp('/profile');
     await setOffline(true);
-    await pressButton('Sign out');
-    await pressButton('Yes, sign out');
-    await screen.findByLabelText('Work e-mail');
+    await signOutFromProfile();
     expect(await testApp.services.tokenStorage.load()).toBeNull();
     expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('cache:'))).toEqual([]);
   });
 });
 
+describe('More and Profile', () => {
+  it.each([
+    ['field', []],
+    ['sales', ['Sales']],
+    ['manager', ['Sales', 'Manage']],
+    ['admin', ['Sales', 'Manage', 'Administration']],
+  ])('shows the %s role the sections %j', async (role, expectedSections) => {
+    await renderApp('/more', { role });
+    await screen.findByText('Work');
+    expect(['Sales', 'Manage', 'Administration'].filter((name) => screen.queryByRole('heading', { name }))).toEqual(
+      expectedSections,
+    );
+  });
+
+  it('names the previous screen on the back button', async () => {
+    await renderApp('/more');
+    await pressButton('Sam Rivière');
+    expect(await screen.findByRole('button', { name: 'Back to More' })).toBeOnTheScreen();
+  });
+
+  it('stores the chosen theme and applies it to the system controls', async () => {
+    await renderApp('/profile');
+    await pressButton('Dark', 'radio');
+    testApp.services.setColorScheme.mockClear();
+    await act(restorePreferences);
+    expect(testApp.services.setColorScheme).toHaveBeenCalledWith('dark');
+  });
+});
+
 describe('notifications', () => {
+  it('does not show a banner to the next employee', async () => {
+    await renderApp('/profile');
+    await receiveEvent({ type: 'notification.new', notification: buildNotification() });
+    await signOutFromProfile();
+    await completeSignIn();
+    await screen.findByRole('tab', { name: 'Home' });
+    expect(screen.queryByText('Gutter replacement')).toBeNull();
+  });
+
   it.each([
     ['no gateway', undefined],
     ['a denied permission', createFakePushGateway('denied')],

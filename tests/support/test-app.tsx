@@ -35,6 +35,7 @@ beforeEach(async () => {
     fileStorage: createInMemoryFileStorage(),
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
     printToPdf: jest.fn(async () => 'file:///cache/print.pdf'),
+    setColorScheme: jest.fn(),
     shareFile: jest.fn(async () => undefined),
   };
   axios.defaults.adapter = testApp.server.adapter;
