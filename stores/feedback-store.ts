@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { Schemas } from '@/lib/api/types';
 import { sessionEnds } from './session-store';
 
-interface Confirmation {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

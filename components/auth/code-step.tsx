@@ -28,7 +28,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
 
   return (
     <>
-      <AppText role="heading" variant="screenTitle">
+      <AppText role="heading" variant="screenTitle" isCompact>
         Check your e-mail
       </AppText>
       <Column>

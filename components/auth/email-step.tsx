@@ -18,7 +18,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const endedSessionMessage = useSessionStore((state) => state.endedSessionMessage);
   return (
     <>
-      <AppText role="heading" variant="screenTitle">
+      <AppText role="heading" variant="screenTitle" isCompact>
         Sign in to Ridgecap
       </AppText>
       <AppText color="secondaryText">Enter your work e-mail and we’ll send you a code. No password needed.</AppText>

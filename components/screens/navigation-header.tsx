@@ -59,6 +59,12 @@ const styles = StyleSheet.create({
   header: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.gutter },
   side: { flexGrow: 1, flexShrink: 1 },
   formSide: { flex: 1, minWidth: 68 },
-  backButton: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  backButton: {
+    flexShrink: 1,
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   chevronOffset: { marginLeft: -SPACING.sm },
 });

@@ -92,7 +92,7 @@ describe('links', () => {
     Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
     await openLink('tel:1');
     render(<RootFeedback />);
-    expect(screen.getByText('No app on this phone can open that.')).toBeOnTheScreen();
+    expect(await screen.findByText('No app on this phone can open that.')).toBeOnTheScreen();
   });
 });
 
