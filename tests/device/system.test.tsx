@@ -19,6 +19,11 @@ import { requestConfirmation, showSnackbar } from '@/stores/feedback-store';
 import { buildTokens } from '../factories/account';
 import { advanceTime, pressButton, setUpAccount } from '../support/test-app';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn(), AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device' }));
 jest.mock('expo-location', () => ({
   PermissionStatus: { UNDETERMINED: 'undetermined' },
@@ -116,11 +121,10 @@ describe('date and time picker', () => {
     ['time', '08:00', new Date(2020, 0, 15, 7, 30), '07:30'],
   ])('returns the wall-clock %s that was picked', async (mode, value, pickedDate, expectedValue) => {
     const onConfirm = jest.fn();
-    const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
     render(<deviceServices.DateTimePicker title="Start" {...{ mode, value, onConfirm }} />);
 
     if (Platform.OS === 'android') {
-      openDialog.mock.calls[0][0].onValueChange({}, pickedDate);
+      DateTimePickerAndroid.open.mock.calls[0][0].onValueChange({}, pickedDate);
     } else {
       act(() => screen.UNSAFE_getByType(NativePicker).props.onValueChange({}, pickedDate));
       await pressButton('Done');
