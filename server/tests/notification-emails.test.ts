@@ -85,6 +85,16 @@ describe('digest', () => {
     await runDigestAfter(1);
     expect(testServer.sentMails).toHaveLength(1);
   });
+
+  it('sends a digest whose first send never returned', async () => {
+    await notifyEmployee(await createEmployee());
+    const sendStart = Promise.withResolvers();
+    vi.spyOn(testServer.context.mailer, 'send').mockImplementationOnce(() => new Promise(() => sendStart.resolve()));
+    void runDigestAfter(10);
+    await sendStart.promise;
+    await runDigestAfter(5);
+    expect(testServer.sentMails).toHaveLength(1);
+  });
 });
 
 describe('digest of a conversation', () => {
@@ -121,6 +131,18 @@ describe('digest of a conversation', () => {
     await createMessage(sender, conversation);
     await runDigestAfter(10);
     expect(testServer.sentMails).toHaveLength(2);
+  });
+
+  it('is sent for a message that follows a read during the previous send', async () => {
+    const { conversation, sender, recipient } = await createConversation();
+    await createMessage(sender, conversation);
+    vi.spyOn(testServer.context.mailer, 'send').mockImplementationOnce(async () => {
+      await markRead(recipient, conversation);
+      await createMessage(sender, conversation);
+    });
+    await runDigestAfter(10);
+    await runDigestAfter(10);
+    expect(testServer.sentMails).toHaveLength(1);
   });
 });
 

@@ -1,9 +1,12 @@
+import { addMinutes } from 'date-fns';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Notifications } from '../../db/tables.ts';
 import { getNow } from '../../time/calendar.ts';
 
 const MAX_DIGEST_ENTRY_COUNT = 30;
+/** Far longer than an SMTP send, and shorter than the delay of a new notification. */
+const DIGEST_LEASE_MINUTES = 5;
 
 type Notification = Selectable<Notifications>;
 
@@ -33,7 +36,7 @@ export async function sendSafetyEmails(context: Context, notificationIds: string
         subject: `Safety alert: ${title}`,
         text: `${title}\n${body}\n\nOpen Ridgecap for the details. Safety alerts are always e-mailed.\n`,
       });
-      await updateNotifications(context, [id], { emailedAt: getNow(context) });
+      await updateNotifications(context, [id], { emailedAt: getNow(context) }).execute();
     } catch (error) {
       errors.push(error);
     }
@@ -59,33 +62,41 @@ function selectDueNotifications(context: Context) {
 }
 
 async function sendDigest(context: Context, recipient: Recipient): Promise<void> {
-  const notifications = await claimDueNotifications(context, recipient.id);
-  if (notifications.length === 0 || !recipient.active || !recipient.emailDigestEnabled) return;
+  const leaseExpiresAt = addMinutes(getNow(context), DIGEST_LEASE_MINUTES).toISOString();
+  const notifications = await leaseDueNotifications(context, recipient.id, leaseExpiresAt);
+  if (notifications.length === 0) return;
 
   const notificationIds = notifications.map(({ id }) => id);
-  try {
-    await context.mailer.send({ to: recipient.email, ...buildDigest(notifications) });
-  } catch (error) {
-    context.logger.error({ err: error, employeeId: recipient.id }, 'Digest e-mail failed; the next run retries it');
-    await updateNotifications(context, notificationIds, { digestDueAt: getNow(context) });
-    return;
-  }
-  await updateNotifications(context, notificationIds, { emailedAt: getNow(context) });
+  const changes = await deliverDigest(context, recipient, notifications);
+  // A notification that was read and replaced during the send has a new digestDueAt, which stays.
+  await updateNotifications(context, notificationIds, changes).where('digestDueAt', '=', leaseExpiresAt).execute();
 }
 
-/** Commits before the e-mail is sent: a concurrent run finds nothing, and no row lock is held during SMTP. */
-function claimDueNotifications(context: Context, employeeId: string): Promise<Notification[]> {
+/** Commits before the e-mail is sent, so a concurrent run finds nothing. After a crash they are due at `expiresAt`. */
+function leaseDueNotifications(context: Context, employeeId: string, expiresAt: string): Promise<Notification[]> {
   const dueIds = selectDueNotifications(context).select('id').where('employeeId', '=', employeeId);
   return context.database
     .updateTable('notifications')
-    .set({ digestDueAt: null })
+    .set({ digestDueAt: expiresAt })
     .where('id', 'in', dueIds.forUpdate().skipLocked())
     .returningAll()
     .execute();
 }
 
-async function updateNotifications({ database }: Context, ids: string[], values: Partial<Notification>): Promise<void> {
-  await database.updateTable('notifications').set(values).where('id', 'in', ids).execute();
+/** Resolves to the column values that record the outcome. */
+async function deliverDigest(context: Context, recipient: Recipient, notifications: Notification[]) {
+  if (!recipient.active || !recipient.emailDigestEnabled) return { digestDueAt: null };
+  try {
+    await context.mailer.send({ to: recipient.email, ...buildDigest(notifications) });
+    return { digestDueAt: null, emailedAt: getNow(context) };
+  } catch (error) {
+    context.logger.error({ err: error, employeeId: recipient.id }, 'Digest e-mail failed; the next run retries it');
+    return { digestDueAt: getNow(context) };
+  }
+}
+
+function updateNotifications({ database }: Context, ids: string[], changes: Partial<Notification>) {
+  return database.updateTable('notifications').set(changes).where('id', 'in', ids);
 }
 
 function buildDigest(notifications: Notification[]): { subject: string; text: string } {
