@@ -1,6 +1,7 @@
 import { deleteExpiredSessionsTask } from './delete-expired-sessions.ts';
 import { deleteStoredFilesTask, deleteUnattachedUploadsTask } from './delete-unattached-uploads.ts';
 import { geocodeAddressTask } from './geocode-address.ts';
+import { geocodePropertiesTask } from './geocode-properties.ts';
 import { equipmentReminderTasks } from './equipment-reminders.ts';
 import { hoursReminderTasks } from './hours-reminders.ts';
 import { notificationEmailTasks } from './notification-emails.ts';
@@ -12,6 +13,7 @@ export const tasks: Task[] = [
   deleteUnattachedUploadsTask,
   deleteStoredFilesTask,
   geocodeAddressTask,
+  geocodePropertiesTask,
   ...equipmentReminderTasks,
   ...hoursReminderTasks,
   ...notificationEmailTasks,

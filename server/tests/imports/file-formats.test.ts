@@ -40,8 +40,12 @@ describe('a CSV file', () => {
     expect(await listRows('clients')).toMatchObject([EXPECTED_CLIENT]);
   });
 
-  it('is read with decimal commas', async () => {
-    await importFile(admin, 'properties', ['Label;Address;Latitude;Longitude', 'Hall;2 Church Square;45,764;-4,8']);
+  it.each([
+    ['decimal commas', '45,764;-4,8'],
+    ['full-width digits', '４５．７６４;－４，８'],
+    ['a minus sign and degree signs', '45.764°;−4.8°'],
+  ])('has its coordinates read with %s', async (_description, cells) => {
+    await importFile(admin, 'properties', ['Label;Address;Latitude;Longitude', `Hall;2 Church Square;${cells}`]);
     expect(await listRows('properties')).toMatchObject([{ lat: 45.764, lng: -4.8 }]);
   });
 
@@ -82,7 +86,23 @@ describe('a workbook', () => {
     expect(await listRows('clients')).toMatchObject([EXPECTED_CLIENT]);
   });
 
-  it('has a warning when phones are stored as numbers', async () => {
+  it.each([
+    ['00000', 731, '00731'],
+    ['000', 12345, '12345'],
+    ['0#" "##" "##" "##" "##', 639980012, '06 39 98 00 12'],
+    ['00\\.00\\.00', 63998, '06.39.98'],
+    ['"R&D-"0000', 42, 'R&D-0042'],
+    ['#,##0.00', 1200, '1200'],
+  ])('has a number with the format %s and the value %i read as %s', async (format, value, expectedReference) => {
+    const rows = [
+      ['Name', 'Category', 'Reference'],
+      ['Hoist', 'Lifting', { value, type: Number, format }],
+    ];
+    await importFile(admin, 'equipment', await createWorkbook({ Sheet1: rows })).expect(200);
+    expect(await listRows('equipment')).toMatchObject([{ reference: expectedReference }]);
+  });
+
+  it('has a warning when phones are stored as plain numbers', async () => {
     const workbook = await createWorkbook({ Sheet1: [HEADER, ['Roux', 'person', 'Quay', 639980012]] });
     expect((await previewImport(admin, 'clients', workbook)).warnings).toEqual([
       expect.stringMatching(/leading zeros/),

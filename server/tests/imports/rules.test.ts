@@ -1,9 +1,9 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createClient } from '../factories/clients.ts';
 import { createLegalEntity, createProperty } from '../factories/directory.ts';
 import { createEmployee } from '../factories/employees.ts';
 import { importFile, previewImport } from '../factories/imports.ts';
-import { listRows, setUpTestServer } from '../support/test-server.ts';
+import { listRows, runEnqueuedTasks, setUpTestServer, testServer, updateRow } from '../support/test-server.ts';
 
 setUpTestServer();
 
@@ -138,6 +138,49 @@ describe('a link to another record', () => {
       `${label},${address},${client.name}`,
     ]);
     expect(report).toMatchObject({ unchangedCount: 1 });
+  });
+});
+
+describe('the geocoding of an imported property', () => {
+  const STORED_COORDINATES = { lat: 1, lng: 2 };
+  const FOUND_COORDINATES = { lat: 45.76, lng: 4.84 };
+
+  beforeEach(() => {
+    vi.spyOn(testServer.context.geocoder, 'findCoordinates').mockImplementation(async (address) =>
+      address === '2 Square, Lyon' ? FOUND_COORDINATES : null,
+    );
+  });
+
+  function importProperty(cells) {
+    return importFile(admin, 'properties', ['Label,Address,City,Roof type,Lat,Lng', `Hall,2 Square,${cells}`]);
+  }
+
+  it.each([
+    ['Lyon,,,', FOUND_COORDINATES],
+    ['Lyon,,1,2', STORED_COORDINATES],
+  ])('leaves a new record from "%s" at %j', async (cells, expectedCoordinates) => {
+    await importProperty(cells).expect(200);
+    await runEnqueuedTasks();
+    expect(await listRows('properties')).toMatchObject([expectedCoordinates]);
+  });
+
+  it.each([
+    ['Bron', 'Lyon', FOUND_COORDINATES],
+    ['Lyon', 'Lyon', STORED_COORDINATES],
+    ['Lyon', 'Nowhere', STORED_COORDINATES],
+  ])('leaves a record in %s that is imported with %s at %j', async (storedCity, city, expectedCoordinates) => {
+    await createProperty(admin, { label: 'Hall', address: '2 Square', city: storedCity, ...STORED_COORDINATES });
+    await importProperty(`${city},Slate,,`).expect(200);
+    await runEnqueuedTasks();
+    expect(await listRows('properties')).toMatchObject([expectedCoordinates]);
+  });
+
+  it('keeps coordinates that were entered before the task ran', async () => {
+    await importProperty('Lyon,,,').expect(200);
+    const [{ id }] = await listRows('properties');
+    await updateRow('properties', id, STORED_COORDINATES);
+    await runEnqueuedTasks();
+    expect(await listRows('properties')).toMatchObject([STORED_COORDINATES]);
   });
 });
 

@@ -38,7 +38,7 @@ export interface ImportLink {
   ambiguousMessage: string;
 }
 
-export interface RowError {
+interface RowError {
   field: string | null;
   message: string;
 }
@@ -52,6 +52,10 @@ export interface ImportRow extends TableRow {
   isDuplicate?: boolean;
 }
 
+export interface WrittenRow extends ImportRow {
+  recordId: string;
+}
+
 export interface ImportDefinition {
   table: ImportTable;
   title: string;
@@ -63,6 +67,8 @@ export interface ImportDefinition {
   columns: ImportColumn[];
   /** Adds to the rows' `errors` for rules that span several cells or rows. */
   validateRows?(context: Context, rows: ImportRow[]): Promise<void> | void;
+  /** Runs in the transaction, for each batch of created or updated records. */
+  onBatchWritten?(context: Context, rows: WrittenRow[]): Promise<void>;
 }
 
 export function isRequiredColumn({ schema }: ImportColumn): boolean {

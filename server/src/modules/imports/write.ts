@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import { splitIntoBatches } from './batches.ts';
-import type { ImportDefinition, ImportRow, ImportTable } from './definition.ts';
+import type { ImportDefinition, ImportTable, WrittenRow } from './definition.ts';
 import type { ImportPlan, RowUpdate } from './plan.ts';
 
 export async function applyPlan(
@@ -9,21 +10,37 @@ export async function applyPlan(
   definition: ImportDefinition,
   plan: ImportPlan,
 ): Promise<void> {
-  for (const rows of splitIntoBatches(plan.newRows)) await insertRows(context, definition, rows);
-  for (const updates of splitIntoBatches(plan.updates)) await updateRows(context, definition.table, updates);
+  for (const batch of splitIntoBatches(plan.newRows)) {
+    const rows = batch.map((row) => ({ ...row, recordId: randomUUID() }));
+    await insertRows(context, definition, rows);
+    await definition.onBatchWritten?.(context, rows);
+  }
+  await lockRecords(context, definition.table, plan.updates);
+  for (const batch of splitIntoBatches(plan.updates)) {
+    const updates = batch.map((update) => ({ ...update, recordId: update.storedRecord.id }));
+    await updateRows(context, definition.table, updates);
+    await definition.onBatchWritten?.(context, updates);
+  }
+}
+
+/** Locks by ascending id, as other transactions on several rows do, so that none deadlocks with an import. */
+async function lockRecords({ database }: RequestContext, table: ImportTable, updates: RowUpdate[]) {
+  const ids = updates.map(({ storedRecord }) => storedRecord.id);
+  await sql`select from ${sql.table(table)} where id = any(${ids}) order by id for no key update`.execute(database);
 }
 
 async function insertRows(
   { database, actor }: RequestContext,
   { table, columns }: ImportDefinition,
-  rows: ImportRow[],
+  rows: WrittenRow[],
 ) {
   const fields = columns.filter(({ isLookupOnly }) => !isLookupOnly).map(({ field }) => field);
   const tuples = rows.map(
-    ({ values }) => sql`(${actor.id}, ${sql.join(fields.map((field) => values[field] ?? sql`default`))})`,
+    ({ recordId, values }) =>
+      sql`(${recordId}, ${actor.id}, ${sql.join(fields.map((field) => values[field] ?? sql`default`))})`,
   );
   await sql`
-    insert into ${sql.table(table)} (created_by_id, ${sql.join(fields.map((field) => sql.ref(field)))})
+    insert into ${sql.table(table)} (id, created_by_id, ${sql.join(fields.map((field) => sql.ref(field)))})
     values ${sql.join(tuples)}
   `.execute(database);
 }

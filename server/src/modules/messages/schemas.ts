@@ -44,6 +44,5 @@ export const listMessagesQuerySchema = createPageQuerySchema(z.tuple([sequenceNu
     .describe('Returns the messages after this `sequenceNumber`, oldest first. Without it, the newest come first.'),
 });
 
-export type Message = z.output<typeof messageSchema>;
 export type CreateMessageInput = z.output<typeof createMessageSchema>;
 export type ListMessagesQuery = z.output<typeof listMessagesQuerySchema>;

@@ -1,11 +1,12 @@
 import type { Context } from '../../../context.ts';
 import { addressSchema, nameSchema } from '../../../http/fields.ts';
+import { geocodePropertiesTask } from '../../../tasks/geocode-properties.ts';
 import { createClientSchema } from '../../clients/schemas.ts';
 import { citySchema } from '../../directory/schemas.ts';
 import { createLegalEntitySchema } from '../../legal-entities/schemas.ts';
 import { createPropertySchema, INCOMPLETE_COORDINATES_MESSAGE } from '../../properties/schemas.ts';
 import { createChoiceSchema, createDecimalSchema, createIdentifierSchema } from '../cell-schemas.ts';
-import type { ImportColumn, ImportDefinition, ImportRow, KeyPart, Values } from '../definition.ts';
+import type { ImportColumn, ImportDefinition, ImportRow, KeyPart, Values, WrittenRow } from '../definition.ts';
 import { findRecordsByKey } from '../lookup.ts';
 import { EMAIL_COLUMN, NAME_COLUMN, PHONE_COLUMN } from './shared-columns.ts';
 
@@ -132,11 +133,29 @@ export const propertyImport: ImportDefinition = {
     },
   ],
   validateRows: (_context, rows) => rows.forEach(validateCoordinates),
+  onBatchWritten: enqueueGeocoding,
 };
 
 function validateCoordinates({ cells, storedRecord, errors }: ImportRow): void {
   const [hasLat, hasLng] = ['lat', 'lng'].map((field) => field in cells || typeof storedRecord?.[field] === 'number');
   if (hasLat !== hasLng) errors.push({ field: hasLat ? 'lng' : 'lat', message: INCOMPLETE_COORDINATES_MESSAGE });
+}
+
+async function enqueueGeocoding(context: Context, rows: WrittenRow[]): Promise<void> {
+  const ids = rows.filter(needsGeocoding).map(({ recordId }) => recordId);
+  if (ids.length === 0) return;
+  const properties = await context.database
+    .selectFrom('properties')
+    .select(['id', 'fullAddress', 'lat'])
+    .where('id', 'in', ids)
+    .execute();
+  await context.taskQueue.enqueue(context, geocodePropertiesTask, { properties });
+}
+
+/** As in the form, a new city outdates the stored coordinates. An import erases nothing, so they stay until replaced. */
+function needsGeocoding({ values, storedRecord }: ImportRow): boolean {
+  if ('lat' in values || 'lng' in values) return false;
+  return typeof storedRecord?.lat !== 'number' || ('city' in values && values.city !== storedRecord.city);
 }
 
 async function findLegalEntities(context: Context, rowValues: Values[]) {

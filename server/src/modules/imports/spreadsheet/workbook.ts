@@ -1,6 +1,7 @@
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { findHeader } from './header.ts';
+import { applyDigitMasks, isSheetPath } from './number-formats.ts';
 import {
   HEADER_SEARCH_ROW_COUNT,
   SpreadsheetError,
@@ -31,23 +32,30 @@ export async function readWorkbookRows(content: Buffer, layout: TableLayout): Pr
 
 async function readSheets(content: Buffer) {
   try {
-    assertSheetsWithinLimit(content);
-    return await readExcelFile(content);
+    const files = unzipXmlFiles(content);
+    assertSheetsWithinLimit(files);
+    return await readExcelFile(Buffer.from(zipSync({ ...files, ...applyDigitMasks(files) }, { level: 0 })));
   } catch (error) {
     if (error instanceof SpreadsheetError) throw error;
     throw new SpreadsheetError('This workbook could not be read. Save it again as “Excel Workbook (.xlsx)”.');
   }
 }
 
-/** Counts the filled rows in the raw XML, which takes a small part of the time that parsing it would. */
-function assertSheetsWithinLimit(content: Buffer): void {
-  const sheetFiles = unzipSync(content, {
+function unzipXmlFiles(content: Buffer): Unzipped {
+  let unzippedByteCount = 0;
+  return unzipSync(content, {
     filter({ name, originalSize }) {
-      if (originalSize > MAX_UNZIPPED_BYTES) throw new SpreadsheetError(TOO_MUCH_DATA_MESSAGE);
-      return /^xl\/worksheets\/[^/]+\.xml$/.test(name);
+      unzippedByteCount += originalSize;
+      if (unzippedByteCount > MAX_UNZIPPED_BYTES) throw new SpreadsheetError(TOO_MUCH_DATA_MESSAGE);
+      return /\.(xml|rels)$/.test(name);
     },
   });
-  for (const bytes of Object.values(sheetFiles)) {
+}
+
+/** Counts the filled rows in the raw XML, which takes a small part of the time that parsing it would. */
+function assertSheetsWithinLimit(files: Unzipped): void {
+  for (const [path, bytes] of Object.entries(files)) {
+    if (!isSheetPath(path)) continue;
     const rows = new TextDecoder().decode(bytes).split('</row>');
     assertRowCountWithinLimit(rows.filter((row) => /<v>[^<]|<is>/.test(row)).length - HEADER_SEARCH_ROW_COUNT);
   }
