@@ -61,6 +61,18 @@ test('acceptance check 6: leave that overlaps a pending request shows an overlap
   expect((await employee.get('/leave-requests')).items).toHaveLength(1);
 });
 
+test('an ordinary day is two taps from Home', async ({ page, openAs, createEmployee }) => {
+  const employee = await createEmployee();
+  const shift = { start: '06:45', end: '15:15', breakMinutes: 30 };
+  await employee.post('/time-entries', { ...shift, date: getDate(-1) });
+  await openAs(employee, '/');
+  await pressButton(page, /Log today’s hours/);
+  await expect(page.getByText('Same as yesterday')).toBeVisible();
+  await pressButton(page, 'Save hours');
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  expect((await employee.get('/time-entries')).items[0]).toMatchObject({ ...shift, date: getDate() });
+});
+
 test('a manager rejects leave from the inbox, and the requester reads the reason', async ({
   page,
   openAs,

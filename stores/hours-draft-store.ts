@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { draftsSchema, type HoursDrafts } from '@/lib/hours/drafts';
+import { isSameShift, type Shift } from '@/lib/hours/shift';
 import { parseStoredJson } from '@/lib/storage/stored-json';
 import { showSnackbar } from './feedback-store';
 import { sessionEnds } from './session-store';
@@ -27,6 +28,12 @@ export function saveHoursDrafts(employeeId: string, changedDrafts: HoursDrafts):
 
 export function deleteHoursDraft(employeeId: string, date: string): void {
   updateDrafts(employeeId, ({ [date]: _deletedDraft, ...otherDrafts }) => otherDrafts);
+}
+
+/** Deletes the draft of `savedEntry.date` only if it has the saved times, since it may change while a save is in flight. */
+export function deleteSavedHoursDraft(employeeId: string, savedEntry: Shift & { date: string }): void {
+  const draft = useHoursDraftStore.getState()[employeeId]?.[savedEntry.date];
+  if (draft && isSameShift(draft, savedEntry)) deleteHoursDraft(employeeId, savedEntry.date);
 }
 
 function updateDrafts(employeeId: string, applyChange: (drafts: HoursDrafts) => HoursDrafts): void {

@@ -47,7 +47,7 @@ export function BreakSheet({ value, onSelect, onClose }: BreakSheetProps) {
         name="minutes"
         label="Break in minutes"
         kind="integer"
-        maxLength={3}
+        maxLength={4}
         onSubmitEditing={() => void form.submit()}
       />
       <SubmitButton form={form} variant="secondary" label="Set break" />

@@ -29,7 +29,10 @@ export function DaySummary({ date, timesheet }: { date: string; timesheet: OwnTi
       )}
       {draft && (
         <Notice tone="warning" action={{ label: 'Discard', onPress: () => void discardDraft(date) }}>
-          Your draft ({formatShiftTimes(draft)}) was not saved. Give these times to your manager.
+          Your draft ({formatShiftTimes(draft)}) is not saved.{' '}
+          {lockReason === 'approved'
+            ? 'You can save it once the week is reopened.'
+            : 'Give these times to your manager.'}
         </Notice>
       )}
       {entry && <SavedEntry entry={entry} isEditable={!lockReason} />}

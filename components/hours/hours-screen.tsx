@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useDayForm } from '@/hooks/hours/use-day-form';
 import { useHoursDrafts, useSavedDraftCleanup } from '@/hooks/hours/use-hours-drafts';
+import { useSelectedDate } from '@/hooks/hours/use-selected-date';
 import { useOwnTimesheet } from '@/hooks/hours/use-time-entries';
 import { useFormatters, useToday } from '@/hooks/use-calendar';
-import { getInitialDate, listPastDraftDates } from '@/lib/hours/drafts';
+import { listPastDraftDates } from '@/lib/hours/drafts';
 import { findDay } from '@/lib/hours/timesheet';
 import { ScrollScreen } from '../screens/scroll-screen';
 import { ListItem } from '../ui/list-item';
@@ -25,7 +26,7 @@ function selectDate(date: string): void {
 export function HoursScreen({ requestedDate }: { requestedDate?: string }) {
   const [today, { formatDate }] = [useToday(), useFormatters()];
   const { drafts, isRestored } = useHoursDrafts();
-  const date = requestedDate ?? getInitialDate(drafts, today);
+  const date = useSelectedDate(requestedDate);
   const query = useOwnTimesheet(date);
   const timesheet = query.data;
   const formState = useDayForm(date, timesheet?.lastEntry);

@@ -3,6 +3,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useAccount } from '@/hooks/auth/use-account';
 import { useAppForm } from '@/hooks/forms/use-app-form';
 import { useHoursDrafts } from '@/hooks/hours/use-hours-drafts';
+import { useHoursFormatters } from '@/hooks/hours/use-hours-formatters';
 import { useOwnTimesheet, useSaveTimeEntry } from '@/hooks/hours/use-time-entries';
 import { useToday } from '@/hooks/use-calendar';
 import { getDefaultShift, timeEntryFormSchema, toShift, type TimeEntryValues } from '@/lib/hours/shift';
@@ -11,6 +12,7 @@ import { DatePickerField } from '../fields/date-time-fields';
 import { FormScreen } from '../screens/form-screen';
 import { RecordLoader } from '../screens/record-loader';
 import { ListSection } from '../ui/list-section';
+import { Notice } from '../ui/notice';
 import { LeaveNotice } from './leave-notice';
 import { ShiftFields, WorkedPreview } from './shift-fields';
 
@@ -32,13 +34,12 @@ export function TimeEntryFormScreen({ requestedDate, isEdit }: { requestedDate?:
 function TimeEntryForm({ entryId, defaultValues }: { entryId?: string; defaultValues: TimeEntryValues }) {
   const today = useToday();
   const saveEntry = useSaveTimeEntry(entryId);
-  const { deleteDraft } = useHoursDrafts();
+  const [{ drafts, deleteDraft }, { formatShiftTimes }] = [useHoursDrafts(), useHoursFormatters()];
   const form = useAppForm({
     schema: timeEntryFormSchema,
     defaultValues,
     async onSubmit(values) {
       await saveEntry(values);
-      if (entryId) deleteDraft(defaultValues.date);
       deleteDraft(values.date);
       router.dismissTo({ pathname: '/hours', params: { date: values.date } });
     },
@@ -46,6 +47,7 @@ function TimeEntryForm({ entryId, defaultValues }: { entryId?: string; defaultVa
   const { control } = form;
   const date = useWatch({ control, name: 'date' });
   const leave = findDay(useOwnTimesheet(date).data, date)?.leave;
+  const draft = drafts[date];
   const hasOtherEntry = useFormState({ control }).errors.root?.type === 'time_entry_exists';
   const openOtherEntry = () => router.replace({ pathname: '/hours/edit', params: { date } });
 
@@ -66,6 +68,18 @@ function TimeEntryForm({ entryId, defaultValues }: { entryId?: string; defaultVa
         />
       </ListSection>
       {leave && <LeaveNotice leave={leave} isLogging />}
+      {draft && (
+        <Notice
+          tone="warning"
+          icon="edit"
+          action={{
+            label: 'Use draft',
+            onPress: () => form.reset({ date, ...toShift(draft) }, { keepDefaultValues: true }),
+          }}
+        >
+          Saving replaces your draft for this day ({formatShiftTimes(draft)}).
+        </Notice>
+      )}
       <ShiftFields control={control} />
       <WorkedPreview control={control} />
     </FormScreen>

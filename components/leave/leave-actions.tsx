@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useLeaveActions } from '@/hooks/leave/use-leave-requests';
 import { useFormatters } from '@/hooks/use-calendar';
-import { formatLeaveDates, type LeaveRequest } from '@/lib/leave/leave';
+import { formatLeaveDates, type LeaveRequestDetail } from '@/lib/leave/leave';
 import { requestConfirmation } from '@/stores/feedback-store';
 import { ReasonSheet } from '../fields/reason-sheet';
 import { AppButton } from '../ui/app-button';
 import { Row } from '../ui/stack';
+import { ApprovedWeeksNotice } from './leave-impact';
 
 /** The buttons for a request's `allowedActions`. */
-export function LeaveActions({ request, isCompact }: { request: LeaveRequest; isCompact?: boolean }) {
+export function LeaveActions({ request, isCompact }: { request: LeaveRequestDetail; isCompact?: boolean }) {
   const { id, status, employeeName, allowedActions } = request;
   const dates = formatLeaveDates(request, useFormatters());
   const { approve, reject, cancel } = useLeaveActions(id);
@@ -31,6 +32,7 @@ export function LeaveActions({ request, isCompact }: { request: LeaveRequest; is
 
   return (
     <>
+      <ApprovedWeeksNotice request={request} />
       {allowedActions.includes('approve') && (
         <Row>
           <AppButton

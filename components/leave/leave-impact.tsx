@@ -3,7 +3,7 @@ import type { IconName } from '@/constants/icons';
 import { useFormatters, useTimeZone } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
 import { toLocalDate } from '@/lib/dates/time-zone';
-import { describeLeave, formatLeaveDates } from '@/lib/leave/leave';
+import { describeLeave, formatLeaveDates, type LeaveRequestDetail } from '@/lib/leave/leave';
 import { formatCount, joinDetails } from '@/lib/text';
 import { AppText } from '../ui/app-text';
 import { EmployeeAvatar } from '../ui/employee-avatar';
@@ -46,6 +46,18 @@ export function LeaveImpactSummary({ impact: { absences, jobs } }: LeaveImpactPr
         )}
       />
     </Column>
+  );
+}
+
+/** Warns a reviewer that their decision reopens timesheets, which may already have gone to payroll. */
+export function ApprovedWeeksNotice({ request: { impact, status, allowedActions } }: { request: LeaveRequestDetail }) {
+  const action = status === 'pending' ? 'approve' : 'cancel';
+  if (!impact?.approvedWeekCount || !allowedActions.includes(action)) return null;
+  return (
+    <Notice tone="warning" icon="lock-open">
+      If you {action} this leave, {formatCount(impact.approvedWeekCount, 'approved week')} will be reopened. Approve and
+      export the hours again afterwards.
+    </Notice>
   );
 }
 

@@ -126,6 +126,41 @@ test('timesheets', async ({ page, openAs, getSampleEmployee }) => {
   await captureScreen(page, 'timesheets-detail');
 });
 
+test('leave in an approved week', async ({ page, openAs, createEmployee }) => {
+  const employee = await createEmployee();
+  const manager = await createEmployee({ role: 'manager' });
+  await logLastWeek(employee, 4);
+  await manager.post('/timesheets/approve', {
+    weekStart: getLastWeekDate(),
+    timesheets: [{ employeeId: employee.id }],
+  });
+  await requestLeave(employee, { type: 'sick', startDate: getLastWeekDate(4), endDate: getLastWeekDate(4) });
+  await openAs(manager, '/approvals');
+  await waitForText(page, /will be reopened/);
+  await captureScreen(page, 'approvals-approved-week');
+
+  await pressButton(page, /^Approve$/);
+  await waitForText(page, 'No leave to review');
+  await openAs(employee, `/hours?date=${getLastWeekDate()}`);
+  await waitForText(page, /reopened this week/);
+  await captureScreen(page, 'hours-reopened');
+});
+
+test('offline and forbidden screens', async ({ system, page, openAs, createEmployee }) => {
+  await openAs(await createEmployee(), '/timesheets');
+  await waitForText(page, 'Not available for your role');
+  await captureScreen(page, 'timesheets-forbidden');
+
+  await openAs(await createEmployee({ role: 'manager' }), '/approvals');
+  await waitForText(page, 'No leave to review');
+  await setApiReachable(system, page, false);
+  for (const route of ['approvals', 'timesheets', 'leave']) {
+    await page.goto(`${system.previewUrl}/${route}`);
+    await waitForText(page, 'Connection required');
+    await captureScreen(page, `${route}-offline`);
+  }
+});
+
 test('a long name', async ({ page, openAs, createEmployee }) => {
   const employee = await createEmployee({ name: LONG_NAME });
   const manager = await createEmployee({ role: 'manager' });

@@ -13,7 +13,7 @@ export type DayFormState = ReturnType<typeof useDayForm>;
 /** The form of `date`. Every change is written to the day's draft, and the form shows that draft or else `lastEntry`. */
 export function useDayForm(date: string, lastEntry: Shift | null | undefined) {
   const { company } = useAccount();
-  const { drafts, saveDrafts, deleteDraft } = useHoursDrafts();
+  const { drafts, saveDrafts, deleteSavedDraft } = useHoursDrafts();
   const saveEntry = useSaveDraftEntry();
   const draft = drafts[date];
   const shift = draft ?? { ...getDefaultShift(lastEntry, company), isClocked: false };
@@ -31,7 +31,7 @@ export function useDayForm(date: string, lastEntry: Shift | null | undefined) {
       // This also turns untouched default values into a draft, so that a failed save is not forgotten.
       changeDraft({ entryId });
       await saveEntry({ ...values, id: entryId });
-      deleteDraft(date);
+      deleteSavedDraft(values);
     },
   });
   const { reset } = form;

@@ -1,9 +1,15 @@
 import { useEffect } from 'react';
 import type { HoursDrafts } from '@/lib/hours/drafts';
-import { isSameShift } from '@/lib/hours/shift';
+import type { TimeEntryValues } from '@/lib/hours/shift';
 import type { OwnTimesheet } from '@/lib/hours/timesheet';
 import { requestConfirmation } from '@/stores/feedback-store';
-import { deleteHoursDraft, restoreHoursDrafts, saveHoursDrafts, useHoursDraftStore } from '@/stores/hours-draft-store';
+import {
+  deleteHoursDraft,
+  deleteSavedHoursDraft,
+  restoreHoursDrafts,
+  saveHoursDrafts,
+  useHoursDraftStore,
+} from '@/stores/hours-draft-store';
 import { useAccount } from '../auth/use-account';
 
 const NO_DRAFTS: HoursDrafts = {};
@@ -30,6 +36,7 @@ export function useHoursDrafts() {
     isRestored: drafts !== undefined,
     saveDrafts: (changedDrafts: HoursDrafts) => saveHoursDrafts(employeeId, changedDrafts),
     deleteDraft: (date: string) => deleteHoursDraft(employeeId, date),
+    deleteSavedDraft: (savedEntry: TimeEntryValues) => deleteSavedHoursDraft(employeeId, savedEntry),
     discardDraft,
   };
 }
@@ -40,8 +47,7 @@ export function useSavedDraftCleanup(timesheet: OwnTimesheet | undefined): void 
   const { drafts } = useHoursDrafts();
   useEffect(() => {
     for (const { date, entry } of timesheet?.days ?? []) {
-      const draft = drafts[date];
-      if (entry && draft && isSameShift(entry, draft)) deleteHoursDraft(employeeId, date);
+      if (entry && date in drafts) deleteSavedHoursDraft(employeeId, entry);
     }
   }, [employeeId, drafts, timesheet]);
 }

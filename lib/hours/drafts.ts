@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { addDaysToDate } from '../dates/calendar';
-import type { Shift } from './shift';
+import { computeWorkedMinutes, type Shift } from './shift';
 
 const draftSchema = z.object({
   start: z.string(),
@@ -36,11 +36,16 @@ export function endShift(shift: Shift, time: string): HoursDraft {
   return { ...shift, end: time, isClocked: true };
 }
 
-/** Ends the shift of `date` at midnight and continues it on the next day until `endTime`. */
+/** Ends the shift of `date` at midnight and continues it until `endTime`. A break that does not fit before midnight moves too. */
 export function splitAtMidnight(date: string, shift: Shift, endTime: string): HoursDrafts {
-  const firstDay = { [date]: endShift(shift, '24:00') };
-  if (endTime === '00:00') return firstDay;
-  return { ...firstDay, [addDaysToDate(date, 1)]: { start: '00:00', end: endTime, breakMinutes: 0, isClocked: true } };
+  const firstDraft = endShift(shift, '24:00');
+  if (endTime === '00:00') return { [date]: firstDraft };
+
+  const movedBreakMinutes = computeWorkedMinutes(firstDraft) === null ? shift.breakMinutes : 0;
+  return {
+    [date]: { ...firstDraft, breakMinutes: shift.breakMinutes - movedBreakMinutes },
+    [addDaysToDate(date, 1)]: { start: '00:00', end: endTime, breakMinutes: movedBreakMinutes, isClocked: true },
+  };
 }
 
 /** The dates before `today` that have a draft, oldest first. */
@@ -50,7 +55,7 @@ export function listPastDraftDates(drafts: HoursDrafts, today: string): string[]
     .sort();
 }
 
-/** The day that Hours opens on: the oldest one with recorded times that were never saved, or else today. */
+/** The day that Hours opens on: the oldest one with clocked times or a failed save, or else today. */
 export function getInitialDate(drafts: HoursDrafts, today: string): string {
-  return listPastDraftDates(drafts, today).find((date) => drafts[date]?.isClocked) ?? today;
+  return listPastDraftDates(drafts, today).find((date) => drafts[date]?.isClocked || drafts[date]?.entryId) ?? today;
 }

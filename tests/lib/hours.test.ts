@@ -38,6 +38,14 @@ describe('splitAtMidnight', () => {
     fc.assert(property, { seed: SEED });
   });
 
+  it.each([
+    ['22:00', [60, 0]],
+    ['23:00', [0, 60]],
+  ])('for a start at %s divides a 60-minute break as %j', (start, expectedBreaks) => {
+    const drafts = splitAtMidnight('2027-06-01', { start, end: '', breakMinutes: 60 }, '06:00');
+    expect(Object.values(drafts).map((draft) => draft.breakMinutes)).toEqual(expectedBreaks);
+  });
+
   it('adds no second day for an end at 00:00', () => {
     const drafts = splitAtMidnight('2027-06-01', { start: '20:00', end: '', breakMinutes: 0 }, '00:00');
     expect(Object.keys(drafts)).toEqual(['2027-06-01']);
@@ -48,6 +56,7 @@ describe('getInitialDate', () => {
   it.each([
     [{}, '2027-06-02'],
     [{ '2027-06-01': { isClocked: false } }, '2027-06-02'],
+    [{ '2027-06-01': { isClocked: false, entryId: 'entry-1' } }, '2027-06-01'],
     [{ '2027-06-01': { isClocked: true }, '2027-05-31': { isClocked: true } }, '2027-05-31'],
   ])('for drafts %j returns %s', (drafts, expectedDate) => {
     expect(getInitialDate(drafts, '2027-06-02')).toBe(expectedDate);

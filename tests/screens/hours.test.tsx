@@ -1,5 +1,6 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { act, screen } from 'expo-router/testing-library';
+import { updateClock } from '@/stores/clock-store';
 import { signOut } from '@/stores/session-store';
 import { buildLeaveRequest, buildTimeEntry, buildTimesheet } from '../factories/hours';
 import { pickDateTime, pressButton, renderApp, restartApp, setOffline, testApp, typeText } from '../support/test-app';
@@ -33,6 +34,15 @@ describe('the Hours tab', () => {
     expect(testApp.server.listRequests('post', '/time-entries')).toMatchObject([
       { body: { date: TODAY, start: '07:30', end: '17:00', breakMinutes: 60 } },
     ]);
+  });
+
+  it('moves to the new day when it stays open overnight', async () => {
+    await openHours({}, `/hours?date=${TODAY}`);
+    await screen.findByRole('button', { name: 'Save hours' });
+    jest.setSystemTime(new Date('2027-06-03T05:00:00Z'));
+    await act(async () => updateClock());
+    await pressButton('Save hours');
+    expect(testApp.server.listRequests('post', '/time-entries')).toMatchObject([{ body: { date: '2027-06-03' } }]);
   });
 
   it('computes the hours as the fields change', async () => {
@@ -150,6 +160,30 @@ describe('the hours draft', () => {
     expect(testApp.server.getRecords('/time-entries')).toMatchObject([{ id: body.id, end: '18:00' }]);
   });
 
+  it('is kept when it changes while a save is in flight', async () => {
+    await openHours();
+    let sendResponse;
+    const responseSent = new Promise((resolve) => (sendResponse = resolve));
+    testApp.server.setResponse('post', '/time-entries', ({ body }) => responseSent.then(() => buildTimeEntry(body)));
+    await pressButton('Save hours');
+    await pickDateTime('End', '18:00');
+    await act(async () => sendResponse());
+    await expectText('Hours saved');
+    await expectText('18:00');
+  });
+
+  it('can replace the times of the entry that another phone saved', async () => {
+    const entry = buildTimeEntry({ date: TODAY });
+    testApp.server.addRecords('/time-entries', entry);
+    await openHours();
+    await pickDateTime('End', '18:00');
+    setWeek({ daysByDate: { [TODAY]: { entry } } });
+    await restartApp(`/hours/edit?date=${TODAY}`);
+    await pressButton('Use draft');
+    await pressButton('Save hours');
+    expect(testApp.server.getRecords('/time-entries')).toMatchObject([{ end: '18:00' }]);
+  });
+
   it('is deleted when the server has the same times', async () => {
     await openHours({ lastEntry: buildTimeEntry() });
     await screen.findByText('Same as yesterday');
@@ -178,6 +212,13 @@ describe('leave', () => {
     await pressButton('Cancel request');
     await pressButton('Yes, cancel it');
     expect(testApp.server.listRequests('post', '/leave-requests/{id}/cancel')).toHaveLength(1);
+  });
+
+  it('warns a reviewer that an approval reopens a week', async () => {
+    const impact = { absences: [], jobs: [], approvedWeekCount: 1 };
+    testApp.server.addRecords('/leave-requests', buildLeaveRequest({ impact, allowedActions: ['approve', 'reject'] }));
+    await renderApp('/leave/leave-1', { id: 'manager-1', role: 'manager' });
+    await expectText(/1 approved week will be reopened/);
   });
 });
 

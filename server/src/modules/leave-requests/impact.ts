@@ -1,6 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
+import { isApprovalAffectedByLeave } from '../timesheets/leave-changes.ts';
 
 const MAX_IMPACT_ROW_COUNT = 100;
 
@@ -43,4 +44,9 @@ export function selectAffectedJobs({ database, timeZone }: Context) {
       .orderBy('jobs.startAt')
       .limit(MAX_IMPACT_ROW_COUNT),
   );
+}
+
+/** A correlated subquery on `leave_requests`. */
+export function selectApprovedWeekCount() {
+  return sql<number>`(select count(*) from timesheet_approvals where ${isApprovalAffectedByLeave()})`;
 }

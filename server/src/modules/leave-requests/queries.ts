@@ -5,7 +5,7 @@ import { buildPage, isAfterCursor } from '../../http/pagination.ts';
 import { getCompany } from '../company/service.ts';
 import { isManagerOf, isOwnOrManaged, loadReviewPermission } from '../employees/access.ts';
 import { selectMediaUrl } from '../media/urls.ts';
-import { selectAbsences, selectAffectedJobs } from './impact.ts';
+import { selectAbsences, selectAffectedJobs, selectApprovedWeekCount } from './impact.ts';
 import { countWorkingDays } from './periods.ts';
 import type { LeaveAction, LeavePageQuery, ListLeaveRequestsQuery } from './schemas.ts';
 
@@ -26,6 +26,7 @@ function selectRequestDetails(context: RequestContext) {
   return selectVisibleRequests(context).select([
     selectAbsences(context).as('absences'),
     selectAffectedJobs(context).as('jobs'),
+    selectApprovedWeekCount().as('approvedWeekCount'),
   ]);
 }
 
@@ -47,9 +48,9 @@ async function addDerivedFields<Row extends LeaveRow>(context: RequestContext, r
 }
 
 async function toDetails(context: RequestContext, rows: LeaveDetailRow[]) {
-  return (await addDerivedFields(context, rows)).map(({ absences, jobs, ...request }) => ({
+  return (await addDerivedFields(context, rows)).map(({ absences, jobs, approvedWeekCount, ...request }) => ({
     ...request,
-    impact: isManagerOf(context.actor, request) ? { absences, jobs } : null,
+    impact: isManagerOf(context.actor, request) ? { absences, jobs, approvedWeekCount } : null,
   }));
 }
 

@@ -50,6 +50,7 @@ const leaveImpactSchema = z
     jobs: z
       .array(z.object({ id: z.string(), title: z.string(), start: instantSchema, end: instantSchema }))
       .describe("The requester's planned or started jobs on these dates."),
+    approvedWeekCount: z.number().describe('The approved timesheets that approving or cancelling this leave reopens.'),
   })
   .meta({ id: 'LeaveImpact' });
 
@@ -86,7 +87,6 @@ export const listLeaveRequestsQuerySchema = leavePageQuerySchema.extend({
 export type LeaveType = z.output<typeof leaveTypeSchema>;
 export type LeavePeriod = z.output<typeof leavePeriodSchema>;
 export type LeaveRequest = z.output<typeof leaveRequestSchema>;
-export type LeaveRequestDetail = z.output<typeof leaveRequestDetailSchema>;
 export type LeaveAction = LeaveRequest['allowedActions'][number];
 export type LeaveFields = z.output<typeof leaveFieldsSchema>;
 export type CreateLeaveRequestInput = z.output<typeof createLeaveRequestSchema>;

@@ -7,18 +7,15 @@ import { formatDateRange } from '../../time/format.ts';
 import { listReviewerIds } from '../employees/access.ts';
 import { sendNotifications } from '../notifications/send.ts';
 import { lockEmployees } from '../time-entries/locks.ts';
+import { reopenWeeksAffectedByLeave } from '../timesheets/leave-changes.ts';
 import { formatLeave } from './labels.ts';
 import { selectActiveLeave } from './periods.ts';
 import { getLeaveRequest, getLeaveRequestDetail } from './queries.ts';
-import type {
-  CreateLeaveRequestInput,
-  LeaveAction,
-  LeaveFields,
-  LeaveRequest,
-  UpdateLeaveRequestInput,
-} from './schemas.ts';
+import type { CreateLeaveRequestInput, LeaveAction, LeaveFields, UpdateLeaveRequestInput } from './schemas.ts';
 
 const MAX_LEAVE_DAY_COUNT = 366;
+
+type LoadedRequest = Awaited<ReturnType<typeof getLeaveRequest>>;
 
 export function createLeaveRequest(outerContext: RequestContext, input: CreateLeaveRequestInput) {
   return createIdempotently(outerContext, {
@@ -83,7 +80,7 @@ function runAction(
   outerContext: RequestContext,
   id: string,
   action: LeaveAction,
-  applyAction: (context: RequestContext, request: LeaveRequest) => Promise<void>,
+  applyAction: (context: RequestContext, request: LoadedRequest) => Promise<void>,
 ) {
   return runInTransaction(outerContext, async (context) => {
     const { employeeId } = await context.database
@@ -100,7 +97,7 @@ function runAction(
   });
 }
 
-function createActionError(request: LeaveRequest & { isReviewer: boolean }, action: LeaveAction) {
+function createActionError(request: LoadedRequest, action: LeaveAction) {
   const isReview = action === 'approve' || action === 'reject';
   if (isReview && !request.isReviewer) return createForbiddenError('You cannot review your own request.');
   if (request.status === 'pending') {
@@ -135,7 +132,7 @@ async function assertLeaveValid(
 
 async function recordDecision(
   context: RequestContext,
-  request: LeaveRequest,
+  request: LoadedRequest,
   status: 'approved' | 'rejected' | 'cancelled',
   reason?: string,
 ): Promise<void> {
@@ -152,6 +149,9 @@ async function recordDecision(
     body: reason ? `${formatLeave(request)}: ${reason}` : formatLeave(request),
     target: `/leave/${request.id}`,
   });
+  if (status !== 'rejected') {
+    await reopenWeeksAffectedByLeave(context, request, `Leave was ${status} (${formatLeave(request)}).`);
+  }
 }
 
 async function notifyReviewers(context: RequestContext, id: string, fields: LeaveFields, title: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { RequestContext } from '../../context.ts';
 import { addDaysToDate, getToday, getWeekStart, listDates, type DateRange } from '../../time/calendar.ts';
+import { formatDateRange } from '../../time/format.ts';
 import { getCompany } from '../company/service.ts';
 import { loadReviewPermission } from '../employees/access.ts';
 import { selectActiveLeave } from '../leave-requests/periods.ts';
@@ -31,6 +32,10 @@ export type EmployeeTimesheet = Timesheet & { employee: TimesheetEmployee };
 
 export function expandToWeeks({ from, to }: DateRange): DateRange {
   return { from: getWeekStart(from), to: addDaysToDate(getWeekStart(to), 6) };
+}
+
+export function formatWeek(date: string): string {
+  return formatDateRange(expandToWeeks({ from: date, to: date }));
 }
 
 /** One timesheet for each of `employees` and each week that `dateRange` touches, in that order. */
@@ -97,8 +102,7 @@ function buildTimesheet(week: Week, records: EmployeeRecords): EmployeeTimesheet
     const isMissing = isPast && needsEntry({ isWorkingDay, entry, leave });
     return { date, isWorkingDay, entry, leave, isMissing, lockReason: getLockReason(isExpired, isApproved) };
   });
-  const entries = days.flatMap(({ entry }) => entry ?? []);
-  const minutes = sumMinutes(entries);
+  const minutes = sumMinutes(days.flatMap(({ entry }) => entry ?? []));
 
   return {
     employee: records.employee,
@@ -111,7 +115,7 @@ function buildTimesheet(week: Week, records: EmployeeRecords): EmployeeTimesheet
     isComplete: !days.some(needsEntry),
     status,
     history,
-    version: computeVersion(entries),
+    version: computeVersion(days),
     allowedActions: records.isReviewable && week.hasStarted ? [isApproved ? 'reopen' : 'approve'] : [],
   };
 }
@@ -127,7 +131,10 @@ function getLockReason(isExpired: boolean, isApproved: boolean): TimesheetDay['l
   return isApproved ? 'approved' : null;
 }
 
-function computeVersion(entries: TimeEntrySummary[]): string {
-  const shifts = entries.map(({ date, start, end, breakMinutes }) => `${date} ${start} ${end} ${breakMinutes}`);
-  return hash('sha256', shifts.join(), 'base64url');
+function computeVersion(days: TimesheetDay[]): string {
+  const payrollValues = days.map(({ entry, leave }) => [
+    entry && [entry.start, entry.end, entry.breakMinutes],
+    leave?.status === 'approved' && leave.id,
+  ]);
+  return hash('sha256', JSON.stringify(payrollValues), 'base64url');
 }

@@ -51,7 +51,7 @@ export const timesheetSchema = z
     isComplete: z.boolean().describe('Every working day has an entry or a full day of approved leave.'),
     status: z.enum(['open', 'approved', 'reopened']),
     history: z.array(timesheetEventSchema).describe('Oldest first.'),
-    version: z.string().describe('Changes whenever an entry of the week changes.'),
+    version: z.string().describe('Changes whenever an entry or the approved leave of the week changes.'),
     allowedActions: z.array(z.enum(['approve', 'reopen'])),
   })
   .meta({ id: 'Timesheet' });

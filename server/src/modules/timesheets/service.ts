@@ -3,11 +3,10 @@ import { runInTransaction } from '../../db/transaction.ts';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.ts';
 import { buildPage, isAfterCursor } from '../../http/pagination.ts';
 import { getNow, getToday } from '../../time/calendar.ts';
-import { formatDateRange } from '../../time/format.ts';
 import { sendNotifications } from '../notifications/send.ts';
 import { lockEmployees } from '../time-entries/locks.ts';
 import { findLastEntry } from '../time-entries/queries.ts';
-import { buildTimesheets, expandToWeeks } from './build.ts';
+import { buildTimesheets, expandToWeeks, formatWeek } from './build.ts';
 import { isOnPayroll, selectVisibleEmployees } from './employees.ts';
 import type { ApproveTimesheetsInput, ListTimesheetsQuery, ReopenTimesheetInput, Timesheet } from './schemas.ts';
 
@@ -35,7 +34,7 @@ export function approveTimesheets(outerContext: RequestContext, input: ApproveTi
     const timesheets = await lockReviewableTimesheets(context, [...expectedVersions.keys()], weekStart);
     for (const { employee, version } of timesheets) {
       if ((expectedVersions.get(employee.id) ?? version) !== version) {
-        throw createConflictError('timesheet_changed', `${employee.name} just changed their hours. Check them again.`);
+        throw createConflictError('timesheet_changed', `${employee.name}’s week just changed. Check it again.`);
       }
     }
 
@@ -102,8 +101,4 @@ async function lockReviewableTimesheets(context: RequestContext, employeeIds: st
     throw createForbiddenError('You cannot review your own hours.');
   }
   return timesheets;
-}
-
-function formatWeek(date: string): string {
-  return formatDateRange(expandToWeeks({ from: date, to: date }));
 }
