@@ -39,8 +39,12 @@ export function CallLogItem({ callLog, isTitledByDate }: CallLogItemProps) {
           {notes}
         </AppText>
       )}
-      {followUpDate !== null && followUpDate >= today && (
-        <StatusTag label={`Follow up: ${formatDay(followUpDate)}`} tone="accent" icon="flag" />
+      {followUpDate !== null && (
+        <StatusTag
+          label={`${followUpDate < today ? 'Follow-up overdue' : 'Follow up'}: ${formatDay(followUpDate)}`}
+          tone={followUpDate < today ? 'danger' : 'accent'}
+          icon="flag"
+        />
       )}
     </ListItem>
   );

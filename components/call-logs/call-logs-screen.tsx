@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useAccount } from '@/hooks/auth/use-account';
 import { useCallLogs } from '@/hooks/call-logs/use-call-logs';
-import { useFormatters, useTimeZone, useToday } from '@/hooks/use-calendar';
+import { useFormatters, useTimeZone } from '@/hooks/use-calendar';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { toLocalDate } from '@/lib/dates/time-zone';
 import { SalesFilterChips } from '../appointments/sales-filter-chips';
@@ -31,7 +31,7 @@ const EMPTY_STATES: Record<Filter | 'search', EmptyViewProps> = {
 };
 
 export function CallLogsScreen() {
-  const [{ profile }, today, timeZone] = [useAccount(), useToday(), useTimeZone()];
+  const [{ profile }, timeZone] = [useAccount(), useTimeZone()];
   const { formatDay } = useFormatters();
   const [filter, setFilter] = useState<Filter>('own');
   const [searchText, setSearchText] = useState('');
@@ -39,7 +39,7 @@ export function CallLogsScreen() {
   const query = useCallLogs({
     q,
     ownerId: filter === 'team' ? undefined : profile.id,
-    followUpFrom: filter === 'followUps' ? today : undefined,
+    hasFollowUp: filter === 'followUps',
   });
 
   return (

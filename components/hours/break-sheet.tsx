@@ -31,7 +31,7 @@ export function BreakSheet({ value, onSelect, onClose }: BreakSheetProps) {
   });
   return (
     <ModalSheet isVisible title="Break" onClose={onClose}>
-      <Row canWrap>
+      <Row align="stretch" canWrap>
         {USUAL_BREAK_MINUTES.map((minutes) => (
           <AppButton
             key={minutes}

@@ -40,7 +40,7 @@ function SaveError({ state: { date, form, draft }, entry }: DayFormFooterProps) 
   if (type === 'offline' || type === 'timeout') {
     return (
       <Notice tone="danger" icon="cloud-off">
-        {message}. Your times stay on this phone.
+        {message}. Your times stay on this phone. Save them again later.
       </Notice>
     );
   }

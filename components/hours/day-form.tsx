@@ -14,8 +14,8 @@ import { ShiftFields, WorkedPreview } from './shift-fields';
 
 export function DayForm({ state, timesheet }: { state: DayFormState; timesheet: OwnTimesheet | undefined }) {
   const [today, { formatDate }, { discardDraft }] = [useToday(), useFormatters(), useHoursDrafts()];
-  const { date, form, draft, changeDraft, startNow, endNow } = state;
-  const lastDate = timesheet?.lastEntry?.date;
+  const { date, form, draft, lastEntry, changeDraft, startNow, endNow } = state;
+  const lastDate = lastEntry?.date;
   const leave = findDay(timesheet, date)?.leave;
 
   return (

@@ -29,7 +29,7 @@ export function HoursScreen({ requestedDate }: { requestedDate?: string }) {
   const date = useSelectedDate(requestedDate);
   const query = useOwnTimesheet(date);
   const timesheet = query.data;
-  const formState = useDayForm(date, timesheet?.lastEntry);
+  const formState = useDayForm(date);
   useSavedDraftCleanup(timesheet);
 
   const unsavedDate = listPastDraftDates(drafts, today).find((draftDate) => draftDate !== date);

@@ -36,7 +36,7 @@ export function WeekCard({ date, timesheet, drafts, onSelectDate }: WeekCardProp
   return (
     <Card isProminent style={styles.card}>
       <Row justify="space-between" canWrap style={styles.summary}>
-        <Row align={timesheet?.status === 'approved' ? 'center' : 'baseline'}>
+        <Row align={timesheet?.status === 'approved' ? 'center' : 'baseline'} canWrap style={styles.total}>
           <AppText variant="screenTitle">{timesheet ? formatHours(timesheet.hours) : '– h'}</AppText>
           {timesheet?.status === 'approved' ? (
             <StatusTag status="approved" icon="lock" />
@@ -78,6 +78,7 @@ function DayBar({ day, maxMinutes }: { day: TimesheetDay | undefined; maxMinutes
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
+  total: { flexShrink: 1, rowGap: 0 },
   summary: { paddingHorizontal: SPACING.sm },
   // The 44-point button must not make the row taller than the total beside it.
   todayButton: { marginVertical: -SPACING.sm },

@@ -39,8 +39,10 @@ export function ScheduleScreen() {
   const range = getViewRange(view, date);
   const filter: ScheduleFilter = isManager ? managerFilter : { scope: 'own' };
   const query = useScheduleEntries(range, filter);
+  // A team's week may have more jobs than one forecast request takes.
+  const isTeamDay = filter.scope === 'team' && view === 'day';
   const presenter = useEntryPresenter({
-    entries: query.data ?? [],
+    entries: query.data?.filter((entry) => !isTeamDay || entry.date === date) ?? [],
     updatedAt: query.dataUpdatedAt,
     showsEmployees: filter.scope === 'team' && !filter.employee,
   });

@@ -20,11 +20,9 @@ export function TimesheetCard({ timesheet }: { timesheet: Timesheet }) {
       <Row gap="md">
         <EmployeeAvatar employee={employee} />
         <Column gap="xs" isFlexible>
-          <Row justify="space-between" align="flex-start">
+          <Row justify="space-between" gap="xs" canWrap>
             <AppText variant="bodyStrong">{employee.name}</AppText>
-            <AppText variant="bodyStrong" style={{ flexShrink: 0 }}>
-              {formatHours(timesheet.hours)}
-            </AppText>
+            <AppText variant="bodyStrong">{formatHours(timesheet.hours)}</AppText>
           </Row>
           <TimesheetStatusTags timesheet={timesheet} />
         </Column>

@@ -2,19 +2,19 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { toLocalDate, toLocalTime } from '@/lib/dates/time-zone';
 import { endShift, splitAtMidnight, startShift, type HoursDraft } from '@/lib/hours/drafts';
-import { getDefaultShift, timeEntryFormSchema, type Shift } from '@/lib/hours/shift';
+import { getDefaultShift, timeEntryFormSchema } from '@/lib/hours/shift';
 import { useAccount } from '../auth/use-account';
 import { useAppForm } from '../forms/use-app-form';
 import { useHoursDrafts } from './use-hours-drafts';
-import { useSaveDraftEntry } from './use-time-entries';
+import { useLastEntry, useSaveDraftEntry } from './use-time-entries';
 
 export type DayFormState = ReturnType<typeof useDayForm>;
 
 /** The form of `date`. Every change is written to the day's draft, and the form shows that draft or else `lastEntry`. */
-export function useDayForm(date: string, lastEntry: Shift | null | undefined) {
+export function useDayForm(date: string) {
   const { company } = useAccount();
   const { drafts, saveDrafts, deleteSavedDraft } = useHoursDrafts();
-  const saveEntry = useSaveDraftEntry();
+  const [lastEntry, saveEntry] = [useLastEntry(date), useSaveDraftEntry()];
   const draft = drafts[date];
   const shift = draft ?? { ...getDefaultShift(lastEntry, company), isClocked: false };
   const { start, end, breakMinutes } = shift;
@@ -48,7 +48,7 @@ export function useDayForm(date: string, lastEntry: Shift | null | undefined) {
   }
 
   const splitShift = () => saveDrafts(splitAtMidnight(date, shift, end));
-  return { date, form, draft, changeDraft, startNow, endNow, splitShift };
+  return { date, form, draft, lastEntry, changeDraft, startNow, endNow, splitShift };
 }
 
 /** The clock store may lag by 30 seconds, which at midnight would be the wrong date. */

@@ -1,23 +1,32 @@
 import { useQuery } from '@tanstack/react-query';
-import { getWeekRange } from '@/lib/dates/calendar';
+import { addDaysToDate, getWeekRange } from '@/lib/dates/calendar';
 import { isSameShift, type TimeEntryValues } from '@/lib/hours/shift';
 import { replaceEntry, type OwnTimesheet, type TimeEntry } from '@/lib/hours/timesheet';
 import { api } from '@/stores/api';
 import { persistQuery, queryClient } from '@/stores/query-client';
 import { useActionMutation } from '../api/use-action-mutation';
 import { useSaveRecord } from '../api/use-save-record';
+import { useToday } from '../use-calendar';
 
 const OWN_TIMESHEET_KEY = ['timesheets', 'own'] as const;
 const SAVED_MESSAGE = 'Hours saved';
 
 /** The signed-in employee's week that contains `date`. */
-export function useOwnTimesheet(date: string) {
+export function useOwnTimesheet(date: string, { enabled = true } = {}) {
   const weekStart = getWeekRange(date).from;
   return useQuery({
     queryKey: [...OWN_TIMESHEET_KEY, weekStart],
     queryFn: () => api.get('/timesheets/own', { query: { date: weekStart } }),
     persister: persistQuery,
+    enabled,
   });
+}
+
+/** The entry that prefills `date`. Offline on a Monday, the new week is not stored yet but the one before it is. */
+export function useLastEntry(date: string): TimeEntry | null | undefined {
+  const [timesheet, today] = [useOwnTimesheet(date).data, useToday()];
+  const previousTimesheet = useOwnTimesheet(addDaysToDate(today, -7), { enabled: !timesheet && date === today }).data;
+  return (timesheet ?? previousTimesheet)?.lastEntry;
 }
 
 export function useSaveTimeEntry(existingId?: string) {

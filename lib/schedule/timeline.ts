@@ -2,7 +2,7 @@ import { toMinutes } from '../dates/calendar';
 import type { TimeRange } from './entries';
 
 /** At one point a minute, a shorter block would be too small to press. */
-export const MIN_BLOCK_MINUTES = 46;
+const MIN_BLOCK_MINUTES = 46;
 
 const HOURS_PER_DAY = 24;
 

@@ -36,6 +36,15 @@ describe('the Hours tab', () => {
     ]);
   });
 
+  it('prefills the last entry when a new week starts offline', async () => {
+    await openHours({ lastEntry: buildTimeEntry({ breakMinutes: 30 }) });
+    await screen.findByText('Same as yesterday');
+    await setOffline(true);
+    jest.setSystemTime(new Date('2027-06-07T05:00:00Z'));
+    await restartApp('/hours');
+    await expectText('30 min');
+  });
+
   it('moves to the new day when it stays open overnight', async () => {
     await openHours({}, `/hours?date=${TODAY}`);
     await screen.findByRole('button', { name: 'Save hours' });

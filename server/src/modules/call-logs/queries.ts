@@ -32,14 +32,14 @@ export async function getCallLog(context: RequestContext, id: string): Promise<C
 
 export async function listCallLogs(
   context: RequestContext,
-  { q, from, to, clientId, ownerId, followUpFrom, cursor, limit }: ListCallLogsQuery,
+  { q, from, to, clientId, ownerId, hasFollowUp, cursor, limit }: ListCallLogsQuery,
 ) {
   let query = selectVisibleCallLogs(context).where(isAfterCursor(['callLogs.at', 'callLogs.id'], 'desc', cursor));
   if (from) query = query.where('callLogs.at', '>=', toInstant(from, '00:00', context.timeZone));
   if (to) query = query.where('callLogs.at', '<', toInstant(to, '24:00', context.timeZone));
   if (clientId) query = query.where('callLogs.clientId', '=', clientId);
   if (ownerId) query = query.where('callLogs.ownerId', '=', ownerId);
-  if (followUpFrom) query = query.where('callLogs.followUpDate', '>=', followUpFrom);
+  if (hasFollowUp) query = query.where('callLogs.followUpDate', 'is not', null);
   if (q) {
     query = query.where((expression) =>
       expression.or([

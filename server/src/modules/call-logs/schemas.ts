@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   createIdSchema,
   dateSchema,
+  flagSchema,
   idSchema,
   instantSchema,
   notesSchema,
@@ -52,7 +53,7 @@ export const listCallLogsQuerySchema = createPageQuerySchema(z.tuple([instantSch
   to: dateSchema.optional(),
   clientId: idSchema.optional(),
   ownerId: idSchema.optional(),
-  followUpFrom: dateSchema.optional().describe('Only calls with a follow-up on or after this date.'),
+  hasFollowUp: flagSchema.optional().describe('True for only the calls with a follow-up date, past ones included.'),
 });
 
 export type CallLog = z.output<typeof callLogSchema>;
