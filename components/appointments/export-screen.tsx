@@ -78,7 +78,7 @@ function ExportSummary({ range, appointments }: { range: DateRange; appointments
         <Row gap="md">
           <IconTile icon="picture-as-pdf" size={56} />
           <Column isFlexible>
-            <AppText variant="cardTitle" aria-live="polite">
+            <AppText variant="cardTitle" aria-live="polite" isCompact>
               {formatCount(appointments.length, 'appointment')}
             </AppText>
             <AppText variant="secondary" color="secondaryText">

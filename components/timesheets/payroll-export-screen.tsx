@@ -3,17 +3,22 @@ import { z } from 'zod';
 import { useAppForm } from '@/hooks/forms/use-app-form';
 import { useSharePayrollExport } from '@/hooks/timesheets/use-timesheets';
 import { useFormatters, useToday } from '@/hooks/use-calendar';
-import { addMonthsToDate, getMonthRange, getWeekRange } from '@/lib/dates/calendar';
+import { addMonthsToDate, countDaysBetween, getMonthRange, getWeekRange } from '@/lib/dates/calendar';
 import { DatePickerField } from '../fields/date-time-fields';
 import { FormScreen } from '../screens/form-screen';
 import { TextCard } from '../ui/card';
 import { FilterChips } from '../ui/filter-chips';
 import { ListSection } from '../ui/list-section';
 
-const exportFormSchema = z.object({ from: z.string(), to: z.string() }).refine(({ from, to }) => to >= from, {
-  path: ['to'],
-  error: 'The end date cannot be before the start date.',
-});
+const MAX_EXPORT_DAY_COUNT = 366;
+
+const exportFormSchema = z
+  .object({ from: z.string(), to: z.string() })
+  .refine(({ from, to }) => to >= from, { path: ['to'], error: 'The end date cannot be before the start date.' })
+  .refine(({ from, to }) => countDaysBetween(from, to) < MAX_EXPORT_DAY_COUNT, {
+    path: ['to'],
+    error: 'Export at most a year at a time.',
+  });
 
 export function PayrollExportScreen({ requestedDate }: { requestedDate?: string }) {
   const [today, { formatDateRange }] = [useToday(), useFormatters()];
