@@ -20,10 +20,13 @@ import { ShiftFields, WorkedPreview } from './shift-fields';
 export function TimeEntryFormScreen({ requestedDate, isEdit }: { requestedDate?: string; isEdit?: boolean }) {
   const [today, { company }] = [useToday(), useAccount()];
   const date = requestedDate ?? today;
+  const query = useOwnTimesheet(date);
+  const entry = isEdit ? findDay(query.data, date)?.entry : null;
+  // The cached week may predate the entry, whose arrival would replace a form that is being filled in.
+  const isEntryLoading = isEdit && !entry && query.isFetching && !query.isFetchedAfterMount;
   return (
-    <RecordLoader query={useOwnTimesheet(date)}>
+    <RecordLoader query={{ ...query, data: isEntryLoading ? undefined : query.data }}>
       {(timesheet) => {
-        const entry = isEdit ? findDay(timesheet, date)?.entry : null;
         const shift = entry ? toShift(entry) : getDefaultShift(timesheet.lastEntry, company);
         return <TimeEntryForm key={entry?.id} entryId={entry?.id} defaultValues={{ date, ...shift }} />;
       }}

@@ -187,7 +187,8 @@ describe('the hours draft', () => {
     await openHours();
     await pickDateTime('End', '18:00');
     setWeek({ daysByDate: { [TODAY]: { entry } } });
-    await restartApp(`/hours/edit?date=${TODAY}`);
+    await restartApp('/hours');
+    await pressButton('Edit that entry');
     await pressButton('Use draft');
     await pressButton('Save hours');
     expect(testApp.server.getRecords('/time-entries')).toMatchObject([{ end: '18:00' }]);
