@@ -39,7 +39,7 @@ export function CallLogsScreen() {
   const query = useCallLogs({
     q,
     ownerId: filter === 'team' ? undefined : profile.id,
-    hasFollowUp: filter === 'followUps',
+    hasFollowUp: filter === 'followUps' ? 'true' : undefined,
   });
 
   return (
