@@ -30,5 +30,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screens.ts' },
+    { name: 'bench', testDir: 'e2e/bench', testMatch: '*.bench.ts', timeout: 900_000 },
   ],
 });
