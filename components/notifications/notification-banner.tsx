@@ -10,10 +10,13 @@ function hideBanner() {
   useFeedbackStore.setState({ banner: null });
 }
 
-/** Mounted once; `showBanner` fills it. */
+/** Mounted once; `showBanner` fills it. It waits for as long as a snackbar or a modal would cover it. */
 export function NotificationBanner() {
   const notification = useFeedbackStore((state) => state.banner);
-  if (!notification) return null;
+  const isCovered = useFeedbackStore(
+    ({ snackbar, confirmation, modalIds }) => snackbar !== null || confirmation !== null || modalIds.length > 0,
+  );
+  if (!notification || isCovered) return null;
   return (
     <Toast
       key={notification.id}

@@ -29,13 +29,20 @@ export function Notice({ children, tone = 'neutral', icon = DEFAULT_ICONS[tone],
   const { foreground, background } = TONES[tone];
   const backgroundColor = useTheme()[background];
   return (
-    <Row role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={[styles.notice, { backgroundColor }]}>
-      <AppIcon name={icon} size={20} color={foreground} />
-      <Column isFlexible style={styles.message}>
-        <AppText variant="secondary" color={foreground}>
-          {children}
-        </AppText>
-      </Column>
+    <Row
+      canWrap
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor }]}
+    >
+      <Row style={styles.content}>
+        <AppIcon name={icon} size={20} color={foreground} />
+        <Column isFlexible style={styles.message}>
+          <AppText variant="secondary" color={foreground}>
+            {children}
+          </AppText>
+        </Column>
+      </Row>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <AppText variant="secondaryStrong" color={tone === 'neutral' ? 'accent' : foreground} isCentered>
@@ -48,7 +55,15 @@ export function Notice({ children, tone = 'neutral', icon = DEFAULT_ICONS[tone],
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACING.md, borderRadius: RADII.field },
+  notice: { rowGap: 0, paddingHorizontal: SPACING.md, borderRadius: RADII.field },
+  // An action that needs more than the remaining width moves under the message.
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: '58%' },
   message: { paddingVertical: 10 },
-  action: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, maxWidth: '40%', justifyContent: 'center' },
+  action: {
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    flexShrink: 1,
+    marginLeft: 'auto',
+    justifyContent: 'center',
+  },
 });

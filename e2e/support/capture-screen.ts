@@ -13,6 +13,8 @@ export async function captureScreen(page, name, { isLoading = false } = {}) {
 
   for (const [sizeName, viewport] of Object.entries(VIEWPORTS).reverse()) {
     await page.setViewportSize(viewport);
+    // A component that renders for the resize can miss a theme change in the same frame.
+    await waitForRendering(page);
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
       await waitForRendering(page);

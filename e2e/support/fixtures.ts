@@ -1,12 +1,28 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { test as baseTest, expect } from '@playwright/test';
+import { toInstant } from '../../lib/dates/time-zone';
+import { getDate } from './actions';
 import { createSignedInEmployee, openApp, signInThroughApi } from './sessions';
-import { startSystem } from './system';
+import { COMPANY_TIME_ZONE, startSystem } from './system';
 
 /** Half the lifetime of an access token. */
 const SESSION_REUSE_MS = 7 * 60_000;
 
 export const test = baseTest.extend({
+  /** Delays a test that could cross midnight in the company time zone, which would change what "today" means. */
+  waitForMidnight: [
+    async ({}, use, testInfo) => {
+      const remainingMs = Date.parse(toInstant(getDate(), '24:00', COMPANY_TIME_ZONE)) - Date.now();
+      if (remainingMs < testInfo.timeout) {
+        testInfo.setTimeout(testInfo.timeout + remainingMs);
+        await setTimeout(remainingMs + 1000);
+      }
+      await use();
+    },
+    { auto: true },
+  ],
+
   system: [
     async ({}, use) => {
       const system = await startSystem();

@@ -7,13 +7,15 @@ export interface PhotoPickerOptions {
   remainingCount: number;
   /** Awaited before the camera or gallery opens, since Android may kill the app behind it. */
   onBeforeOpen?(): Promise<unknown>;
+  /** Awaited before the first resize, with the URIs of the originals. */
+  onPicked?(uris: string[]): Promise<unknown>;
   /** Called once every photo is handled, also after a cancel or a failure. */
   onAfterClose?(): unknown;
   /** Called for each photo in turn. */
-  onPhoto(photo: ResizedPhoto): unknown;
+  onPhoto(photo: ResizedPhoto, originalUri: string): unknown;
 }
 
-export function usePhotoPicker({ remainingCount, onBeforeOpen, onAfterClose, onPhoto }: PhotoPickerOptions) {
+export function usePhotoPicker({ remainingCount, onBeforeOpen, onPicked, onAfterClose, onPhoto }: PhotoPickerOptions) {
   const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
@@ -23,11 +25,13 @@ export function usePhotoPicker({ remainingCount, onBeforeOpen, onAfterClose, onP
     if (source === 'camera') setIsCameraDenied(uris === 'denied');
     if (uris === 'denied') return;
 
+    const acceptedUris = uris.slice(0, remainingCount);
+    await onPicked?.(acceptedUris);
     let addedCount = 0;
-    for (const uri of uris.slice(0, remainingCount)) {
+    for (const uri of acceptedUris) {
       // One unreadable photo must not drop the others.
       addedCount += await resizePhoto(uri)
-        .then(onPhoto)
+        .then((photo) => onPhoto(photo, uri))
         .then(
           () => 1,
           () => 0,

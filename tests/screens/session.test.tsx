@@ -1,8 +1,10 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
+import { api } from '@/stores/api';
 import { restorePreferences } from '@/stores/preferences-store';
 import { createFakePushGateway } from '../../dev/fake-push-gateway';
 import { buildTokens } from '../factories/account';
@@ -121,6 +123,16 @@ describe('sign-in', () => {
 });
 
 describe('session', () => {
+  it('stays offline after a response that was in flight when the network dropped', async () => {
+    testApp.server.setResponse('get', '/notifications', async () => {
+      onlineManager.setOnline(false);
+      return { items: [], nextCursor: null };
+    });
+    await renderApp('/profile');
+    await act(() => api.get('/notifications'));
+    expect(onlineManager.isOnline()).toBe(false);
+  });
+
   it('survives a cold start offline with an expired token', async () => {
     await renderApp('/profile');
     await setOffline(true);
@@ -177,6 +189,15 @@ describe('More and Profile', () => {
 });
 
 describe('notifications', () => {
+  it('holds a banner until the dialog that covers it closes', async () => {
+    await renderApp('/profile');
+    await pressButton('Sign out');
+    await receiveEvent({ type: 'notification.new', notification: buildNotification() });
+    await advanceTime(10_000);
+    await pressButton('Cancel');
+    expect(screen.getByText('Gutter replacement')).toBeOnTheScreen();
+  });
+
   it('does not show a banner to the next employee', async () => {
     await renderApp('/profile');
     await receiveEvent({ type: 'notification.new', notification: buildNotification() });
