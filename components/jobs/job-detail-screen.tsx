@@ -1,6 +1,7 @@
 import { useJob } from '@/hooks/jobs/use-jobs';
 import { JobCalloutsSection } from '../callouts/job-callouts-section';
 import { JobEquipmentSection } from '../equipment/job-equipment-section';
+import { JobEquipmentWarning } from '../equipment/job-equipment-warning';
 import { RoofStateSection } from '../open-roofs/roof-state-section';
 import { DetailScreen } from '../screens/detail-screen';
 import { TextCard } from '../ui/card';
@@ -20,6 +21,7 @@ export function JobDetailScreen({ id }: { id: string }) {
       {(job) => (
         <>
           <JobStatusSection job={job} />
+          <JobEquipmentWarning jobId={job.id} />
           {job.hazards !== '' && <Notice tone="warning">Hazards: {job.hazards}</Notice>}
           <JobSiteSection job={job} />
           {job.accessNotes !== '' && <TextCard label="Access" text={job.accessNotes} />}

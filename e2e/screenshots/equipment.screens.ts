@@ -12,7 +12,8 @@ async function findEquipmentPath(employee, reference) {
 
 async function captureAfter(page, text, name) {
   const element = page.getByText(text).filter({ visible: true }).last();
-  await element.scrollIntoViewIfNeeded();
+  // A refetch can remount the element between finding it and scrolling to it.
+  await expect(() => element.scrollIntoViewIfNeeded()).toPass();
   await captureScreen(page, `equipment-${name}`);
 }
 

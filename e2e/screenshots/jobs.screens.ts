@@ -68,11 +68,15 @@ test('job form', async ({ page, openAs, getSampleEmployee }) => {
   await captureScreen(page, 'jobs-form-conflicts');
 });
 
-test('job forecast', async ({ page, openAs, getSampleEmployee }) => {
+test('job warnings', async ({ page, openAs, getSampleEmployee }) => {
   const foreman = await getSampleEmployee('sam');
   await openAs(foreman, `/jobs/${(await findJob(foreman, 'Slate roof')).id}`);
   await page.getByRole('heading', { name: 'Site forecast' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'jobs-detail-forecast');
+
+  await openAs(foreman, `/jobs/${(await findJob(foreman, 'Skylight fitting')).id}`);
+  await expect(page.getByText(/^Do not use/)).toBeVisible();
+  await captureScreen(page, 'jobs-detail-unsafe-equipment');
 
   await openAs(foreman, `/jobs/${randomUUID()}`);
   await expect(page.getByText(/not found/i)).toBeVisible();

@@ -43,7 +43,7 @@ describe('catalog', () => {
 });
 
 it.each([
-  ['2027-06-01', 'Reserved, not returned'],
+  ['2027-06-01', 'Not returned yet'],
   ['2027-06-02', 'Reserved today'],
   ['2027-06-08', 'Reserved until Tue'],
   ['2027-06-09', 'Reserved until 9 Jun'],

@@ -2,6 +2,7 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { buildProfile } from '../factories/account';
+import { buildEquipment, buildReservation } from '../factories/equipment';
 import { buildJob } from '../factories/jobs';
 import { buildCrewConflict, buildWeatherConflict } from '../factories/planning';
 import {
@@ -64,6 +65,27 @@ describe('Job detail', () => {
     await openJob();
     await pressButton(buttonName);
     expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(expectedUrl));
+  });
+
+  it('warns the crew of a reserved item that is out of service', async () => {
+    const reservation = buildReservation({ equipment: buildEquipment({ condition: 'out_of_service' }) });
+    testApp.server.setResponse('get', '/jobs/{id}/equipment', { items: [reservation], nextCursor: null });
+    await openJob();
+    expect(await screen.findByText('Do not use: Tile hoist (HOI-002).')).toBeOnTheScreen();
+  });
+
+  it('shows the site forecast of each day', async () => {
+    const forecast = { ...buildWeatherConflict().weather, jobId: 'job-1', date: '2027-06-02', tempC: 14, gustKmh: 70 };
+    testApp.server.setResponse('get', '/weather/job-forecasts', { items: [forecast] });
+    await openJob();
+    expect(await screen.findByText(/Wind 58 km\/h/)).toBeOnTheScreen();
+  });
+
+  it('shows "Forecast unavailable" when the forecast fails to load', async () => {
+    testApp.server.setError('get', '/weather/job-forecasts', 503);
+    await openJob();
+    await advanceTime(2000);
+    expect(await screen.findByText('Forecast unavailable')).toBeOnTheScreen();
   });
 
   it('shows "Connection required" for a status change offline', async () => {

@@ -1,6 +1,6 @@
 import type { Context, RequestContext } from '../../src/context.ts';
 import { createEquipment } from '../../src/modules/equipment/service.ts';
-import { addDaysToDate, getIsoWeekday, getToday } from '../../src/time/calendar.ts';
+import { addDaysToDate, getIsoWeekday, getNow, getToday } from '../../src/time/calendar.ts';
 import { drawEquipment } from './equipment-pictures.ts';
 import { insertEach } from './insert-each.ts';
 import { insertSampleJob } from './jobs.ts';
@@ -85,6 +85,16 @@ async function insertEquipment(adminContext: RequestContext) {
     .updateTable('equipment')
     .set({ condition: 'out_of_service' })
     .where('id', '=', equipment.damagedHarness.id)
+    .execute();
+  await adminContext.database
+    .insertInto('incidents')
+    .values({
+      equipmentId: equipment.damagedHarness.id,
+      reporterId: adminContext.actor.id,
+      description: 'The rope sheath is cut near the anchor end.',
+      severity: 'high',
+      createdAt: getNow(adminContext),
+    })
     .execute();
   return equipment;
 }

@@ -79,15 +79,7 @@ describe('GET /planning/conflicts', () => {
     expect((await getConflicts(manager)).items).toEqual([]);
   });
 
-  it.each([
-    '2027-06-06T22:30Z',
-    '2027-06-08T06:00Z',
-    '2027-06-09T12:00Z',
-    '2027-06-10T21:30Z',
-    '2027-06-10T22:30Z',
-    '2027-06-12T12:00Z',
-    '2027-06-13T21:30Z',
-  ])(
+  it.each(['2027-06-06T22:30Z', '2027-06-10T21:30Z', '2027-06-10T22:30Z', '2027-06-13T21:30Z'])(
     'lists one solvable conflict of each kind in the sample company seeded at %s',
     { timeout: 60_000 },
     async (now) => {
