@@ -94,6 +94,10 @@ describe('POST /jobs/{id}/reschedule', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 
+  it('returns 422 when the computed end is after 2099', async () => {
+    expect((await rescheduleJob(job, '2099-12-31T22:00:00Z')).status).toBe(422);
+  });
+
   it('returns 409 for a cancelled job', async () => {
     expect((await rescheduleJob(await createJob(manager, { status: 'cancelled' }))).status).toBe(409);
   });

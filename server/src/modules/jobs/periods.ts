@@ -1,6 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { createFieldError } from '../../http/errors.ts';
+import { instantSchema } from '../../http/fields.ts';
 import { toInstant, toInstantRange, toLocalDate, type DateRange } from '../../time/calendar.ts';
 import type { Period } from '../weather/conditions.ts';
 
@@ -9,6 +10,8 @@ const MAX_DURATION_MS = 366 * 24 * 60 * MINUTE_MS;
 
 export function assertValidPeriod({ start, end }: Period): void {
   if (end <= start) throw createFieldError('end', 'The end must be after the start.');
+  // A reschedule computes `end`, so no request schema has checked its range.
+  if (!instantSchema.safeParse(end).success) throw createFieldError('end', 'Choose a date between 2000 and 2099.');
   if (Date.parse(end) - Date.parse(start) > MAX_DURATION_MS) {
     throw createFieldError('end', 'A job can last at most a year.');
   }
