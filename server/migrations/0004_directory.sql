@@ -117,11 +117,14 @@ CREATE INDEX ON search_words (word);
 
 CREATE FUNCTION record_search_words() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+  -- ARRAY() completes the lookups first. Otherwise each would step over the words already inserted, in quadratic time.
   INSERT INTO search_words
-  SELECT token
-  FROM (SELECT DISTINCT regexp_split_to_table(search_text, '[^[:alpha:]]+') COLLATE "C" AS token FROM new_rows) tokens
-  WHERE length(token) >= 3
-    AND token IS DISTINCT FROM (SELECT min(word) FROM search_words WHERE word >= token);
+  SELECT unnest(ARRAY(
+    SELECT token
+    FROM (SELECT DISTINCT regexp_split_to_table(search_text, '[^[:alpha:]]+') COLLATE "C" AS token FROM new_rows) tokens
+    WHERE length(token) >= 3
+      AND token IS DISTINCT FROM (SELECT min(word) FROM search_words WHERE word >= token)
+  ));
   RETURN NULL;
 END $$;
 
