@@ -1,8 +1,7 @@
 import type { Schemas } from '@/lib/api/types';
-import { composeEmail, dialPhoneNumber } from '@/services/links';
+import { EmailItem, PhoneItem } from '../directory/contact-items';
 import type { DisplayPhoto } from '../photos/photo-image';
 import { Card } from '../ui/card';
-import { ListItem } from '../ui/list-item';
 import { ListSection } from '../ui/list-section';
 import { ArticleImage } from './article-image';
 import { MarkdownBody } from './markdown-body';
@@ -18,24 +17,8 @@ export function ArticleContent({ article: { section, title, body, phone, email }
     <>
       {section === 'contact' ? (
         <ListSection>
-          {phone !== '' && (
-            <ListItem
-              icon="call"
-              label={phone}
-              aria-label={`Call ${phone}`}
-              trailingIcon="north-east"
-              onPress={() => void dialPhoneNumber(phone)}
-            />
-          )}
-          {email !== '' && (
-            <ListItem
-              icon="mail"
-              label={email}
-              aria-label={`E-mail ${email}`}
-              trailingIcon="north-east"
-              onPress={() => void composeEmail(email)}
-            />
-          )}
+          {phone !== '' && <PhoneItem phone={phone} />}
+          {email !== '' && <EmailItem email={email} />}
         </ListSection>
       ) : (
         cover && <ArticleImage url={cover.url} localUri={cover.localUri} label={title} />

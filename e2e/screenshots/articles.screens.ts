@@ -67,4 +67,8 @@ test('managing', async ({ page, openAs, getSampleEmployee }) => {
   await openAs(await getSampleEmployee('marc'), '/articles/new?section=infographic');
   await pressButton(page, 'Publish');
   await captureScreen(page, 'articles-manager-new-errors');
+
+  await openAs(await getSampleEmployee('sam'), '/articles/new');
+  await expect(page.getByRole('heading', { name: 'Not available for your role' })).toBeVisible();
+  await captureScreen(page, 'articles-forbidden');
 });

@@ -1,4 +1,5 @@
-import { chooseFiles, pressButton, setApiReachable } from '../support/actions';
+import { randomUUID } from 'node:crypto';
+import { chooseFiles, pressButton, receiveSharedFile, setApiReachable } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { createCsvFile } from '../support/spreadsheets';
@@ -14,6 +15,9 @@ test('directory and profiles', async ({ system, page, openAs, getSampleEmployee 
   await captureScreen(page, 'directory-employees');
   await pressButton(page, /^Léa Martin/);
   await captureScreen(page, 'directory-employee');
+  await pressButton(page, /^Message$/);
+  await expect(page.getByRole('button', { name: 'Send' })).toBeVisible();
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
   await selectTab(page, 'Legal entities');
@@ -28,6 +32,10 @@ test('directory and profiles', async ({ system, page, openAs, getSampleEmployee 
   await captureScreen(page, 'directory-client');
   await page.getByRole('heading', { name: 'Callouts' }).evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'directory-client-history');
+
+  await openAs(await getSampleEmployee('marc'), `/clients/${randomUUID()}`);
+  await waitForHeading(page, 'Not found');
+  await captureScreen(page, 'directory-missing');
 
   await openAs(await getSampleEmployee('marc'), '/directory');
   await page.getByRole('searchbox').fill('wxyz');
@@ -119,6 +127,7 @@ test('import', async ({ page, openAs, getSampleEmployee }) => {
   await captureScreen(page, 'import-menu');
   await pressButton(page, /^Clients/);
   await captureScreen(page, 'import-columns');
+  expect((await receiveSharedFile(page, 'Get the template')).suggestedFilename()).toBe('clients-template.csv');
   await chooseFiles(page, 'Choose a file', createCsvFile('Clients.csv', ['Name,Type', 'Roux,Person']));
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'import-unreadable');

@@ -52,7 +52,7 @@ function compactThread(conversationId: string): void {
   void primePersistedQuery(queryKey, { pages: [{ ...firstPage, items }], pageParams: [null] }, state.dataUpdatedAt);
 }
 
-/** Advances the read cursor while the end of the thread is on screen.  */
+/** Advances the read cursor while the end of the thread is on screen. */
 export function useMarkRead(conversation: Conversation, messages: Message[], isEndVisible: boolean): void {
   const employeeId = useAccount().profile.id;
   const [isFocused, isOnline] = [useIsFocused(), useIsOnline()];

@@ -4,6 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { MAX_FILE_BYTES } from '@/constants/limits';
 import { buildClient, buildEmployee, buildImportReport } from '../factories/directory';
+import { buildConversation } from '../factories/messages';
 import { advanceTime, pressButton, renderApp, restartApp, setOffline, testApp, typeText } from '../support/test-app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -58,6 +59,15 @@ describe('directory', () => {
     await pressButton('Léa Martin');
     await pressButton('Call');
     expect(openUrl).toHaveBeenCalledWith('tel:+33639980013');
+  });
+
+  it('opens the direct conversation from a colleague’s profile', async () => {
+    const { id } = addRecord('/employees', buildEmployee());
+    testApp.server.setResponse('post', '/conversations', buildConversation());
+    await renderApp(`/employees/${id}`);
+    await pressButton('Message');
+    await screen.findByText('No messages yet');
+    expect(testApp.server.listRequests('post', '/conversations')).toMatchObject([{ body: { memberIds: [id] } }]);
   });
 
   it('offers no administration on a client to a manager', async () => {
@@ -117,6 +127,17 @@ describe('administration', () => {
 });
 
 describe('import', () => {
+  it('opens the template in the share sheet', async () => {
+    testApp.server.setResponse('get', '/imports/{collection}', { columns: [] });
+    testApp.server.setResponse('get', '/imports/{collection}/template', new ArrayBuffer(8));
+    await renderApp('/import/clients', ADMIN);
+    await pressButton('Get the template');
+    await advanceTime(0);
+    expect(testApp.services.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ fileName: 'clients-template.csv', mimeType: 'text/csv' }),
+    );
+  });
+
   it('saves only after a dry run', async () => {
     await previewFile({ createdCount: 2 });
     await pressButton('Import 2 rows');

@@ -2,6 +2,7 @@ import { describe, expect, it, jest } from '@jest/globals';
 import * as DocumentPicker from 'expo-document-picker';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { FlatList } from 'react-native';
+import * as photoService from '@/services/photos';
 import { buildProfile } from '../factories/account';
 import { buildConversation, buildMember, buildMessage } from '../factories/messages';
 import { buildNotification } from '../factories/notifications';
@@ -129,6 +130,31 @@ describe('sending', () => {
     await attachFile(MAX_FILE_BYTES);
     await pressButton('Send');
     expect(await screen.findByRole('progressbar', { name: 'Uploading plans.pdf' })).toBeOnTheScreen();
+  });
+
+  it('warns at sign-out that a failed message will be deleted', async () => {
+    await openThread();
+    testApp.server.setError('post', '/messages', 503);
+    await sendText('On my way');
+    await screen.findByText('Not sent');
+    await restartApp('/profile');
+    await advanceTime(100);
+    await pressButton('Sign out');
+    expect(await screen.findByText(/1 unsent message will be deleted/)).toBeOnTheScreen();
+  });
+
+  it('reopens the thread with the photo after the app is killed behind the camera', async () => {
+    const photo = { uri: 'file:///cache/resized.jpg', width: 2000, height: 1500 };
+    testApp.services.fileStorage.files.set(photo.uri, 'JPEG');
+    jest.spyOn(photoService, 'pickPhotos').mockReturnValueOnce(new Promise(() => {}));
+    jest.spyOn(photoService, 'getPendingPhotos').mockResolvedValueOnce(['file:///cache/original.jpg']);
+    jest.spyOn(photoService, 'resizePhoto').mockResolvedValueOnce(photo);
+    await openThread();
+    await pressButton('Attach');
+    await pressButton('Camera');
+    await advanceTime(100);
+    await restartApp('/profile');
+    expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
   });
 
   it('has no composer when the conversation does not allow sending', async () => {
