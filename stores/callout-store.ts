@@ -4,10 +4,12 @@ import { create } from 'zustand';
 import type { Schemas } from '@/lib/api/types';
 import { uploadMedia } from '@/lib/api/uploads';
 import { createDraftEditor } from '@/lib/callouts/drafts';
+import { recoverPhotos } from '@/lib/callouts/photo-recovery';
 import { CalloutQueue, type UploadProgress } from '@/lib/callouts/queue';
 import { CalloutRepository, INITIAL_REPOSITORY_STATE, type RepositoryState } from '@/lib/callouts/repository';
 import { createEmitter } from '@/lib/emitter';
 import { getAppServices } from '@/services/app-services';
+import { getPendingPhotos, resizePhoto } from '@/services/photos';
 import { api } from './api';
 import { sessionEnds } from './session-store';
 
@@ -55,5 +57,10 @@ function createOutbox(authorId: string) {
     onProgress: (progress) => publishState({ progress }),
     onSynced: calloutSyncs.emit,
   });
-  return { queue, drafts: createDraftEditor({ repository, files, getNow, createId: randomUUID }) };
+  const drafts = createDraftEditor({ repository, files, getNow, createId: randomUUID });
+  return {
+    queue,
+    drafts,
+    recoverPhotos: () => recoverPhotos({ repository, files, drafts, getPendingPhotos, resizePhoto }),
+  };
 }

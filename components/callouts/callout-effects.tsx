@@ -1,7 +1,7 @@
-import { useCalloutQueueRunner, usePickerRecovery } from '@/hooks/callouts/use-callout-queue-runner';
+import { useCalloutQueueRunner, usePhotoRecovery } from '@/hooks/callouts/use-callout-queue-runner';
 
 export function CalloutEffects() {
   useCalloutQueueRunner();
-  usePickerRecovery();
+  usePhotoRecovery();
   return null;
 }

@@ -1,15 +1,17 @@
-import { useEffect, useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { z } from 'zod';
 import type { Schemas } from '@/lib/api/types';
 import {
   calloutFieldsSchema,
+  isEditable,
   MAX_PHOTO_COUNT,
   type CalloutFields,
+  type LocalCallout,
   type LocalPhoto,
   type PhotoLabel,
 } from '@/lib/callouts/local-callout';
 import { getJobFields } from '@/lib/callouts/fields';
-import { useCalloutStore } from '@/stores/callout-store';
 import { requestConfirmation, showSnackbar } from '@/stores/feedback-store';
 import { useAppForm } from '../forms/use-app-form';
 import type { PhotoPickerOptions } from '../photos/use-photo-picker';
@@ -30,9 +32,11 @@ export function useCalloutForm(id: string, initialFields: CalloutFields, onClose
   const isClosedRef = useRef(false);
 
   function closeForm(): void {
+    if (isClosedRef.current) return;
     isClosedRef.current = true;
     onClose();
   }
+  useOnCalloutClosed(callout, isNew, closeForm);
 
   const form = useAppForm({
     schema: calloutFormSchema,
@@ -40,10 +44,11 @@ export function useCalloutForm(id: string, initialFields: CalloutFields, onClose
     async onSubmit(fields) {
       if (isClosedRef.current) return;
       await drafts.saveFields(id, fields);
-      await queue.submitCallout(id);
-      showSnackbar(
-        isOnline ? 'Callout saved. Sending it now.' : 'Callout saved. We’ll send it when you’re back online.',
-      );
+      const isSaved = await queue.submitCallout(id);
+      if (!isSaved)
+        showSnackbar('This phone’s storage is full. Keep the app open until the callout is sent.', 'danger');
+      else if (isOnline) showSnackbar('Callout saved. Sending it now.');
+      else showSnackbar('Callout saved. We’ll send it when you’re back online.');
       closeForm();
     },
   });
@@ -74,13 +79,13 @@ export function useCalloutForm(id: string, initialFields: CalloutFields, onClose
     remainingCount: MAX_PHOTO_COUNT - (callout?.photos.length ?? 0),
     async onBeforeOpen() {
       await drafts.saveFields(id, calloutFieldsSchema.parse(getValues()));
-      await drafts.setPickerOpen(id, true);
+      await drafts.openPicker(id);
     },
-    onPhoto: ({ uri }) => drafts.addPhoto(id, uri),
+    onPicked: (uris) => drafts.recordPickedPhotos(id, uris),
+    onPhoto: ({ uri }, originalUri) => drafts.addPhoto(id, uri, originalUri),
     onAfterClose() {
-      const hasPhotos = useCalloutStore.getState().callouts.some((draft) => draft.id === id && draft.photos.length > 0);
-      const isUntouched = isNew && !hasPhotos && JSON.stringify(getValues()) === JSON.stringify(initialFields);
-      return isUntouched ? drafts.discardCallout(id) : drafts.setPickerOpen(id, false);
+      const isUntouched = isNew && JSON.stringify(getValues()) === JSON.stringify(initialFields);
+      return drafts.closePicker(id, { discardsIfEmpty: isUntouched });
     },
   };
 
@@ -109,4 +114,19 @@ export function useCalloutForm(id: string, initialFields: CalloutFields, onClose
       if (callout && (await discardCallout(callout))) closeForm();
     },
   };
+}
+
+/**
+ * A double tap opens two forms for one callout. Once one has submitted or discarded it, the other would recreate it
+ * without photos, and submitting that would remove them from the server.
+ */
+function useOnCalloutClosed(callout: LocalCallout | undefined, isNew: boolean, onClosed: () => void): void {
+  const [isClosed, setIsClosed] = useState(false);
+  if (!isClosed && (callout ? !isEditable(callout) : !isNew)) setIsClosed(true);
+
+  const isFocused = useIsFocused();
+  const handleClosed = useEffectEvent(onClosed);
+  useEffect(() => {
+    if (isClosed && isFocused) handleClosed();
+  }, [isClosed, isFocused]);
 }

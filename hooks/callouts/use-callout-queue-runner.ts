@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { getPendingPhotos, resizePhoto } from '@/services/photos';
+import { formatCount } from '@/lib/text';
 import { calloutSyncs } from '@/stores/callout-store';
 import { showSnackbar } from '@/stores/feedback-store';
 import { useOnResume } from '../use-on-resume';
@@ -28,19 +28,18 @@ export function useCalloutQueueRunner(): void {
   }, [queue]);
 }
 
-/** Reopens the form with the photo that the camera returned after Android killed the app. */
-export function usePickerRecovery(): void {
-  const { drafts } = useCalloutOutbox();
+/** Reopens the form with the photos that were being added when the app last ended. */
+export function usePhotoRecovery(): void {
+  const { recoverPhotos } = useCalloutOutbox();
   useEffect(() => {
-    drafts.recoverPickerResult(resizePendingPhotos).then(
-      (id) => id && router.push(`/callouts/${id}/edit`),
-      () => showSnackbar('The last photo could not be added to your draft. Take it again.', 'danger'),
-    );
-  }, [drafts]);
-}
-
-async function resizePendingPhotos(): Promise<string[]> {
-  const resizedUris = [];
-  for (const uri of await getPendingPhotos()) resizedUris.push((await resizePhoto(uri)).uri);
-  return resizedUris;
+    let isMounted = true;
+    void recoverPhotos().then(({ calloutId, lostCount }) => {
+      if (!isMounted) return;
+      if (calloutId) router.navigate(`/callouts/${calloutId}/edit`);
+      if (lostCount > 0) showSnackbar(`${formatCount(lostCount, 'photo')} could not be added to your draft.`, 'danger');
+    });
+    return () => {
+      isMounted = false;
+    };
+  }, [recoverPhotos]);
 }

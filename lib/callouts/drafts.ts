@@ -1,7 +1,7 @@
 import type { FileStorage } from '../storage/types';
 import {
   changePhoto,
-  getPhotoDirectory,
+  getPhotoFileName,
   isEditable,
   MAX_PHOTO_COUNT,
   type CalloutFields,
@@ -38,24 +38,44 @@ export function createDraftEditor({ repository, files, getNow, createId }: Draft
       throw new Error(`Callout ${id} already has ${MAX_PHOTO_COUNT} photos`);
   }
 
-  /** `uri` is a resized photo in the purgeable cache directory. */
-  async function addPhoto(id: string, uri: string): Promise<void> {
+  /** Lists a photo whose file is already in the callout's directory. */
+  async function appendPhoto(id: string, photoId: string): Promise<void> {
     assertAcceptsPhoto(id);
-    const photoId = createId();
-    const fileName = `${getPhotoDirectory(id)}/${photoId}.jpg`;
-    await files.importFile(uri, fileName);
-    assertAcceptsPhoto(id);
+    const fileName = getPhotoFileName(id, photoId);
     const photo = { id: photoId, fileName, takenAt: getNow(), caption: '', tag: null, isUploaded: false };
-    await editCallout(id, (callout) => ({ ...callout, photos: [...callout.photos, photo] }));
-  }
-
-  function setPickerOpen(id: string, isPickerOpen: boolean): Promise<boolean> {
-    return editCallout(id, (callout) => ({ ...callout, isPickerOpen }));
+    await editCallout(id, (callout) => ({
+      ...callout,
+      photos: [...callout.photos.filter((candidate) => candidate.id !== photoId), photo],
+      pickedPhotos: callout.pickedPhotos.filter((candidate) => candidate.id !== photoId),
+    }));
   }
 
   return {
-    addPhoto,
-    setPickerOpen,
+    appendPhoto,
+
+    openPicker(id: string): Promise<boolean> {
+      return editCallout(id, (callout) => ({ ...callout, isPickerOpen: true }));
+    },
+
+    /** Stores the URIs of the originals, so that a restart during their resize does not lose them. */
+    recordPickedPhotos(id: string, uris: string[]): Promise<boolean> {
+      const pickedPhotos = uris.map((uri) => ({ id: createId(), uri }));
+      return editCallout(id, (callout) => ({ ...callout, pickedPhotos: [...callout.pickedPhotos, ...pickedPhotos] }));
+    },
+
+    /** `uri` is the resized copy of `originalUri`. Both are in the purgeable cache directory. */
+    async addPhoto(id: string, uri: string, originalUri?: string): Promise<void> {
+      assertAcceptsPhoto(id);
+      const photoId = findEditable(id)?.pickedPhotos.find((photo) => photo.uri === originalUri)?.id ?? createId();
+      await files.importFile(uri, getPhotoFileName(id, photoId));
+      await appendPhoto(id, photoId);
+    },
+
+    /** With `discardsIfEmpty`, a draft that has no photo is deleted. */
+    async closePicker(id: string, { discardsIfEmpty = false } = {}): Promise<void> {
+      if (discardsIfEmpty && findEditable(id)?.photos.length === 0) await repository.deleteCallout(id);
+      else await editCallout(id, (callout) => ({ ...callout, isPickerOpen: false, pickedPhotos: [] }));
+    },
 
     /** Creates the draft on the first call. */
     saveFields(id: string, fields: CalloutFields): Promise<boolean> {
@@ -69,6 +89,7 @@ export function createDraftEditor({ repository, files, getNow, createId }: Draft
         photos: [],
         failure: null,
         isPickerOpen: false,
+        pickedPhotos: [],
       });
     },
 
@@ -89,24 +110,6 @@ export function createDraftEditor({ repository, files, getNow, createId }: Draft
 
     async discardCallout(id: string): Promise<void> {
       if (findEditable(id)) await repository.deleteCallout(id);
-    },
-
-    /**
-     * Android may kill the app while the camera is open. This adds the photos that `collectPendingUris` yields to the
-     * callout that opened it, and resolves to that callout's id if there were any.
-     */
-    async recoverPickerResult(collectPendingUris: () => Promise<string[]>): Promise<string | null> {
-      await repository.loadCallouts();
-      const waitingCallouts = repository.listCallouts().filter(({ isPickerOpen }) => isPickerOpen);
-      const target = waitingCallouts[0];
-      if (!target) return null;
-      try {
-        const uris = await collectPendingUris();
-        for (const uri of uris) await addPhoto(target.id, uri);
-        return uris.length > 0 ? target.id : null;
-      } finally {
-        for (const { id } of waitingCallouts) await setPickerOpen(id, false);
-      }
     },
   };
 }

@@ -34,6 +34,8 @@ export const localCalloutSchema = z.object({
   failure: z.object({ message: z.string(), isRejected: z.boolean() }).nullable(),
   /** True from before the camera or gallery opens until its last photo is stored. */
   isPickerOpen: z.boolean(),
+  /** The picker's originals, in the cache directory, that are not yet resized into `photos` under their `id`. */
+  pickedPhotos: z.array(z.object({ id: z.string(), uri: z.string() })).default([]),
 });
 
 export type CalloutFields = z.output<typeof calloutFieldsSchema>;
@@ -52,6 +54,10 @@ export function isEditable({ syncState, failure }: LocalCallout): boolean {
 
 export function getPhotoDirectory(calloutId: string): string {
   return `callouts/${calloutId}`;
+}
+
+export function getPhotoFileName(calloutId: string, photoId: string): string {
+  return `${getPhotoDirectory(calloutId)}/${photoId}.jpg`;
 }
 
 export function changePhoto(callout: LocalCallout, photoId: string, changes: Partial<LocalPhoto>): LocalCallout {

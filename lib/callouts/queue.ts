@@ -41,10 +41,10 @@ export class CalloutQueue {
 
   constructor(private readonly options: QueueOptions) {}
 
-  /** Queues a draft, or a failed callout again. Resolves once that is stored, without waiting for the server. */
-  async submitCallout(id: string): Promise<void> {
+  /** Queues a draft, or a failed callout again. Resolves to whether that was stored, without waiting for the server. */
+  async submitCallout(id: string): Promise<boolean> {
     const { repository, getNow } = this.options;
-    await repository.updateCallout(id, (callout) => ({
+    const isSaved = await repository.updateCallout(id, (callout) => ({
       ...callout,
       syncState: 'pending',
       failure: null,
@@ -52,6 +52,7 @@ export class CalloutQueue {
     }));
     this.attemptedIds.delete(id);
     void this.run();
+    return isSaved;
   }
 
   /** Attempts each queued callout once. A call during a run joins that run. It never rejects. */
@@ -63,11 +64,13 @@ export class CalloutQueue {
   /** No request starts after this, so nothing is sent with the next employee's token. */
   stop(): void {
     this.isStopped = true;
+    void this.options.repository.retryFailedWrites();
   }
 
   private async sendCallouts(): Promise<void> {
     try {
       await this.options.repository.loadCallouts();
+      await this.options.repository.retryFailedWrites();
       for (let callout = this.findNextCallout(); callout; callout = this.findNextCallout()) {
         this.attemptedIds.add(callout.id);
         await this.sendCallout(callout);

@@ -32,6 +32,8 @@ export class CalloutRepository {
   private state = INITIAL_REPOSITORY_STATE;
   private pendingLoad: Promise<void> | null = null;
   private lastWrite: Promise<unknown> = Promise.resolve();
+  /** The keys that were loaded or written, for which memory is at least as recent as storage. */
+  private readonly knownKeys = new Set<string>();
 
   constructor(private readonly options: RepositoryOptions) {}
 
@@ -71,24 +73,31 @@ export class CalloutRepository {
     });
   }
 
+  /** Repeats each write that failed, with the callout's current state. */
+  async retryFailedWrites(): Promise<void> {
+    for (const id of this.state.unsavedIds) {
+      const callout = this.findCallout(id);
+      await (callout ? this.saveCallout(callout) : this.deleteCallout(id));
+    }
+  }
+
   private async readStorage(): Promise<void> {
-    const { storage } = this.options;
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.getKeyPrefix()));
-    const results = await Promise.all(
-      keys.map(async (key) => {
-        const callout = parseStoredJson(localCalloutSchema, await storage.getItem(key).catch(() => null));
-        return callout && key === this.getKey(callout.id) ? callout : null;
-      }),
-    );
-    const storedCallouts = results.filter((callout) => callout !== null);
-    this.setState({
-      isLoaded: true,
-      callouts: [...storedCallouts.filter(({ id }) => !this.findCallout(id)), ...this.state.callouts],
-      unreadableCount: keys.length - storedCallouts.length,
-    });
+    const keys = (await this.options.storage.getAllKeys()).filter((key) => key.startsWith(this.getKeyPrefix()));
+    const listUnknownKeys = () => keys.filter((key) => !this.knownKeys.has(key));
+    const results = await Promise.allSettled(listUnknownKeys().map((key) => this.readCallout(key)));
+    if (results.some(({ status }) => status === 'rejected')) this.pendingLoad = null;
+    this.setState({ isLoaded: true, unreadableCount: listUnknownKeys().length });
+  }
+
+  private async readCallout(key: string): Promise<void> {
+    const callout = parseStoredJson(localCalloutSchema, await this.options.storage.getItem(key));
+    if (!callout || key !== this.getKey(callout.id) || this.knownKeys.has(key)) return;
+    this.knownKeys.add(key);
+    this.setState({ callouts: [...this.state.callouts, callout] });
   }
 
   private runWrite(id: string, writeKey: (key: string) => Promise<void>): Promise<boolean> {
+    this.knownKeys.add(this.getKey(id));
     const write = this.lastWrite
       .then(() => writeKey(this.getKey(id)))
       .then(

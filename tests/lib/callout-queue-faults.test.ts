@@ -15,6 +15,7 @@ const stepArbitrary = fc.record({
     'switchEmployee',
     'purge',
     'expireUploads',
+    'fillStorage',
   ),
   photoCount: fc.integer({ min: 0, max: 4 }),
   /** How many storage, file and network operations complete before the next step interrupts them. */
@@ -64,6 +65,7 @@ async function runScenario({ steps, faultNames }) {
 
   const actions = {
     async submit(photoCount) {
+      phone.isStorageFull = false;
       const photoContents = Array.from({ length: photoCount }, (_, index) => `${expectedDeliveries.length}-${index}`);
       const id = await runToCompletion(phone.createDraft({ photoContents }));
       await runToCompletion(phone.queue.submitCallout(id));
@@ -73,6 +75,7 @@ async function runScenario({ steps, faultNames }) {
     retry: () => void retryFailedCallouts(phone),
     restart: () => phone.restartApp(),
     switchEmployee: () => phone.switchEmployee(AUTHOR_IDS.find((authorId) => authorId !== phone.authorId)),
+    fillStorage: () => (phone.isStorageFull = true),
     purge: () => phone.purgeCacheDirectory(),
     expireUploads: () => phone.server.deleteUnattachedUploads(),
   };
@@ -83,6 +86,7 @@ async function runScenario({ steps, faultNames }) {
   }
 
   phone.selectFault = () => FAULTS.none;
+  phone.isStorageFull = false;
   await releaseOperations(Infinity);
   for (const authorId of AUTHOR_IDS) {
     phone.restartApp(authorId);

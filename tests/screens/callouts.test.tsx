@@ -1,7 +1,9 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { getPendingPhotos, pickPhotos } from '@/services/photos';
+import { useCalloutStore } from '@/stores/callout-store';
 import { signOut, startSession } from '@/stores/session-store';
 import { buildTokens } from '../factories/account';
 import { buildCallout, buildCalloutResponse, buildPhoto } from '../factories/callouts';
@@ -104,6 +106,17 @@ describe('the callout form', () => {
     getPendingPhotos.mockResolvedValueOnce([CAMERA_URI]);
     await restartApp('/');
     expect(await screen.findByText('Photos · 1 of 20')).toBeOnTheScreen();
+  });
+
+  it('closes a second form for the same draft once the first has submitted it', async () => {
+    await openJobCalloutForm();
+    await pressButton('Camera');
+    const [{ id }] = useCalloutStore.getState().callouts;
+    act(() => router.push(`/callouts/${id}/edit`));
+    await screen.findByRole('heading', { name: 'Draft callout' });
+    await pressButton('Submit callout');
+    await advanceTime(0);
+    expect(screen).toHavePathname('/jobs/job-1');
   });
 
   it('sends the caption and tag that were set offline', async () => {

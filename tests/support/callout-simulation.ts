@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@/lib/api/errors';
 import { createDraftEditor } from '@/lib/callouts/drafts';
 import { EMPTY_FIELDS } from '@/lib/callouts/local-callout';
+import { recoverPhotos } from '@/lib/callouts/photo-recovery';
 import { CalloutQueue } from '@/lib/callouts/queue';
 import { CalloutRepository } from '@/lib/callouts/repository';
 import { buildCalloutResponse } from '../factories/callouts';
 import { createInMemoryFileStorage, createInMemoryStorage } from './in-memory-storage';
 
 export const VALID_FIELDS = { ...EMPTY_FIELDS, client: { id: null, name: 'Paul Mercier' }, address: '21 Tanners Row' };
+
+const STORAGE_WRITE_METHODS = ['setItem', 'removeItem'];
 
 /** What can happen to one request. `send` applies it on the server. */
 export const FAULTS = {
@@ -66,6 +69,8 @@ export class SimulatedPhone {
   storage = createInMemoryStorage();
   files = createInMemoryFileStorage();
   now = '2027-06-02T08:00:00.000Z';
+  /** While true, every write to `storage` fails. */
+  isStorageFull = false;
   /** Returns the fault for a request, by its name and body. */
   selectFault = () => FAULTS.none;
   /** Awaited before each storage, file and network operation. */
@@ -121,6 +126,21 @@ export class SimulatedPhone {
     await this.queue.run();
   }
 
+  /** Runs the recovery of the app's start. A resize fails if the original is gone. */
+  recoverPhotos(getPendingPhotos = async () => []) {
+    const { repository, files, drafts } = this;
+    const resizePhoto = async (uri) => {
+      if (!files.files.has(uri)) throw new Error(`File "${uri}" does not exist`);
+      return { uri: this.takePhoto(files.files.get(uri)) };
+    };
+    return recoverPhotos({ repository, files, drafts, getPendingPhotos, resizePhoto });
+  }
+
+  listPhotoContents(id) {
+    const { photos } = this.repository.findCallout(id);
+    return photos.map(({ fileName }) => this.files.files.get(`file:///documents/${fileName}`));
+  }
+
   private startSession(authorId) {
     const [storage, files] = [this.bindToProcess(this.storage), this.bindToProcess(this.files)];
     const getNow = () => this.now;
@@ -171,6 +191,7 @@ export class SimulatedPhone {
       (name) =>
       async (...parameters) => {
         await waitWhileAlive();
+        if (this.isStorageFull && STORAGE_WRITE_METHODS.includes(name)) throw new Error('SQLITE_FULL');
         const result = await target[name](...parameters);
         await waitWhileAlive();
         return result;
