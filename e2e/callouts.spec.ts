@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
 import { chooseFiles, createPhotoFile, pressButton, receiveSharedFile, setApiReachable } from './support/actions';
-import { createCallout, typeClientName } from './support/callouts';
+import { createCallout, fillCallout } from './support/callouts';
 import { expect, test } from './support/fixtures';
 
 async function listOwnCallouts(employee) {
@@ -10,14 +10,6 @@ async function listOwnCallouts(employee) {
 
 function getVisibleText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-async function fillCallout(page, photoFiles) {
-  await pressButton(page, 'New callout');
-  await typeClientName(page, 'Paul Mercier');
-  await page.getByLabel('Address', { exact: true }).fill('21 Tanners Row');
-  await chooseFiles(page, 'Gallery', photoFiles);
-  await expect(page.getByText(`Photos · ${photoFiles.length} of 20`)).toBeVisible();
 }
 
 test('acceptance check 3: a callout with 2 photos is pending offline and synced within a minute of reconnecting', async ({

@@ -2,6 +2,7 @@ import { pressButton, setApiReachable } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createJob } from './support/jobs';
 import { signInThroughScreen } from './support/sessions';
+import { HOME_KEY_PART, waitForStoredKey } from './support/stored-keys';
 
 /** In the sample weather, a gale blows here. */
 const STORM_SITE = { address: '3 Church Square, Villefranche', lat: 45.99, lng: 4.72 };
@@ -24,7 +25,7 @@ test('a job on Home opens after a cold start offline', async ({ system, page, op
   const [manager, roofer] = [await createEmployee({ role: 'manager' }), await createEmployee()];
   const job = await createJob(manager, { assigneeIds: [roofer.id], notes: 'Key under the pot.' });
   await openAs(roofer);
-  await page.waitForFunction((id) => Object.keys(localStorage).some((key) => key.includes(id)), job.id);
+  for (const keyPart of [HOME_KEY_PART, job.id]) await waitForStoredKey(page, keyPart);
 
   await setApiReachable(system, page, false);
   await page.reload();
@@ -42,5 +43,8 @@ test('opening a roof before a storm e-mails the manager', async ({ system, page,
 
   await expect(page.getByRole('heading', { name: 'Roof is open' })).toBeVisible();
   const listSubjects = async () => (await system.listMails(manager.email)).map(({ subject }) => subject);
-  await expect.poll(listSubjects).toContainEqual(expect.stringContaining('Open roof: Verge repair'));
+  // The alert and its e-mail are two background tasks.
+  await expect
+    .poll(listSubjects, { timeout: 90_000 })
+    .toContainEqual(expect.stringContaining('Open roof: Verge repair'));
 });

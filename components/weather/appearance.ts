@@ -14,7 +14,7 @@ const SKY_ICONS: Record<Schemas['Sky'], IconName> = {
 /** `localTime` is `HH:mm`. */
 export function getSkyIcon(sky: Schemas['Sky'] | null, localTime = '12:00'): IconName {
   const isNight = localTime < '06:00' || localTime >= '21:00';
-  if (sky === 'clear' && isNight) return 'nights-stay';
+  if (sky === 'clear' && isNight) return 'bedtime';
   return (sky && SKY_ICONS[sky]) ?? 'thermostat';
 }
 

@@ -1,5 +1,5 @@
 import { chooseFiles, pressButton, setApiReachable } from '../support/actions';
-import { createCallout, typeClientName } from '../support/callouts';
+import { createCallout, fillCallout } from '../support/callouts';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 
@@ -86,15 +86,8 @@ test('callout form', async ({ system, page, openAs, getSampleEmployee }) => {
 test('unsent callouts', async ({ system, page, openAs, createEmployee }) => {
   const roofer = await createEmployee();
   const photoFiles = await downloadSamplePhotos(system, roofer);
-  async function fillCallout(clientName, address) {
-    await pressButton(page, 'New callout');
-    await typeClientName(page, clientName);
-    await page.getByLabel('Address', { exact: true }).fill(address);
-    await chooseFiles(page, 'Gallery', photoFiles.reverse());
-    await expect(page.getByText('Photos · 3 of 20')).toBeVisible();
-  }
   await openAs(roofer, '/callouts');
-  await fillCallout('Hélène Garnier', '4 Mill Lane');
+  await fillCallout(page, photoFiles.reverse(), { clientName: 'Hélène Garnier', address: '4 Mill Lane' });
   await pressButton(page, 'Discard callout');
   await captureScreen(page, 'callouts-form-discard');
   await pressButton(page, 'Keep it');
@@ -102,7 +95,7 @@ test('unsent callouts', async ({ system, page, openAs, createEmployee }) => {
 
   const json = { code: 'invalid_input', message: 'This job no longer exists. Choose another, or none.' };
   await page.route(`${system.apiUrl}/callouts`, (route) => route.fulfill({ status: 422, json }));
-  await fillCallout('Quay Street Bakery', '7 Quay Street');
+  await fillCallout(page, photoFiles.reverse(), { clientName: 'Quay Street Bakery', address: '7 Quay Street' });
   await pressButton(page, 'Submit callout');
   await pressButton(page, /Failed/);
   await captureScreen(page, 'callouts-unsent-rejected');
@@ -110,7 +103,7 @@ test('unsent callouts', async ({ system, page, openAs, createEmployee }) => {
 
   let uploadCount = 0;
   await page.route(`${system.apiUrl}/media`, (route) => ++uploadCount === 1 && route.continue());
-  await fillCallout('Thomas Nguyen', '9 Vineyard Close');
+  await fillCallout(page, photoFiles.reverse(), { clientName: 'Thomas Nguyen', address: '9 Vineyard Close' });
   await pressButton(page, 'Submit callout');
   await expect(page.getByRole('button', { name: 'Sending photo 2 of 3' })).toBeVisible();
   await captureScreen(page, 'callouts-unsent-list');

@@ -1,7 +1,9 @@
 import { toInstant } from '../../lib/dates/time-zone';
-import { getDate, pressButton, setApiReachable } from '../support/actions';
+import { createPhotoFile, getDate, pressButton, setApiReachable } from '../support/actions';
+import { fillCallout } from '../support/callouts';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
+import { HOME_KEY_PART, waitForStoredKey } from '../support/stored-keys';
 import { COMPANY_TIME_ZONE } from '../support/system';
 
 const LONG_TITLE = 'Strip and re-slate the north and east slopes of the old presbytery and its annexes';
@@ -15,7 +17,7 @@ async function captureEnd(page, name) {
   await captureScreen(page, name);
 }
 
-test('a foreman', async ({ system, page, openAs, getSampleEmployee }) => {
+test('a foreman', async ({ page, openAs, getSampleEmployee }) => {
   await openAs(await getSampleEmployee('sam'));
   await expect(page.getByText('Open-Meteo')).toBeVisible();
   await captureScreen(page, 'home');
@@ -23,12 +25,28 @@ test('a foreman', async ({ system, page, openAs, getSampleEmployee }) => {
 
   await pressButton(page, /data sources/);
   await captureScreen(page, 'home-sources');
+});
 
+test('a foreman offline on the next day', async ({ system, page, openAs, getSampleEmployee }) => {
+  await openAs(await getSampleEmployee('sam'));
+  await waitForStoredKey(page, HOME_KEY_PART);
   await setApiReachable(system, page, false);
-  await page.clock.setFixedTime(Date.now() + 24 * 3_600_000);
+  await page.clock.setFixedTime(toInstant(getDate(1), '07:00', COMPANY_TIME_ZONE));
   await page.reload();
-  await expect(page.getByText(/Last updated yesterday/)).toBeVisible();
+  await expect(page.getByText(/Offline · Last updated/)).toBeVisible();
   await captureScreen(page, 'home-offline-next-day');
+});
+
+test('offline with nothing stored', async ({ system, page, openAs, createEmployee }) => {
+  await setApiReachable(system, page, false);
+  await openAs(await createEmployee());
+  await expect(page.getByText('Connection required')).toBeVisible();
+  await fillCallout(page, [await createPhotoFile()]);
+  await pressButton(page, 'Submit callout');
+  await expect(page.getByText('Not sent yet')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Not sent yet')).toBeVisible();
+  await captureScreen(page, 'home-offline-unsent');
 });
 
 test('other roles', async ({ page, openAs, getSampleEmployee }) => {

@@ -1,4 +1,5 @@
-import { createPhotoFile } from './actions';
+import { expect } from '@playwright/test';
+import { chooseFiles, createPhotoFile, pressButton } from './actions';
 
 /** Creates a callout through the API. Each entry of `photos` holds the options of `createPhotoFile` and a label. */
 export async function createCallout(author, { photos = [], ...values }) {
@@ -18,7 +19,16 @@ export async function createCallout(author, { photos = [], ...values }) {
   });
 }
 
-export async function typeClientName(page, name) {
+/** Opens the form from Home or the list, and fills it. */
+export async function fillCallout(page, photoFiles, { clientName = 'Paul Mercier', address = '21 Tanners Row' } = {}) {
+  await pressButton(page, 'New callout');
+  await typeClientName(page, clientName);
+  await page.getByLabel('Address', { exact: true }).fill(address);
+  await chooseFiles(page, 'Gallery', photoFiles);
+  await expect(page.getByText(`Photos · ${photoFiles.length} of 20`)).toBeVisible();
+}
+
+async function typeClientName(page, name) {
   await page.getByRole('button', { name: /^Client/ }).click();
   await page.getByRole('searchbox', { name: 'Search or type a name' }).fill(name);
   await page.getByRole('button', { name: `Use “${name}”` }).click();

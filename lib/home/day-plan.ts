@@ -1,5 +1,5 @@
 import type { Schemas } from '../api/types';
-import { toInstant } from '../dates/time-zone';
+import { toInstant, toLocalDate } from '../dates/time-zone';
 
 type Job = Schemas['Job'];
 
@@ -43,6 +43,12 @@ export function buildDayPlan(home: Schemas['Home'], today: string, timeZone: str
     nextJob: knownJobs.find(({ start }) => start >= dayEnd),
     items: [...timedItems, ...followUps.map((record) => ({ kind: 'followUp' as const, record }))],
   };
+}
+
+/** Adds a callout that has just been sent, unless `home` is for another day. */
+export function addHomeCallout(home: Schemas['Home'], callout: Schemas['Callout'], timeZone: string): Schemas['Home'] {
+  if (toLocalDate(callout.createdAt, timeZone) !== home.date) return home;
+  return { ...home, callouts: [...home.callouts.filter(({ id }) => id !== callout.id), callout] };
 }
 
 /** The jobs whose roof Home asks about at `now`. */

@@ -1,6 +1,8 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import * as Location from 'expo-location';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
+import { calloutSyncs } from '@/stores/callout-store';
+import { buildCallout } from '../factories/callouts';
 import { buildHome } from '../factories/home';
 import { buildJob } from '../factories/jobs';
 import { buildNotification } from '../factories/notifications';
@@ -92,6 +94,14 @@ describe("today's list", () => {
     testApp.server.setResponse('get', '/home', buildHome({ jobs: [buildJob()] }));
     await receiveEvent({ type: 'notification.new', notification: buildNotification({ category: 'schedule' }) });
     expect(await screen.findByText('0 of 1 done')).toBeOnTheScreen();
+  });
+
+  it('gains a callout that was just sent, although the refresh fails', async () => {
+    await openHome();
+    await screen.findByText('No jobs today');
+    testApp.server.isOffline = true;
+    act(() => calloutSyncs.emit(buildCallout()));
+    expect(await screen.findByText('Synced')).toBeOnTheScreen();
   });
 
   it('loads on Retry after a failure', async () => {
