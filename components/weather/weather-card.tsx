@@ -98,7 +98,7 @@ function WindWarningNotice({ warning: { start, peakKmh, isPeakGust } }: { warnin
       <AppText variant="secondaryStrong" color="warning">
         {isPeakGust ? 'Gusts' : 'High wind'} {start ? `from ${formatInstantTime(start)}` : 'today'}
       </AppText>
-      , up to {formatMeasurement(peakKmh, 'speed')}
+      , up to {formatMeasurement(peakKmh, 'plain')}&nbsp;km/h
     </Notice>
   );
 }
