@@ -7,11 +7,11 @@ import {
   isEditable,
   MAX_PHOTO_COUNT,
   type CalloutFields,
-  type LocalCallout,
   type LocalPhoto,
   type PhotoLabel,
 } from '@/lib/callouts/local-callout';
 import { getJobFields } from '@/lib/callouts/fields';
+import { useCalloutStore } from '@/stores/callout-store';
 import { requestConfirmation, showSnackbar } from '@/stores/feedback-store';
 import { useAppForm } from '../forms/use-app-form';
 import type { PhotoPickerOptions } from '../photos/use-photo-picker';
@@ -36,7 +36,7 @@ export function useCalloutForm(id: string, initialFields: CalloutFields, onClose
     isClosedRef.current = true;
     onClose();
   }
-  useOnCalloutClosed(callout, isNew, closeForm);
+  useOnCalloutClosed(id, isNew, closeForm);
 
   const form = useAppForm({
     schema: calloutFormSchema,
@@ -120,9 +120,17 @@ export function useCalloutForm(id: string, initialFields: CalloutFields, onClose
  * A double tap opens two forms for one callout. Once one has submitted or discarded it, the other would recreate it
  * without photos, and submitting that would remove them from the server.
  */
-function useOnCalloutClosed(callout: LocalCallout | undefined, isNew: boolean, onClosed: () => void): void {
+function useOnCalloutClosed(id: string, isNew: boolean, onClosed: () => void): void {
   const [isClosed, setIsClosed] = useState(false);
-  if (!isClosed && (callout ? !isEditable(callout) : !isNew)) setIsClosed(true);
+  // A subscription sees the `pending` state even if the callout is sent before this screen renders again.
+  useEffect(
+    () =>
+      useCalloutStore.subscribe(({ callouts }) => {
+        const callout = callouts.find((candidate) => candidate.id === id);
+        if (callout ? !isEditable(callout) : !isNew) setIsClosed(true);
+      }),
+    [id, isNew],
+  );
 
   const isFocused = useIsFocused();
   const handleClosed = useEffectEvent(onClosed);
