@@ -47,9 +47,15 @@ export function toJob(actor: Actor, row: InferResult<ReturnType<typeof selectJob
   return { ...job, allowedActions: listAllowedActions(actor, job) };
 }
 
-/** The SQL condition that one of `employeeIds` is assigned to a row of `jobs`. */
-export function isJobAssignedTo(employeeIds: string[]): RawBuilder<SqlBool> {
-  return sql`exists (select from job_assignees where job_id = jobs.id and employee_id = any(${employeeIds}::uuid[]))`;
+/**
+ * The SQL condition that one of `employeeIds` is assigned to a row of `jobs` that ends after the instant `endsAfter`.
+ * That bound lets the index skip the employees' past jobs.
+ */
+export function isJobAssignedTo(employeeIds: string[], endsAfter = '-infinity'): RawBuilder<SqlBool> {
+  return sql`exists (
+    select from job_assignees
+    where job_id = jobs.id and employee_id = any(${employeeIds}::uuid[]) and job_end_at > ${endsAfter}
+  )`;
 }
 
 export async function getJob(context: RequestContext, id: string): Promise<Job> {
@@ -72,7 +78,7 @@ export async function listAssignedJobs(
 ): Promise<Job[]> {
   const rows = await selectJobs(context)
     .where(isJobWithinDates(dateRange, context.timeZone))
-    .where(isJobAssignedTo(assigneeIds))
+    .where(isJobAssignedTo(assigneeIds, toInstant(dateRange.from, '00:00', context.timeZone)))
     .where('jobs.status', '!=', 'cancelled')
     .orderBy('jobs.startAt')
     .orderBy('jobs.id')
@@ -83,7 +89,9 @@ export async function listAssignedJobs(
 export async function listJobs(context: RequestContext, query: ListJobsQuery): Promise<Page<Job>> {
   const { q, limit, order = query.from ? 'asc' : 'desc' } = query;
   let pageIds = selectPageIds(context, { ...query, order });
-  if (query.from) pageIds = pageIds.where(await buildFromCondition(context, query.from));
+  const endsAfter = query.from && toInstant(query.from, '00:00', context.timeZone);
+  if (query.assigneeId) pageIds = pageIds.where(isJobAssignedTo([query.assigneeId], endsAfter));
+  else if (endsAfter) pageIds = pageIds.where(await buildEndsAfterCondition(context, endsAfter));
   // Each search branch has its own limit, so PostgreSQL can pick an index for each; an OR reads every job.
   const matchingIds = q
     ? sql<string>`(${pageIds.where(containsSearchText(sql.ref('jobs.searchText'), q))}
@@ -101,10 +109,9 @@ export async function listJobs(context: RequestContext, query: ListJobsQuery): P
 }
 
 function selectPageIds({ database, timeZone }: Context, filter: ListJobsQuery & { order: 'asc' | 'desc' }) {
-  const { to, assigneeId, clientId, propertyId, status, order, cursor, limit } = filter;
+  const { to, clientId, propertyId, status, order, cursor, limit } = filter;
   let query = database.selectFrom('jobs').select('jobs.id');
   if (to) query = query.where('jobs.startAt', '<', toInstant(to, '24:00', timeZone));
-  if (assigneeId) query = query.where(isJobAssignedTo([assigneeId]));
   if (clientId) query = query.where('jobs.clientId', '=', clientId);
   if (propertyId) query = query.where('jobs.propertyId', '=', propertyId);
   if (status) query = query.where('jobs.status', '=', status);
@@ -115,9 +122,8 @@ function selectPageIds({ database, timeZone }: Context, filter: ListJobsQuery & 
     .limit(limit + 1);
 }
 
-/** The SQL condition that a row of `jobs` overlaps `date` or a later day. */
-async function buildFromCondition({ database, timeZone }: Context, date: string) {
-  const instant = toInstant(date, '00:00', timeZone);
+/** The SQL condition that a row of `jobs` ends after `instant`. */
+async function buildEndsAfterCondition({ database }: Context, instant: string) {
   const ongoingJobs = await database
     .selectFrom('jobs')
     .select('startAt')

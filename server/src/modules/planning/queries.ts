@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { RequestContext } from '../../context.ts';
-import { getNow, getToday, type DateRange } from '../../time/calendar.ts';
+import { getNow, getToday, toInstant, type DateRange } from '../../time/calendar.ts';
 import { getCompany } from '../company/service.ts';
 import { isOwnOrManaged } from '../employees/access.ts';
 import { isJobWithinDates } from '../jobs/periods.ts';
@@ -49,7 +49,7 @@ function listPlannedJobs({ database, timeZone }: RequestContext, dateRange: Date
     .select(sql<string[]>`array(select employee_id from job_assignees where job_id = jobs.id)`.as('assigneeIds'))
     .where('status', 'in', ['planned', 'in_progress'])
     .where(isJobWithinDates(dateRange, timeZone));
-  if (employeeIds) query = query.where(isJobAssignedTo(employeeIds));
+  if (employeeIds) query = query.where(isJobAssignedTo(employeeIds, toInstant(dateRange.from, '00:00', timeZone)));
   return query.orderBy('startAt').orderBy('id').execute();
 }
 
