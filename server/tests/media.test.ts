@@ -35,6 +35,23 @@ describe('POST /media', () => {
     expect(media.width).toBe(expectedWidth);
   });
 
+  it.each(['jpeg', 'png', 'webp'])('stores a %s image and its thumbnail in that format', async (format) => {
+    const employee = await createEmployee();
+    const { url } = await uploadFile(employee, await createImage().toFormat(format).toBuffer());
+    for (const size of ['original', 'thumbnail']) {
+      const response = await requestAs(employee).get(url).query({ size });
+      expect(await sharp(response.body).metadata()).toMatchObject({ format });
+    }
+  });
+
+  it('returns 422 for a truncated image', async () => {
+    const image = await createImage({ width: 400, height: 300 }).png().toBuffer();
+    const response = await requestAs(await createEmployee())
+      .post('/media')
+      .attach('file', image.subarray(0, image.length / 2), 'photo.png');
+    expect(response).toMatchObject({ status: 422, body: { code: 'invalid_image' } });
+  });
+
   it('takes the file type from the content', async () => {
     const media = await uploadFile(await createEmployee(), Buffer.from('<script></script>'), 'photo.jpg');
     expect(media.kind).toBe('file');

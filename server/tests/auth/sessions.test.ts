@@ -30,6 +30,13 @@ describe('access token', () => {
     expect((await requestAs(session).get('/me')).status).toBe(expectedStatus);
   });
 
+  it('returns 401 once a token that was already verified expires', async () => {
+    const session = await signIn();
+    await requestAs(session).get('/me').expect(200);
+    setNow('2027-06-02T08:15:00Z');
+    expect((await requestAs(session).get('/me')).status).toBe(401);
+  });
+
   it('returns 401 once the employee is deactivated', async () => {
     const session = await signIn();
     await updateRow('employees', session.id, { active: false });

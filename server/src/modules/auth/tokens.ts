@@ -1,12 +1,20 @@
 import { createHash, createHmac, hkdfSync, randomBytes, randomInt, type webcrypto } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 
+interface AccessTokenClaims {
+  sid: string;
+  exp: number;
+}
+
 export interface SigningKeys {
   accessToken: webcrypto.CryptoKey;
   signInCode: Buffer;
+  /** The claims of tokens whose signature `accessToken` has verified. Verification is a tenth of a request's CPU time. */
+  verifiedClaims: LRUCache<string, AccessTokenClaims>;
 }
 
 export async function deriveSigningKeys(secret: string): Promise<SigningKeys> {
@@ -15,6 +23,7 @@ export async function deriveSigningKeys(secret: string): Promise<SigningKeys> {
   return {
     accessToken: await crypto.subtle.importKey('raw', deriveKey('access-token'), algorithm, false, ['sign', 'verify']),
     signInCode: deriveKey('sign-in-code'),
+    verifiedClaims: new LRUCache({ max: 5000 }),
   };
 }
 
@@ -34,9 +43,12 @@ export function signAccessToken(
 
 /** Returns null for an invalid or expired token. */
 export async function readSessionId({ clock, signingKeys }: Context, accessToken: string): Promise<string | null> {
+  const claims = signingKeys.verifiedClaims.get(accessToken);
+  if (claims) return clock.now().getTime() < claims.exp * 1000 ? claims.sid : null;
   try {
     const options = { algorithms: ['HS256'], currentDate: clock.now() };
-    const { payload } = await jwtVerify<{ sid: string }>(accessToken, signingKeys.accessToken, options);
+    const { payload } = await jwtVerify<AccessTokenClaims>(accessToken, signingKeys.accessToken, options);
+    signingKeys.verifiedClaims.set(accessToken, payload);
     return payload.sid;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;

@@ -15,13 +15,18 @@ const runWithDecoder = pLimit(2);
 sharp.cache(false);
 
 /** Re-encodes an image upright, in its own format and without metadata, and builds its thumbnail. */
-export function processImage(filePath: string) {
+export function processImage(inputPath: string, outputPaths: { original: string; thumbnail: string }) {
   return runWithDecoder(async () => {
     try {
-      const { data, info } = await resizeImage(filePath, MAX_EDGE_PIXELS).toBuffer({ resolveWithObject: true });
-      const thumbnail = await resizeImage(data, THUMBNAIL_EDGE_PIXELS).toBuffer();
-      return { original: data, thumbnail, width: info.width, height: info.height };
-    } catch {
+      const { width, height, size } = await resizeImage(inputPath, MAX_EDGE_PIXELS)
+        // Optimized Huffman tables save a few percent, but keep the whole image in memory.
+        .jpeg({ optimiseCoding: false, force: false })
+        .toFile(outputPaths.original);
+      await resizeImage(outputPaths.original, THUMBNAIL_EDGE_PIXELS).toFile(outputPaths.thumbnail);
+      return { width, height, byteSize: size };
+    } catch (error) {
+      // A full disk is no fault of the picture, and the phone retries only a 5xx by itself.
+      if (error instanceof Error && error.message.includes('No space left')) throw error;
       throw createFieldError('file', 'This picture is damaged or larger than 64 megapixels.', 'invalid_image');
     }
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
+import { rm, stat } from 'node:fs/promises';
 import { fileTypeFromFile } from 'file-type';
 import type { Context, RequestContext } from '../../context.ts';
 import type { CreateResult } from '../../db/idempotent-create.ts';
@@ -68,23 +69,34 @@ async function findOwnUpload({ database, actor }: RequestContext, id: string) {
 }
 
 async function storeFile(context: Context, storageId: string, file: UploadedFile) {
-  const { fileStorage } = context;
   const originalKey = getStorageKey(storageId, 'original');
   const contentType = (await fileTypeFromFile(file.path))?.mime ?? 'application/octet-stream';
 
   if (!IMAGE_CONTENT_TYPES.includes(contentType)) {
-    await runStorageOperation(context, () =>
-      fileStorage.putStream(originalKey, createReadStream(file.path), { contentLength: file.byteSize }),
-    );
+    await copyToStorage(context, file.path, originalKey);
     return { kind: 'file' as const, contentType, byteSize: file.byteSize };
   }
 
-  const { original, thumbnail, width, height } = await processImage(file.path);
-  await runStorageOperation(context, () =>
-    Promise.all([
-      fileStorage.put(originalKey, original),
-      fileStorage.put(getStorageKey(storageId, 'thumbnail'), thumbnail),
-    ]),
-  );
-  return { kind: 'image' as const, contentType, byteSize: original.length, width, height };
+  const outputPaths = { original: `${file.path}-original`, thumbnail: `${file.path}-thumbnail` };
+  try {
+    const properties = await processImage(file.path, outputPaths);
+    await copyToStorage(context, outputPaths.original, originalKey);
+    await copyToStorage(context, outputPaths.thumbnail, getStorageKey(storageId, 'thumbnail'));
+    return { kind: 'image' as const, contentType, ...properties };
+  } finally {
+    for (const outputPath of Object.values(outputPaths)) await rm(outputPath, { force: true });
+  }
+}
+
+async function copyToStorage(context: Context, filePath: string, storageKey: string): Promise<void> {
+  const { size } = await stat(filePath);
+  const stream = createReadStream(filePath);
+  try {
+    await runStorageOperation(context, () =>
+      context.fileStorage.putStream(storageKey, stream, { contentLength: size }),
+    );
+  } finally {
+    // A failed write leaves the stream unread, which would hold its file descriptor.
+    stream.destroy();
+  }
 }
