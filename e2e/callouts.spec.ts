@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { extractText } from 'unpdf';
 import { chooseFiles, createPhotoFile, pressButton, receiveSharedFile, setApiReachable } from './support/actions';
 import { createCallout, fillCallout } from './support/callouts';
 import { expect, test } from './support/fixtures';
+import { printSharedDocument } from './support/pdf';
 
 async function listOwnCallouts(employee) {
   return (await employee.get(`/callouts?authorId=${employee.id}`)).items;
@@ -116,7 +116,7 @@ test('a 20-photo report prints each photo with its caption, and no blank page', 
   const reportPage = await page.context().newPage();
   await reportPage.setContent(await readFile(await download.path(), 'utf8'));
   const imageWidths = await reportPage.evaluate(() => [...document.images].map((image) => image.naturalWidth));
-  const { text: pageTexts } = await extractText(new Uint8Array(await reportPage.pdf({ preferCSSPageSize: true })));
+  const pageTexts = await printSharedDocument(page, download);
 
   expect(imageWidths).toEqual(photos.map(({ width }) => (width ? 750 : 1000)));
   expect(pageTexts.join(' ').match(/Roof <B> & gutter #\d+/g)).toEqual(photos.map(({ caption }) => caption));
