@@ -60,7 +60,7 @@ export function AppButton({
       ) : (
         icon && <AppIcon name={icon} color={foreground} />
       )}
-      <AppText variant={isCompact || isText ? 'bodyStrong' : 'button'} color={foreground} isCentered>
+      <AppText variant={isCompact || isText ? 'bodyStrong' : 'button'} color={foreground} isCentered isCompact={isText}>
         {label}
       </AppText>
     </Touchable>

@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { AppText } from './app-text';
@@ -13,9 +14,18 @@ interface FilterChipsProps<Value extends string> {
 }
 
 export function FilterChips<Value extends string>({ label, options, value, onChange }: FilterChipsProps<Value>) {
-  const styles = useStyles();
+  const [styles, { width }] = [useStyles(), useWindowDimensions()];
+  const scrollRef = useRef<ScrollView>(null);
+  const [centersByValue, setCentersByValue] = useState<Record<string, number>>({});
+  const selectedCenter = value === null ? undefined : centersByValue[value];
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2), animated: false });
+  }, [selectedCenter, width]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -31,6 +41,9 @@ export function FilterChips<Value extends string>({ label, options, value, onCha
             key={option.value}
             isSelected={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCentersByValue((centers) => ({ ...centers, [option.value]: layout.x + layout.width / 2 }))
+            }
             style={[styles.chip, isSelected && styles.selectedChip]}
           >
             <AppText

@@ -53,11 +53,11 @@ export function ListItem(props: ListItemProps) {
       {leading ?? (icon && <AppIcon name={icon} color={color} />)}
       <Column isFlexible style={styles.texts}>
         <Row justify="space-between" canWrap style={styles.labelRow}>
-          <AppText variant={description === undefined ? 'body' : 'bodyStrong'} color={color}>
+          <AppText variant={description === undefined ? 'body' : 'bodyStrong'} color={color} style={styles.label}>
             {label}
           </AppText>
           {value !== undefined && (
-            <AppText variant="secondary" color="secondaryText">
+            <AppText variant="secondary" color="secondaryText" style={styles.label}>
               {value}
             </AppText>
           )}
@@ -104,5 +104,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   texts: { gap: 2 },
+  label: { maxWidth: '100%' },
   labelRow: { rowGap: 0 },
 });

@@ -31,9 +31,6 @@ export type RequestBody<Id extends keyof operations> = operations[Id] extends { 
 /** The query parameters of an operation, by its operationId. */
 export type RequestQuery<Id extends keyof operations> = NonNullable<operations[Id]['parameters']['query']>;
 
-/** The success response of an operation, by its operationId. */
-export type ResponseBody<Id extends keyof operations> = OperationResult<operations[Id]>;
-
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -24,8 +24,7 @@ const ROUTES = Object.entries(openApiDocument.paths)
     pattern: new RegExp(`^${path.replace(/{(\w+)}/g, '(?<$1>[^/]+)')}$`),
   }));
 
-/** Throw it from a responder to send an error response. */
-export class ErrorResponse {
+class ErrorResponse {
   constructor(
     readonly status: number,
     readonly body = { code: 'error', message: 'The server refused.' },
