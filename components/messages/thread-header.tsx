@@ -40,7 +40,7 @@ export function ThreadHeader({ conversation, statusText }: ThreadHeaderProps) {
           <AppText variant="button" numberOfLines={1} isCompact>
             {identity.name}
           </AppText>
-          <AppText variant="detail" color="secondaryText" numberOfLines={1} isCompact>
+          <AppText variant="detail" color="secondaryText" numberOfLines={2} isCompact>
             {statusText ?? (colleague ? 'View profile' : formatCount(conversation.members.length, 'member'))}
           </AppText>
         </Column>

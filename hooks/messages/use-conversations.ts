@@ -40,7 +40,7 @@ export function useUnreadMessageCount(): number {
   return data?.unreadCount ?? 0;
 }
 
-export function cacheConversation(conversation: Conversation): void {
+function cacheConversation(conversation: Conversation): void {
   void primePersistedQuery(getConversationKey(conversation.id), conversation);
 }
 

@@ -63,7 +63,7 @@ describe('directory', () => {
 
   it('opens the direct conversation from a colleague’s profile', async () => {
     const { id } = addRecord('/employees', buildEmployee());
-    testApp.server.setResponse('post', '/conversations', buildConversation());
+    testApp.server.setResponse('post', '/conversations', addRecord('/conversations', buildConversation()));
     await renderApp(`/employees/${id}`);
     await pressButton('Message');
     await screen.findByText('No messages yet');
