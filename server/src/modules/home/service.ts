@@ -57,10 +57,11 @@ export async function getHome(context: RequestContext) {
 }
 
 async function listUpcomingJobs(context: RequestContext, date: string) {
+  const dayEnd = toInstant(date, '24:00', context.timeZone);
   const rows = await selectJobs(context)
-    .where('jobs.startAt', '>=', toInstant(date, '24:00', context.timeZone))
+    .where('jobs.startAt', '>=', dayEnd)
     .where('jobs.status', 'in', ['planned', 'in_progress'])
-    .where(isJobAssignedTo([context.actor.id]))
+    .where(isJobAssignedTo([context.actor.id], dayEnd))
     .orderBy('jobs.startAt')
     .orderBy('jobs.id')
     .limit(UPCOMING_JOB_COUNT)
