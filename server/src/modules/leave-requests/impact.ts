@@ -36,10 +36,8 @@ export function selectAffectedJobs({ database, timeZone }: Context) {
       .where('jobs.status', 'in', ['planned', 'in_progress'])
       .where(
         sql<SqlBool>`job_assignees.employee_id = leave_requests.employee_id
-          and tstzrange(jobs.start_at, jobs.end_at) && tstzrange(
-            leave_requests.start_date::timestamp at time zone ${timeZone},
-            (leave_requests.end_date + 1)::timestamp at time zone ${timeZone}
-          )`,
+          and job_assignees.job_end_at > leave_requests.start_date::timestamp at time zone ${timeZone}
+          and jobs.start_at < (leave_requests.end_date + 1)::timestamp at time zone ${timeZone}`,
       )
       .orderBy('jobs.startAt')
       .limit(MAX_IMPACT_ROW_COUNT),

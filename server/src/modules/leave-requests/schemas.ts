@@ -86,8 +86,7 @@ export const listLeaveRequestsQuerySchema = leavePageQuerySchema.extend({
 
 export type LeaveType = z.output<typeof leaveTypeSchema>;
 export type LeavePeriod = z.output<typeof leavePeriodSchema>;
-export type LeaveRequest = z.output<typeof leaveRequestSchema>;
-export type LeaveAction = LeaveRequest['allowedActions'][number];
+export type LeaveAction = z.output<typeof leaveRequestSchema>['allowedActions'][number];
 export type LeaveFields = z.output<typeof leaveFieldsSchema>;
 export type CreateLeaveRequestInput = z.output<typeof createLeaveRequestSchema>;
 export type UpdateLeaveRequestInput = z.output<typeof updateLeaveRequestSchema>;
