@@ -7,6 +7,9 @@ import { toLocalDate, toLocalTime } from '../dates/time-zone';
 
 type Company = Pick<Schemas['Company'], 'timeZone' | 'workingDays' | 'workdayStart' | 'workdayEnd'>;
 
+/** A job of at most 14 hours is one shift, whatever its hours. */
+const MAX_SHIFT_MS = 14 * 60 * 60_000;
+
 /** Wall-clock times of one day; `end` may be `24:00`. */
 export interface TimeRange {
   start: string;
@@ -108,6 +111,8 @@ function buildJobEntries(job: Schemas['Job'], range: DateRange, company: Company
     start: toLocalTime(job.start, timeZone),
     end: toLocalTime(job.end, timeZone).replace('00:00', '24:00'),
   };
+  const isOneShift = Date.parse(job.end) - Date.parse(job.start) <= MAX_SHIFT_MS;
+  const workingHours = isOneShift ? { ...company, workdayStart: '00:00', workdayEnd: '24:00' } : company;
   const dayCount = countDaysBetween(jobDates.from, jobDates.to) + 1;
 
   return listSharedDates(jobDates, range).map((date) => ({
@@ -116,7 +121,7 @@ function buildJobEntries(job: Schemas['Job'], range: DateRange, company: Company
     id: `${job.id}:${date}`,
     recordId: job.id,
     date,
-    time: getWorkingTime(date, jobDates, jobTime, company),
+    time: getWorkingTime(date, jobDates, jobTime, workingHours),
     title: job.title,
     location: job.address,
     dayLabel: dayCount > 1 ? `Day ${countDaysBetween(jobDates.from, date) + 1} of ${dayCount}` : undefined,

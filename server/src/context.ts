@@ -9,7 +9,7 @@ import type { SigningKeys } from './modules/auth/tokens.ts';
 import type { Actor } from './modules/employees/access.ts';
 import type { TaskQueue } from './tasks/task.ts';
 
-export interface Clock {
+interface Clock {
   now(): Date;
 }
 

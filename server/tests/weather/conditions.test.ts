@@ -52,6 +52,7 @@ describe('listWorkPeriods', () => {
     ['keeps the times of a one-day job', '02T06:00', '02T19:00', ['02T06:00/02T19:00']],
     ['pauses overnight and over the weekend', '04T10:00', '07T12:00', ['04T10:00/04T17:00', '07T08:00/07T12:00']],
     ['runs a night job through midnight', '02T22:00', '03T04:00', ['02T22:00/03T00:00', '03T00:00/03T04:00']],
+    ['keeps a shift of 14 hours whole', '02T20:00', '03T10:00', ['02T20:00/03T00:00', '03T00:00/03T10:00']],
     ['gives a job that ends at midnight one day', '02T20:00', '03T00:00', ['02T20:00/03T00:00']],
   ])('%s', (_name, start, end, expectedPeriods) => {
     const periods = listWorkPeriods({ start: `2027-06-${start}:00.000Z`, end: `2027-06-${end}:00.000Z` }, days);

@@ -1,6 +1,10 @@
 import { getIsoWeekday, listDates, toInstant, type DateRange } from '../../time/calendar.ts';
 import type { Company } from '../company/schemas.ts';
+import { MAX_WORKED_MINUTES } from '../time-entries/arithmetic.ts';
 import type { Period } from './conditions.ts';
+
+/** A job that lasts at most a working day is one shift, whatever its hours. */
+const MAX_SHIFT_MS = MAX_WORKED_MINUTES * 60_000;
 
 export interface CalendarDay {
   date: string;
@@ -33,6 +37,7 @@ export function listCalendarDays(
 
 /** When the crew is on site on each of `days`. A job of several days pauses outside the company's working hours. */
 export function listWorkPeriods(job: Period, days: CalendarDay[]): WorkPeriod[] {
+  const isOneShift = Date.parse(job.end) - Date.parse(job.start) <= MAX_SHIFT_MS;
   return days.flatMap(({ date, isWorkingDay, wholeDay, workingHours }) => {
     if (job.end <= wholeDay.start || job.start >= wholeDay.end) return [];
     const isFirstDay = job.start >= wholeDay.start;
@@ -40,8 +45,8 @@ export function listWorkPeriods(job: Period, days: CalendarDay[]): WorkPeriod[] 
     if (!isWorkingDay && !isFirstDay && !isLastDay) return [];
 
     // A night job starts after the working hours or ends before them, and runs through midnight.
-    const resumeTime = job.end > workingHours.start ? workingHours.start : wholeDay.start;
-    const pauseTime = job.start < workingHours.end ? workingHours.end : wholeDay.end;
+    const resumeTime = !isOneShift && job.end > workingHours.start ? workingHours.start : wholeDay.start;
+    const pauseTime = !isOneShift && job.start < workingHours.end ? workingHours.end : wholeDay.end;
     return [{ date, start: isFirstDay ? job.start : resumeTime, end: isLastDay ? job.end : pauseTime }];
   });
 }
