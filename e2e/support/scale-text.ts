@@ -1,8 +1,25 @@
-/**
- * Emulates the phone's text size setting, which react-native-web ignores. A `fontScale` of 1 restores the page.
- * `useWindowDimensions().fontScale` stays 1, so a size computed from it does not grow here as it does on a phone.
- */
-export function scaleText(page, fontScale) {
+/** Emulates the phone's text size setting, which react-native-web ignores. A `fontScale` of 1 restores the page. */
+export async function scaleText(page, fontScale) {
+  await setWindowFontScale(page, fontScale);
+  await setFontSizes(page, fontScale);
+}
+
+/** react-native-web always reports a `fontScale` of 1, so the state of each `useWindowDimensions` call is set directly. */
+function setWindowFontScale(page, fontScale) {
+  return page.evaluate(async (fontScale) => {
+    const root = document.querySelector('#root');
+    const fibers = [root[Object.keys(root).find((key) => key.startsWith('__reactContainer$'))].stateNode.current];
+    for (const { child, sibling, memoizedState } of fibers) {
+      fibers.push(...[child, sibling].filter(Boolean));
+      for (let hook = memoizedState; hook; hook = hook.next) {
+        if (hook.memoizedState?.fontScale) hook.queue?.dispatch({ ...hook.memoizedState, fontScale });
+      }
+    }
+    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  }, fontScale);
+}
+
+function setFontSizes(page, fontScale) {
   return page.evaluate((fontScale) => {
     // `allowFontScaling` and `maxFontSizeMultiplier` do not reach the DOM, so they are read from the element's fiber.
     function getMultiplier(element) {
