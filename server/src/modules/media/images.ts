@@ -10,8 +10,8 @@ const THUMBNAIL_EDGE_PIXELS = 480;
 
 export const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
-// A decoded image takes far more memory than its file, so few are decoded at a time and none is cached.
-const runWithDecoder = pLimit(2);
+// A decoded image takes far more memory than its file, so one is decoded at a time and none is cached.
+const runWithDecoder = pLimit(1);
 sharp.cache(false);
 
 /** Re-encodes an image upright, in its own format and without metadata, and builds its thumbnail. */
