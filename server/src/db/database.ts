@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type LogConfig } from 'kysely';
+import { Kysely, type LogConfig } from 'kysely';
 import pg from 'pg';
 import { ConfigurationError } from '../config.ts';
+import { camelCasePlugin, SnakeCaseDialect } from './camel-case.ts';
 import type { DB } from './tables.ts';
 
 export type Database = Kysely<DB>;
@@ -37,7 +38,7 @@ export function createPool(databaseUrl: string, onConnectionError: (error: Error
 }
 
 export function createDatabase(pool: pg.Pool, log?: LogConfig): Database {
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()], log });
+  return new Kysely<DB>({ dialect: new SnakeCaseDialect({ pool }), plugins: [camelCasePlugin], log });
 }
 
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {

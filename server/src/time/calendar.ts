@@ -1,9 +1,13 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
 
 // A date is a `YYYY-MM-DD` string, a time is `HH:mm` and an instant is an ISO 8601 string.
 // Date arithmetic runs in UTC, where every day has 24 hours.
+
+// Constructing a TZDate takes several Intl calls, and most requests convert the same few times.
+const instantCache = new LRUCache<string, string>({ max: 5000 });
 
 /** Both ends are included. */
 export interface DateRange {
@@ -31,9 +35,15 @@ export function toLocalTime(instant: string, timeZone: string): string {
 
 /** Converts a wall-clock time in `timeZone`. `24:00` is the start of the next day. */
 export function toInstant(date: string, time: string, timeZone: string): string {
+  const cacheKey = `${date} ${time} ${timeZone}`;
+  const cachedInstant = instantCache.get(cacheKey);
+  if (cachedInstant) return cachedInstant;
+
   const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime()).toISOString();
+  const instant = new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime()).toISOString();
+  instantCache.set(cacheKey, instant);
+  return instant;
 }
 
 /** The half-open interval `[start, end)` that the dates cover in `timeZone`. */
