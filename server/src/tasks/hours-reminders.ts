@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { runInTransaction } from '../db/transaction.ts';
-import { getCompany } from '../modules/company/service.ts';
+import { loadWorkingDayPredicate } from '../modules/company/working-days.ts';
 import { isJobWithinDates } from '../modules/jobs/periods.ts';
 import { listApprovedLeave } from '../modules/leave-requests/periods.ts';
 import { sendNotifications } from '../modules/notifications/send.ts';
 import { isWeekApproved } from '../modules/time-entries/locks.ts';
-import { addDaysToDate, getIsoWeekday, getToday, toInstantRange } from '../time/calendar.ts';
+import { addDaysToDate, getToday, toInstantRange } from '../time/calendar.ts';
 import { formatDate } from '../time/format.ts';
 import type { Task } from './task.ts';
 
@@ -49,8 +49,8 @@ async function listEmployeeIdsWithoutHours(context: Context, date: string): Prom
     .where(({ not }) => not(isWeekApproved(sql.ref('employees.id'), date)));
 
   // A long job pauses on a day off, unless it starts or ends that day.
-  const { workingDays } = await getCompany(context);
-  if (!workingDays.includes(getIsoWeekday(date))) {
+  const isWorkingDay = await loadWorkingDayPredicate(context);
+  if (!isWorkingDay(date)) {
     const { start, end } = toInstantRange(dateRange, timeZone);
     query = query.where((where) => where.or([where('jobs.startAt', '>=', start), where('jobs.endAt', '<=', end)]));
   }

@@ -1,8 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { createFieldError } from '../../http/errors.ts';
 import { geocodeAddressTask } from '../../tasks/geocode-address.ts';
 import type { Company, UpdateCompanyInput } from './schemas.ts';
+import { archiveWorkingDays } from './working-days.ts';
 
 export async function getCompany({ database, timeZone }: Context): Promise<Company> {
   return { ...(await database.selectFrom('company').selectAll().executeTakeFirstOrThrow()), timeZone };
@@ -20,6 +22,9 @@ export function updateCompany(outerContext: Context, changes: UpdateCompanyInput
       throw createFieldError('workdayEnd', 'The day must end after it starts.');
     }
     if (company.address !== storedCompany.address) Object.assign(company, { lat: null, lng: null });
+    if (!isDeepStrictEqual(company.workingDays, storedCompany.workingDays)) {
+      await archiveWorkingDays(context, storedCompany.workingDays);
+    }
 
     await context.database.updateTable('company').set(company).execute();
     if (company.address && company.lat === null) {

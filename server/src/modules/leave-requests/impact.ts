@@ -1,7 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
-import { isApprovalAffectedByLeave } from '../timesheets/leave-changes.ts';
 
 const MAX_IMPACT_ROW_COUNT = 100;
 
@@ -45,6 +44,15 @@ export function selectAffectedJobs({ database, timeZone }: Context) {
 }
 
 /** A correlated subquery on `leave_requests`. */
-export function selectApprovedWeekCount() {
-  return sql<number>`(select count(*) from timesheet_approvals where ${isApprovalAffectedByLeave()})`;
+export function selectApprovedWeeks({ database }: Context) {
+  return jsonArrayFrom(
+    database
+      .selectFrom('timesheetApprovals')
+      .select('weekStart')
+      .where('reopenedAt', 'is', null)
+      .where(
+        sql<SqlBool>`timesheet_approvals.employee_id = leave_requests.employee_id
+          and week_start between leave_requests.start_date - 6 and leave_requests.end_date`,
+      ),
+  );
 }

@@ -1,6 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { countDaysBetween, getIsoWeekday, type DateRange } from '../../time/calendar.ts';
+import { listDates, type DateRange } from '../../time/calendar.ts';
+import type { WorkingDayPredicate } from '../company/working-days.ts';
 import type { LeavePeriod } from './schemas.ts';
 
 /** Pending and approved leave that overlaps the dates, earliest first. Applies no access check. */
@@ -20,16 +21,9 @@ export async function listApprovedLeave(context: Context, dateRange: DateRange, 
   return (employeeIds ? query.where('employeeId', 'in', employeeIds) : query).execute();
 }
 
-/** `workingDays` holds ISO weekdays. */
-export function countWorkingDays(
-  { startDate, endDate, halfDay }: Pick<LeavePeriod, 'startDate' | 'endDate' | 'halfDay'>,
-  workingDays: number[],
-): number {
-  const firstWeekday = getIsoWeekday(startDate);
-  const weekdays = Array.from(
-    { length: countDaysBetween(startDate, endDate) + 1 },
-    (_, index) => ((firstWeekday - 1 + index) % 7) + 1,
-  );
-  const workingDayCount = weekdays.filter((weekday) => workingDays.includes(weekday)).length;
-  return halfDay ? workingDayCount / 2 : workingDayCount;
+export function listWorkingDates(
+  { startDate, endDate }: Pick<LeavePeriod, 'startDate' | 'endDate'>,
+  isWorkingDay: WorkingDayPredicate,
+): string[] {
+  return listDates({ from: startDate, to: endDate }).filter(isWorkingDay);
 }

@@ -2,11 +2,12 @@ import type { InferResult } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { buildPage, isAfterCursor } from '../../http/pagination.ts';
-import { getCompany } from '../company/service.ts';
+import { getWeekStart } from '../../time/calendar.ts';
+import { loadWorkingDayPredicate } from '../company/working-days.ts';
 import { isManagerOf, isOwnOrManaged, loadReviewPermission } from '../employees/access.ts';
 import { selectMediaUrl } from '../media/urls.ts';
-import { selectAbsences, selectAffectedJobs, selectApprovedWeekCount } from './impact.ts';
-import { countWorkingDays } from './periods.ts';
+import { selectAbsences, selectAffectedJobs, selectApprovedWeeks } from './impact.ts';
+import { listWorkingDates } from './periods.ts';
 import type { LeaveAction, LeavePageQuery, ListLeaveRequestsQuery } from './schemas.ts';
 
 const SORT_COLUMNS = ['leaveRequests.startDate', 'leaveRequests.id'];
@@ -26,7 +27,7 @@ function selectRequestDetails(context: RequestContext) {
   return selectVisibleRequests(context).select([
     selectAbsences(context).as('absences'),
     selectAffectedJobs(context).as('jobs'),
-    selectApprovedWeekCount().as('approvedWeekCount'),
+    selectApprovedWeeks(context).as('approvedWeeks'),
   ]);
 }
 
@@ -34,7 +35,7 @@ type LeaveRow = InferResult<ReturnType<typeof selectVisibleRequests>>[number];
 type LeaveDetailRow = InferResult<ReturnType<typeof selectRequestDetails>>[number];
 
 async function addDerivedFields<Row extends LeaveRow>(context: RequestContext, rows: Row[]) {
-  const { workingDays } = await getCompany(context);
+  const isWorkingDay = await loadWorkingDayPredicate(context);
   const canReview = await loadReviewPermission(context);
   return rows.map((row) => {
     const isRequester = row.employeeId === context.actor.id;
@@ -43,15 +44,24 @@ async function addDerivedFields<Row extends LeaveRow>(context: RequestContext, r
     if (row.status === 'pending' && isRequester) allowedActions.push('edit', 'cancel');
     if (row.status === 'pending' && isReviewer) allowedActions.push('approve', 'reject');
     if (row.status === 'approved' && isReviewer) allowedActions.push('cancel');
-    return { ...row, isReviewer, allowedActions, workingDayCount: countWorkingDays(row, workingDays) };
+    const workingDates = listWorkingDates(row, isWorkingDay);
+    return {
+      ...row,
+      isReviewer,
+      allowedActions,
+      workingDayCount: row.halfDay ? workingDates.length / 2 : workingDates.length,
+      affectedWeekStarts: [...new Set(workingDates.map(getWeekStart))],
+    };
   });
 }
 
 async function toDetails(context: RequestContext, rows: LeaveDetailRow[]) {
-  return (await addDerivedFields(context, rows)).map(({ absences, jobs, approvedWeekCount, ...request }) => ({
-    ...request,
-    impact: isManagerOf(context.actor, request) ? { absences, jobs, approvedWeekCount } : null,
-  }));
+  return (await addDerivedFields(context, rows)).map(({ absences, jobs, approvedWeeks, ...request }) => {
+    const approvedWeekCount = approvedWeeks.filter(({ weekStart }) =>
+      request.affectedWeekStarts.includes(weekStart),
+    ).length;
+    return { ...request, impact: isManagerOf(context.actor, request) ? { absences, jobs, approvedWeekCount } : null };
+  });
 }
 
 export async function listLeaveRequests(

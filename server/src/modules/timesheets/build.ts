@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import type { RequestContext } from '../../context.ts';
 import { addDaysToDate, getToday, getWeekStart, listDates, type DateRange } from '../../time/calendar.ts';
 import { formatDateRange } from '../../time/format.ts';
-import { getCompany } from '../company/service.ts';
+import { loadWorkingDayPredicate } from '../company/working-days.ts';
 import { loadReviewPermission } from '../employees/access.ts';
 import { selectActiveLeave } from '../leave-requests/periods.ts';
 import type { LeavePeriod } from '../leave-requests/schemas.ts';
@@ -73,12 +73,12 @@ function groupByEmployee<Row extends { employeeId: string }>(rows: Row[]): Map<s
 }
 
 async function listWeeks(context: RequestContext, weekRange: DateRange): Promise<Week[]> {
-  const { workingDays } = await getCompany(context);
+  const isWorkingDay = await loadWorkingDayPredicate(context);
   const today = getToday(context);
   const oldestEditableDate = getOldestEditableDate(context);
-  const days = listDates(weekRange).map((date, index) => ({
+  const days = listDates(weekRange).map((date) => ({
     date,
-    isWorkingDay: workingDays.includes((index % 7) + 1),
+    isWorkingDay: isWorkingDay(date),
     isPast: date < today,
     isExpired: date < oldestEditableDate,
   }));
@@ -132,9 +132,9 @@ function getLockReason(isExpired: boolean, isApproved: boolean): TimesheetDay['l
 }
 
 function computeVersion(days: TimesheetDay[]): string {
-  const payrollValues = days.map(({ entry, leave }) => [
+  const payrollValues = days.map(({ isWorkingDay, entry, leave }) => [
     entry && [entry.start, entry.end, entry.breakMinutes],
-    leave?.status === 'approved' && leave.id,
+    isWorkingDay && leave?.status === 'approved' && leave.id,
   ]);
   return hash('sha256', JSON.stringify(payrollValues), 'base64url');
 }

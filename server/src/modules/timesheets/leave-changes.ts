@@ -1,20 +1,8 @@
-import { sql, type SqlBool } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import { getNow } from '../../time/calendar.ts';
 import { listReviewerIds } from '../employees/access.ts';
 import { sendNotifications } from '../notifications/send.ts';
 import { formatWeek } from './build.ts';
-
-/** The SQL condition that a row of `leave_requests` covers a working day of a current row of `timesheet_approvals`. */
-export function isApprovalAffectedByLeave() {
-  return sql<SqlBool>`timesheet_approvals.employee_id = leave_requests.employee_id
-    and timesheet_approvals.reopened_at is null
-    and exists (
-      select from company, unnest(company.working_days) as iso_weekday
-      where timesheet_approvals.week_start + iso_weekday - 1
-        between leave_requests.start_date and leave_requests.end_date
-    )`;
-}
 
 /**
  * Reopens each approved week whose payroll rows the leave changes, so that no export calls unreviewed rows approved.
@@ -22,17 +10,19 @@ export function isApprovalAffectedByLeave() {
  */
 export async function reopenWeeksAffectedByLeave(
   context: RequestContext,
-  request: { id: string; employeeId: string; employeeName: string; teamKey: string },
+  request: { employeeId: string; employeeName: string; teamKey: string; affectedWeekStarts: string[] },
   reason: string,
 ): Promise<void> {
-  const { id, employeeId, employeeName, teamKey } = request;
+  const { employeeId, employeeName, teamKey, affectedWeekStarts } = request;
+  if (affectedWeekStarts.length === 0) return;
+
   const reopenedWeeks = await context.database
     .updateTable('timesheetApprovals')
-    .from('leaveRequests')
     .set({ reopenedById: context.actor.id, reopenedAt: getNow(context), reopenReason: reason })
-    .where('leaveRequests.id', '=', id)
-    .where(isApprovalAffectedByLeave())
-    .returning('timesheetApprovals.weekStart')
+    .where('employeeId', '=', employeeId)
+    .where('weekStart', 'in', affectedWeekStarts)
+    .where('reopenedAt', 'is', null)
+    .returning('weekStart')
     .execute();
   if (reopenedWeeks.length === 0) return;
 

@@ -3,6 +3,7 @@ import { runInTransaction } from '../../db/transaction.ts';
 import { createConflictError, createFieldError, createForbiddenError, createNotFoundError } from '../../http/errors.ts';
 import { buildPage, isAfterCursor } from '../../http/pagination.ts';
 import { getNow, getToday } from '../../time/calendar.ts';
+import { lockWorkingDays } from '../company/working-days.ts';
 import { sendNotifications } from '../notifications/send.ts';
 import { lockEmployees } from '../time-entries/locks.ts';
 import { findLastEntry } from '../time-entries/queries.ts';
@@ -31,6 +32,7 @@ export function approveTimesheets(outerContext: RequestContext, input: ApproveTi
   const expectedVersions = new Map(input.timesheets.map(({ employeeId, version }) => [employeeId, version]));
 
   return runInTransaction(outerContext, async (context) => {
+    await lockWorkingDays(context);
     const timesheets = await lockReviewableTimesheets(context, [...expectedVersions.keys()], weekStart);
     for (const { employee, version } of timesheets) {
       if ((expectedVersions.get(employee.id) ?? version) !== version) {
