@@ -5,8 +5,7 @@ import { buildEntries } from '@/lib/schedule/entries';
 import { getOfflineRange } from '@/lib/schedule/periods';
 import { api } from '@/stores/api';
 import { persistQuery, queryClient } from '@/stores/query-client';
-import { useAccount } from '../auth/use-account';
-import { useToday } from '../use-calendar';
+import { useTimeZone, useToday } from '../use-calendar';
 
 type Scope = NonNullable<RequestQuery<'getSchedule'>['scope']>;
 
@@ -46,9 +45,9 @@ export function useSchedule(range: DateRange, scope: Scope) {
 }
 
 export function useScheduleEntries(range: DateRange, { scope, employee }: ScheduleFilter) {
-  const { company } = useAccount();
+  const timeZone = useTimeZone();
   const { data, error, dataUpdatedAt, refetch } = useSchedule(range, scope);
-  const entries = data && buildEntries(data, range, company);
+  const entries = data && buildEntries(data, range, timeZone);
   const filteredEntries = employee
     ? entries?.filter(({ employees }) => employees.some(({ id }) => id === employee.id))
     : entries;

@@ -7,7 +7,7 @@ export const RESOURCE_DEPENDENTS = {
   callLogs: ['home'],
   callouts: ['home'],
   clients: ['jobs', 'properties', 'legalEntities'],
-  company: ['account', 'weather', 'timesheets', 'planning'],
+  company: ['account', 'weather', 'timesheets', 'planning', 'schedule'],
   conversations: ['notifications'],
   employees: ['account', 'jobs'],
   equipment: ['reservations', 'incidents', 'maintenanceRecords', 'planning'],

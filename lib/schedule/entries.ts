@@ -1,14 +1,7 @@
-import { getISODay } from 'date-fns/getISODay';
-import { parseISO } from 'date-fns/parseISO';
 import type { Schemas } from '../api/types';
 import { countDaysBetween, isDateInRange, listDates, toMinutes, type DateRange } from '../dates/calendar';
 import type { Formatters } from '../dates/formatters';
 import { toLocalDate, toLocalTime } from '../dates/time-zone';
-
-type Company = Pick<Schemas['Company'], 'timeZone' | 'workingDays' | 'workdayStart' | 'workdayEnd'>;
-
-/** A job of at most 14 hours is one shift, whatever its hours. */
-const MAX_SHIFT_MS = 14 * 60 * 60_000;
 
 /** Wall-clock times of one day; `end` may be `24:00`. */
 export interface TimeRange {
@@ -35,10 +28,10 @@ export type ScheduleEntry = EntryFields &
   ({ kind: 'job'; job: Schemas['Job'] } | { kind: Schemas['Appointment']['kind'] | 'leave' });
 
 /** The entries within `range`, by date and start. Entries without hours come first in their day. */
-export function buildEntries(schedule: Schemas['Schedule'], range: DateRange, company: Company): ScheduleEntry[] {
+export function buildEntries(schedule: Schemas['Schedule'], range: DateRange, timeZone: string): ScheduleEntry[] {
   const entries = [
     ...schedule.leave.flatMap((leave) => buildLeaveEntries(leave, schedule.employees, range)),
-    ...schedule.jobs.flatMap((job) => buildJobEntries(job, range, company)),
+    ...schedule.jobs.flatMap((job) => buildJobEntries(job, range, timeZone)),
     ...schedule.appointments.filter(({ date }) => isDateInRange(date, range)).map(buildAppointmentEntry),
   ];
   return entries.sort(compareEntries);
@@ -103,39 +96,32 @@ function buildAppointmentEntry(appointment: Schemas['Appointment']): ScheduleEnt
   };
 }
 
-function buildJobEntries(job: Schemas['Job'], range: DateRange, company: Company): ScheduleEntry[] {
-  const { timeZone } = company;
+function buildJobEntries(
+  { workPeriods, ...job }: Schemas['ScheduleJob'],
+  range: DateRange,
+  timeZone: string,
+): ScheduleEntry[] {
   // A job that ends at midnight does not reach the next day.
   const jobDates = { from: toLocalDate(job.start, timeZone), to: toLocalDate(Date.parse(job.end) - 1, timeZone) };
-  const jobTime = {
-    start: toLocalTime(job.start, timeZone),
-    end: toLocalTime(job.end, timeZone).replace('00:00', '24:00'),
-  };
-  const isOneShift = Date.parse(job.end) - Date.parse(job.start) <= MAX_SHIFT_MS;
-  const workingHours = isOneShift ? { ...company, workdayStart: '00:00', workdayEnd: '24:00' } : company;
   const dayCount = countDaysBetween(jobDates.from, jobDates.to) + 1;
 
-  return listSharedDates(jobDates, range).map((date) => ({
-    kind: 'job',
-    job,
-    id: `${job.id}:${date}`,
-    recordId: job.id,
-    date,
-    time: getWorkingTime(date, jobDates, jobTime, workingHours),
-    title: job.title,
-    location: job.address,
-    dayLabel: dayCount > 1 ? `Day ${countDaysBetween(jobDates.from, date) + 1} of ${dayCount}` : undefined,
-    employees: job.assignees,
-  }));
+  return listSharedDates(jobDates, range).map((date) => {
+    const period = workPeriods.find((candidate) => candidate.date === date);
+    return {
+      kind: 'job',
+      job,
+      id: `${job.id}:${date}`,
+      recordId: job.id,
+      date,
+      time: period ? toTimeRange(period, timeZone) : null,
+      title: job.title,
+      location: job.address,
+      dayLabel: dayCount > 1 ? `Day ${countDaysBetween(jobDates.from, date) + 1} of ${dayCount}` : undefined,
+      employees: job.assignees,
+    };
+  });
 }
 
-/** A job of several days pauses outside the working hours, except a night job, which runs through midnight. */
-function getWorkingTime(date: string, jobDates: DateRange, jobTime: TimeRange, company: Company): TimeRange | null {
-  const { workingDays, workdayStart, workdayEnd } = company;
-  const isFirstDay = date === jobDates.from;
-  const isLastDay = date === jobDates.to;
-  if (isFirstDay && isLastDay) return jobTime;
-  if (isFirstDay) return { start: jobTime.start, end: jobTime.start < workdayEnd ? workdayEnd : '24:00' };
-  if (isLastDay) return { start: jobTime.end > workdayStart ? workdayStart : '00:00', end: jobTime.end };
-  return workingDays.includes(getISODay(parseISO(date))) ? { start: workdayStart, end: workdayEnd } : null;
+function toTimeRange({ start, end }: Schemas['WorkPeriod'], timeZone: string): TimeRange {
+  return { start: toLocalTime(start, timeZone), end: toLocalTime(end, timeZone).replace('00:00', '24:00') };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildJob } from './jobs';
 
 /** An appointment of the default employee on the default day, from 14:00 to 15:00. */
 export function buildAppointment(values = {}) {
@@ -41,6 +42,12 @@ export function buildCallLog(values = {}) {
     allowedActions: ['edit', 'delete'],
     ...values,
   };
+}
+
+/** `buildJob()` with its one work period. */
+export function buildScheduleJob(values = {}) {
+  const job = buildJob(values);
+  return { workPeriods: [{ date: '2027-06-02', start: job.start, end: job.end }], ...job };
 }
 
 export function buildSchedule(values = {}) {

@@ -5,8 +5,7 @@ import * as Sharing from 'expo-sharing';
 import { AppState, Linking } from 'react-native';
 import { printToPdf, shareFile } from '@/services/device/documents';
 import { deviceFileStorage } from '@/services/device/file-storage';
-import { buildJob } from '../factories/jobs';
-import { buildAppointment, buildCallLog, buildSchedule } from '../factories/sales';
+import { buildAppointment, buildCallLog, buildSchedule, buildScheduleJob } from '../factories/sales';
 import { advanceTime, pickDateTime, pressButton, renderApp, setOffline, testApp, typeText } from '../support/test-app';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -79,7 +78,7 @@ describe('appointment form', () => {
   });
 
   it('warns of an overlap and still saves', async () => {
-    testApp.server.setResponse('get', '/schedule', buildSchedule({ jobs: [buildJob()] }));
+    testApp.server.setResponse('get', '/schedule', buildSchedule({ jobs: [buildScheduleJob()] }));
     await renderApp('/appointments/new', SALES);
     await screen.findByText(/Overlaps with Re-tile north slope \(08:00–16:00\)/);
     await typeText('Title', 'Roof survey');

@@ -1,7 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
-import { buildJob } from '../factories/jobs';
-import { buildAppointment, buildSchedule } from '../factories/sales';
+import { buildAppointment, buildSchedule, buildScheduleJob } from '../factories/sales';
 import { advanceTime, pressButton, renderApp, restartApp, setOffline, testApp } from '../support/test-app';
 
 const COLLEAGUE = { id: 'employee-2', name: 'Léa Martin', photoUrl: null };
@@ -14,16 +14,28 @@ function setTeamSchedule(values) {
   testApp.server.setResponse('get', '/schedule', ({ query }) => buildSchedule(query.scope === 'team' ? values : {}));
 }
 
+/** Rewrites the stored queries as version 0.9.0 would have written them, without `workPeriods`. */
+async function downgradeStoredQueries() {
+  const queryKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes('["schedule"'));
+  expect(queryKeys).not.toHaveLength(0);
+  for (const key of queryKeys) {
+    const query = JSON.parse(await AsyncStorage.getItem(key), (name, value) =>
+      name === 'workPeriods' ? undefined : value,
+    );
+    await AsyncStorage.setItem(key, JSON.stringify({ ...query, buster: '0.9.0' }));
+  }
+}
+
 describe('own schedule', () => {
   it('shows today with a now line', async () => {
-    setSchedule({ jobs: [buildJob()] });
+    setSchedule({ jobs: [buildScheduleJob()] });
     await renderApp('/schedule');
     expect(await screen.findByText('08:00–16:00 · 18 Orchard Road, Lyon')).toBeTruthy();
     expect(screen.getByLabelText('Now, 10:00')).toBeTruthy();
   });
 
   it('serves the three views from one request', async () => {
-    setSchedule({ jobs: [buildJob()] });
+    setSchedule({ jobs: [buildScheduleJob()] });
     await renderApp('/schedule');
     for (const view of ['Week', 'List']) {
       await pressButton(view, 'radio');
@@ -45,7 +57,7 @@ describe('own schedule', () => {
   });
 
   it('returns to today', async () => {
-    setSchedule({ jobs: [buildJob()] });
+    setSchedule({ jobs: [buildScheduleJob()] });
     await renderApp('/schedule');
     await pressButton(/^Friday/, 'radio');
     await screen.findByText('Nothing planned');
@@ -54,7 +66,7 @@ describe('own schedule', () => {
   });
 
   it("shows a job's site forecast", async () => {
-    setSchedule({ jobs: [buildJob()] });
+    setSchedule({ jobs: [buildScheduleJob()] });
     const forecast = { jobId: 'job-1', date: '2027-06-02', outlook: 'bad', hasHighWind: true, windKmh: 58 };
     testApp.server.setResponse('get', '/weather/job-forecasts', { items: [forecast] });
     await renderApp('/schedule');
@@ -64,7 +76,7 @@ describe('own schedule', () => {
   it('offers Retry after a failure', async () => {
     testApp.server.setError('get', '/schedule', 422);
     await renderApp('/schedule');
-    setSchedule({ jobs: [buildJob()] });
+    setSchedule({ jobs: [buildScheduleJob()] });
     await pressButton('Retry');
     expect(await screen.findByText('Re-tile north slope')).toBeTruthy();
   });
@@ -80,6 +92,16 @@ describe('offline', () => {
     await restartApp('/schedule');
     expect(await screen.findByText('Roof survey')).toBeTruthy();
     expect(await screen.findByText(/Offline · Last updated/)).toBeTruthy();
+  });
+
+  it('discards a schedule that another app version stored', async () => {
+    setSchedule({ jobs: [buildScheduleJob()] });
+    await renderApp('/profile');
+    await advanceTime(100);
+    await downgradeStoredQueries();
+    await setOffline(true);
+    await restartApp('/schedule');
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeTruthy();
   });
 
   it('opens a meeting for a field attendee', async () => {
@@ -103,8 +125,8 @@ describe('team schedule', () => {
   });
 
   it('filters by employee', async () => {
-    const colleagueJob = buildJob({ id: 'job-2', title: 'Chimney flashing', assignees: [COLLEAGUE] });
-    setTeamSchedule({ employees: [COLLEAGUE], jobs: [buildJob(), colleagueJob] });
+    const colleagueJob = buildScheduleJob({ id: 'job-2', title: 'Chimney flashing', assignees: [COLLEAGUE] });
+    setTeamSchedule({ employees: [COLLEAGUE], jobs: [buildScheduleJob(), colleagueJob] });
     await renderApp('/schedule', { role: 'manager' });
     await pressButton('One person…', 'radio');
     await pressButton('Léa Martin');

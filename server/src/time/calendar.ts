@@ -15,6 +15,12 @@ export interface DateRange {
   to: string;
 }
 
+/** The half-open interval `[start, end)` between two instants. */
+export interface Period {
+  start: string;
+  end: string;
+}
+
 export function getNow({ clock }: Pick<Context, 'clock'>): string {
   return clock.now().toISOString();
 }
@@ -46,8 +52,8 @@ export function toInstant(date: string, time: string, timeZone: string): string 
   return instant;
 }
 
-/** The half-open interval `[start, end)` that the dates cover in `timeZone`. */
-export function toInstantRange({ from, to }: DateRange, timeZone: string): { start: string; end: string } {
+/** The period that the dates cover in `timeZone`. */
+export function toInstantRange({ from, to }: DateRange, timeZone: string): Period {
   return { start: toInstant(from, '00:00', timeZone), end: toInstant(to, '24:00', timeZone) };
 }
 

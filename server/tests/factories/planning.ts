@@ -1,5 +1,5 @@
 import { buildPlan } from '../../src/modules/planning/plan.ts';
-import { listCalendarDays } from '../../src/modules/weather/work-periods.ts';
+import { listCalendarDays } from '../../src/modules/jobs/work-periods.ts';
 import { insertRow } from '../support/test-server.ts';
 import { buildForecast } from './forecasts.ts';
 import { buildJuneTimes } from './jobs.ts';

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { toDateRange } from '../../src/modules/jobs/periods.ts';
 import { detectConflicts } from '../../src/modules/planning/conflicts.ts';
 import { listMovedReservations, suggestPeriod } from '../../src/modules/planning/suggestion.ts';
-import { listCalendarDays } from '../../src/modules/weather/work-periods.ts';
+import { listCalendarDays } from '../../src/modules/jobs/work-periods.ts';
 import { buildForecast } from '../factories/forecasts.ts';
 import {
   buildLeave,

@@ -56,6 +56,16 @@ describe('GET /schedule', () => {
     expect((await getSchedule(employee, { from: date, to: date })).jobs).toHaveLength(expectedCount);
   });
 
+  it('returns the work periods of a job on the requested dates', async () => {
+    const employee = await createEmployee();
+    await createJob(employee, { assignees: [employee], startAt: '2027-06-03T07:00Z', endAt: '2027-06-08T10:00Z' });
+    const { jobs } = await getSchedule(employee);
+    expect(jobs[0].workPeriods).toEqual([
+      { date: '2027-06-03', start: '2027-06-03T07:00:00.000Z', end: '2027-06-03T15:00:00.000Z' },
+      { date: '2027-06-04', start: '2027-06-04T06:00:00.000Z', end: '2027-06-04T15:00:00.000Z' },
+    ]);
+  });
+
   it.each([
     ['2027-07-11', 200],
     ['2027-07-12', 422],

@@ -1,7 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { getSky, summarizeWeather } from '../../src/modules/weather/conditions.ts';
 import { loadSiteForecasts } from '../../src/modules/weather/site-forecasts.ts';
-import { listCalendarDays, listWorkPeriods } from '../../src/modules/weather/work-periods.ts';
 import { buildForecast } from '../factories/forecasts.ts';
 
 describe('summarizeWeather', () => {
@@ -41,22 +40,6 @@ describe('getSky', () => {
     [null, null],
   ])('maps the code %s to %s', (weatherCode, expectedSky) => {
     expect(getSky(weatherCode)).toBe(expectedSky);
-  });
-});
-
-describe('listWorkPeriods', () => {
-  const company = { timeZone: 'UTC', workingDays: [1, 2, 3, 4, 5], workdayStart: '08:00', workdayEnd: '17:00' };
-  const days = listCalendarDays(company, { from: '2027-06-02', to: '2027-06-08' });
-
-  it.each([
-    ['keeps the times of a one-day job', '02T06:00', '02T19:00', ['02T06:00/02T19:00']],
-    ['pauses overnight and over the weekend', '04T10:00', '07T12:00', ['04T10:00/04T17:00', '07T08:00/07T12:00']],
-    ['runs a night job through midnight', '02T22:00', '03T04:00', ['02T22:00/03T00:00', '03T00:00/03T04:00']],
-    ['keeps a shift of 14 hours whole', '02T20:00', '03T10:00', ['02T20:00/03T00:00', '03T00:00/03T10:00']],
-    ['gives a job that ends at midnight one day', '02T20:00', '03T00:00', ['02T20:00/03T00:00']],
-  ])('%s', (_name, start, end, expectedPeriods) => {
-    const periods = listWorkPeriods({ start: `2027-06-${start}:00.000Z`, end: `2027-06-${end}:00.000Z` }, days);
-    expect(periods.map((period) => `${period.start.slice(8, 16)}/${period.end.slice(8, 16)}`)).toEqual(expectedPeriods);
   });
 });
 

@@ -2,8 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { createFieldError } from '../../http/errors.ts';
 import { instantSchema } from '../../http/fields.ts';
-import { toInstant, toInstantRange, toLocalDate, type DateRange } from '../../time/calendar.ts';
-import type { Period } from '../weather/conditions.ts';
+import { toInstant, toInstantRange, toLocalDate, type DateRange, type Period } from '../../time/calendar.ts';
 
 const MINUTE_MS = 60_000;
 const MAX_DURATION_MS = 366 * 24 * 60 * MINUTE_MS;

@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Forecast } from '../../integrations/weather-provider.ts';
-import { getNow } from '../../time/calendar.ts';
+import { getNow, type Period } from '../../time/calendar.ts';
 import { formatInstant } from '../../time/format.ts';
 import { getCompany } from '../company/service.ts';
 import { listActiveEmployeeIds, listReviewerIds } from '../employees/access.ts';
 import { sendNotifications } from '../notifications/send.ts';
-import { listHoursWithin, summarizeWeather, type Period } from '../weather/conditions.ts';
+import { listHoursWithin, summarizeWeather } from '../weather/conditions.ts';
 import { loadSiteForecasts } from '../weather/site-forecasts.ts';
 import { isSameEvent, listWeatherEvents } from './weather-events.ts';
 

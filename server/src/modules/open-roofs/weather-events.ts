@@ -1,5 +1,6 @@
 import type { HourlyReading } from '../../integrations/weather-provider.ts';
-import { HOUR_MS, isHighWind, isRainLikely, type Period } from '../weather/conditions.ts';
+import type { Period } from '../../time/calendar.ts';
+import { HOUR_MS, isHighWind, isRainLikely } from '../weather/conditions.ts';
 
 /** Bad weather that resumes after a shorter break is the same event. Forecasts also shift by a few hours. */
 const MIN_EVENT_GAP_MS = 6 * HOUR_MS;

@@ -1,4 +1,4 @@
-import type { WorkPeriod } from '../weather/work-periods.ts';
+import type { WorkPeriod } from '../jobs/work-periods.ts';
 import type { Plan, PlannedEmployee, PlannedJob } from './plan.ts';
 import type { CrewConflict, Unavailability } from './schemas.ts';
 

@@ -8,7 +8,7 @@ import { isJobAssignedTo } from '../jobs/queries.ts';
 import { listApprovedLeave } from '../leave-requests/periods.ts';
 import { selectMediaUrl } from '../media/urls.ts';
 import { OPEN_STATUSES } from '../reservations/rules.ts';
-import { listCalendarDays } from '../weather/work-periods.ts';
+import { listCalendarDays } from '../jobs/work-periods.ts';
 
 /** For a plan that checks only the crew. */
 export const NO_EQUIPMENT_OR_FORECAST = { equipment: [], reservations: [], getSiteForecast: () => null };

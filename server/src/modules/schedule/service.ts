@@ -3,9 +3,11 @@ import type { RequestContext } from '../../context.ts';
 import { createForbiddenError } from '../../http/errors.ts';
 import type { DateRange } from '../../time/calendar.ts';
 import { listEmployeeAppointments } from '../appointments/queries.ts';
+import { getCompany } from '../company/service.ts';
 import { hasRole, isOwnOrManaged } from '../employees/access.ts';
 import { isJobWithinDates } from '../jobs/periods.ts';
 import { listAssignedJobs, selectJobs, toJob } from '../jobs/queries.ts';
+import { listCalendarDays, listWorkPeriods } from '../jobs/work-periods.ts';
 import { listApprovedLeave } from '../leave-requests/periods.ts';
 import { selectMediaUrl } from '../media/urls.ts';
 import type { ScheduleQuery } from './schemas.ts';
@@ -16,15 +18,17 @@ export async function getSchedule(context: RequestContext, { scope, ...dateRange
   }
   const employees = await listEmployeesInScope(context, scope);
   const employeeIds = employees.map(({ id }) => id);
-  const [assignedJobs, unassignedJobs, appointments, leave] = await Promise.all([
+  const [company, assignedJobs, unassignedJobs, appointments, leave] = await Promise.all([
+    getCompany(context),
     listAssignedJobs(context, { ...dateRange, assigneeIds: employeeIds }),
     scope === 'team' ? listUnassignedJobs(context, dateRange) : [],
     listEmployeeAppointments(context, employeeIds, dateRange),
     listApprovedLeave(context, dateRange, employeeIds),
   ]);
-  const jobs = [...assignedJobs, ...unassignedJobs].sort(
-    (left, right) => Date.parse(left.start) - Date.parse(right.start),
-  );
+  const days = listCalendarDays(company, dateRange);
+  const jobs = [...assignedJobs, ...unassignedJobs]
+    .sort((left, right) => Date.parse(left.start) - Date.parse(right.start))
+    .map((job) => ({ ...job, workPeriods: listWorkPeriods(job, days) }));
   return { employees, jobs, appointments, leave };
 }
 

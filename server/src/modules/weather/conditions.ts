@@ -1,15 +1,10 @@
 import type { Forecast, HourlyReading } from '../../integrations/weather-provider.ts';
+import type { Period } from '../../time/calendar.ts';
 import type { Sky, WeatherSummary } from './schemas.ts';
 
 const HIGH_WIND_KMH = 40;
 const RAIN_CHANCE_PERCENT = 60;
 export const HOUR_MS = 3_600_000;
-
-/** The half-open interval `[start, end)` between two instants. */
-export interface Period {
-  start: string;
-  end: string;
-}
 
 /** The highest WMO weather interpretation code of each sky. Codes rise with severity. */
 const SKIES_BY_MAX_CODE: [number, Sky][] = [

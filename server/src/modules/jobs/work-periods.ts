@@ -1,7 +1,6 @@
-import { getIsoWeekday, listDates, toInstant, type DateRange } from '../../time/calendar.ts';
+import { getIsoWeekday, listDates, toInstant, type DateRange, type Period } from '../../time/calendar.ts';
 import type { Company } from '../company/schemas.ts';
 import { MAX_WORKED_MINUTES } from '../time-entries/arithmetic.ts';
-import type { Period } from './conditions.ts';
 
 /** A job that lasts at most a working day is one shift, whatever its hours. */
 const MAX_SHIFT_MS = MAX_WORKED_MINUTES * 60_000;
