@@ -3,6 +3,7 @@ import type { Context } from '../../src/context.ts';
 import { confirmArticle } from '../../src/modules/articles/confirmations.ts';
 import type { CreateArticleInput } from '../../src/modules/articles/schemas.ts';
 import { createArticle } from '../../src/modules/articles/service.ts';
+import type { TaskQueue } from '../../src/tasks/task.ts';
 import { drawLadderSetup, drawTarpLayout, drawWindLimits } from './infographics.ts';
 import { drawRoof, uploadPicture } from './pictures.ts';
 import { createActorContext, type SampleEmployee, type SeedStep } from './sample-company.ts';
@@ -161,7 +162,12 @@ async function publishSample(
   { ageInDays, coverSvg, figure, ...input }: SampleArticle,
 ) {
   const publishedAt = subDays(outerContext.clock.now(), ageInDays);
-  const context = createActorContext({ ...outerContext, clock: { now: () => publishedAt } }, author);
+  // The announcement runs at once, so that its notifications have the date of the article.
+  const taskQueue: TaskQueue = {
+    ...outerContext.taskQueue,
+    enqueue: (context, task, payload) => task.run(context, payload),
+  };
+  const context = createActorContext({ ...outerContext, clock: { now: () => publishedAt }, taskQueue }, author);
   const imageId = coverSvg && (await uploadPicture(context, coverSvg));
   const figureMarkdown = figure && `\n\n![${figure.description}](/media/${await uploadPicture(context, figure.svg)})`;
   const { record } = await createArticle(context, { ...input, imageId, body: input.body + (figureMarkdown ?? '') });

@@ -1,3 +1,4 @@
+import { announceArticleTask } from './announce-article.ts';
 import { deleteExpiredSessionsTask } from './delete-expired-sessions.ts';
 import { deleteStoredFilesTask, deleteUnattachedUploadsTask } from './delete-unattached-uploads.ts';
 import { geocodeAddressTask } from './geocode-address.ts';
@@ -9,6 +10,7 @@ import { openRoofAlertTasks } from './open-roof-alerts.ts';
 import type { Task } from './task.ts';
 
 export const tasks: Task[] = [
+  announceArticleTask,
   deleteExpiredSessionsTask,
   deleteUnattachedUploadsTask,
   deleteStoredFilesTask,

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createArticle, createProcess } from '../factories/articles.ts';
 import { createEmployee } from '../factories/employees.ts';
-import { listRows, requestAs, setNow, setUpTestServer, testServer } from '../support/test-server.ts';
+import { listRows, requestAs, runEnqueuedTasks, setNow, setUpTestServer, testServer } from '../support/test-server.ts';
 
 setUpTestServer();
 
@@ -13,6 +13,7 @@ beforeEach(async () => {
   manager = await createEmployee({ role: 'manager', name: 'Marc' });
   roofer = await createEmployee({ name: 'Léa' });
   path = `/articles/${(await createProcess(manager)).id}`;
+  await runEnqueuedTasks();
 });
 
 describe('POST /articles/{id}/confirm', () => {
@@ -50,6 +51,7 @@ describe('editing a confirmed process', () => {
     [true, 2],
   ])('with resetsConfirmations=%s leaves %i notifications', async (resetsConfirmations, expectedCount) => {
     await requestAs(manager).patch(path).send({ body: 'New steps', resetsConfirmations });
+    await runEnqueuedTasks();
     expect(await listRows('notifications', { employeeId: roofer.id })).toHaveLength(expectedCount);
   });
 });

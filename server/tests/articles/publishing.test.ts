@@ -4,7 +4,7 @@ import { buildExcerpt } from '../../src/modules/articles/markdown.ts';
 import { createArticle } from '../factories/articles.ts';
 import { createEmployee } from '../factories/employees.ts';
 import { uploadPhoto } from '../factories/media.ts';
-import { listRows, requestAs, setUpTestServer } from '../support/test-server.ts';
+import { listRows, requestAs, runEnqueuedTasks, setUpTestServer } from '../support/test-server.ts';
 
 setUpTestServer();
 
@@ -36,35 +36,60 @@ describe('POST /articles', () => {
     const { body } = await requestAs(manager).post('/articles').send(input).expect(422);
     expect(Object.keys(body.fieldErrors)).toEqual([expectedFieldName]);
   });
+});
+
+describe('announcements', () => {
+  async function listAnnouncements() {
+    await runEnqueuedTasks();
+    return listRows('notifications');
+  }
 
   it('notifies the other active employees of news', async () => {
     await createEmployee({ active: false });
     const article = await createArticle(manager);
-    expect(await listRows('notifications')).toMatchObject([
-      { employeeId: roofer.id, target: `/articles/${article.id}` },
-    ]);
+    expect(await listAnnouncements()).toMatchObject([{ employeeId: roofer.id, target: `/articles/${article.id}` }]);
   });
 
   it.each([{ isDraft: true }, { section: 'process' }, { section: 'contact', phone: '112' }])(
     'notifies nobody for %j',
     async (values) => {
       await createArticle(manager, values);
-      expect(await listRows('notifications')).toEqual([]);
+      expect(await listAnnouncements()).toEqual([]);
     },
   );
+
+  it('notifies once when news is published, unpublished and published again', async () => {
+    const { id } = await createArticle(manager, { isDraft: true });
+    for (const action of ['publish', 'unpublish', 'publish'])
+      await requestAs(manager).post(`/articles/${id}/${action}`).expect(200);
+    expect(await listAnnouncements()).toHaveLength(1);
+  });
+
+  it('notifies nobody of news that is unpublished before the task runs', async () => {
+    const { id } = await createArticle(manager);
+    await requestAs(manager).post(`/articles/${id}/unpublish`).expect(200);
+    expect(await listAnnouncements()).toEqual([]);
+  });
+
+  it('does not announce edited news to an employee who joined after its publication', async () => {
+    const { id } = await createArticle(manager);
+    await runEnqueuedTasks();
+    await createEmployee();
+    await requestAs(manager).patch(`/articles/${id}`).send({ title: 'Edited' }).expect(200);
+    expect(await listAnnouncements()).toMatchObject([{ employeeId: roofer.id }]);
+  });
+
+  it('notifies when an edit makes a published process require confirmation', async () => {
+    const { id } = await createArticle(manager, { section: 'process' });
+    await requestAs(manager).patch(`/articles/${id}`).send({ requiresConfirmation: true }).expect(200);
+    expect(await listAnnouncements()).toMatchObject([{ employeeId: roofer.id, title: 'Please read and confirm' }]);
+  });
 });
 
 describe('drafts', () => {
   it('returns 404 to a field employee', async () => {
     const { id } = await createArticle(manager, { isDraft: true });
     expect((await requestAs(roofer).get(`/articles/${id}`)).status).toBe(404);
-  });
-
-  it('notifies once when news is published, unpublished and published again', async () => {
-    const { id } = await createArticle(manager, { isDraft: true });
-    for (const action of ['publish', 'unpublish', 'publish'])
-      await requestAs(manager).post(`/articles/${id}/${action}`).expect(200);
-    expect(await listRows('notifications')).toHaveLength(1);
   });
 
   it.each([

@@ -2,10 +2,10 @@ import type { RequestContext } from '../../context.ts';
 import { createIdempotently } from '../../db/idempotent-create.ts';
 import { acquireTransactionLock, runInTransaction } from '../../db/transaction.ts';
 import { createConflictError, createFieldError } from '../../http/errors.ts';
+import { announceArticleTask } from '../../tasks/announce-article.ts';
 import { getNow } from '../../time/calendar.ts';
-import { listActiveEmployeeIds } from '../employees/access.ts';
 import { setAttachments } from '../media/attachments.ts';
-import { sendNotifications } from '../notifications/send.ts';
+import { getAnnouncementKey } from './announcements.ts';
 import { listMediaIds } from './markdown.ts';
 import { getArticle } from './queries.ts';
 import type { Article, ArticleContent, CreateArticleInput, UpdateArticleInput } from './schemas.ts';
@@ -26,7 +26,7 @@ export function createArticle(outerContext: RequestContext, { id: clientId, isDr
         .insertInto('articles')
         .values({ ...content, ...timestamps, id, authorId: context.actor.id })
         .execute();
-      await announceArticle(context, await getArticle(context, id));
+      if (getAnnouncementKey(await getArticle(context, id))) await enqueueAnnouncement(context, id);
     },
     load: getArticle,
   });
@@ -80,16 +80,18 @@ export function runWithLockedArticle<Result>(
 
 async function saveRevision(
   context: RequestContext,
-  { id, revision }: Article,
+  storedArticle: Article,
   changes: Partial<ArticleContent & Pick<Article, 'confirmationRound' | 'updatedAt' | 'publishedAt'>>,
 ): Promise<Article> {
+  const { id, revision } = storedArticle;
   await context.database
     .updateTable('articles')
     .set({ ...changes, revision: revision + 1 })
     .where('id', '=', id)
     .execute();
   const article = await getArticle(context, id);
-  await announceArticle(context, article);
+  const announcementKey = getAnnouncementKey(article);
+  if (announcementKey && announcementKey !== getAnnouncementKey(storedArticle)) await enqueueAnnouncement(context, id);
   return article;
 }
 
@@ -131,22 +133,6 @@ async function attachImages(context: RequestContext, id: string, { body, imageId
   });
 }
 
-/** The deduplication keys limit this to once for a news item, and once for each confirmation round of a process. */
-async function announceArticle(context: RequestContext, article: Article): Promise<void> {
-  const isNews = article.section === 'news';
-  if (!article.publishedAt || !(isNews || article.requiresConfirmation)) return;
-
-  const content = isNews
-    ? { title: article.title, body: article.excerpt, deduplicationKey: `news:${article.id}` }
-    : {
-        title: 'Please read and confirm',
-        body: article.title,
-        deduplicationKey: `process:${article.id}:${article.confirmationRound}`,
-      };
-  await sendNotifications(context, {
-    ...content,
-    employeeIds: await listActiveEmployeeIds(context, 'field'),
-    category: 'news',
-    target: `/articles/${article.id}`,
-  });
+function enqueueAnnouncement(context: RequestContext, articleId: string): Promise<void> {
+  return context.taskQueue.enqueue(context, announceArticleTask, { articleId, publisherId: context.actor.id });
 }

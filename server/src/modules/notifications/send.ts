@@ -37,12 +37,10 @@ interface NotificationInput {
 
 /** Call it in the transaction that causes the notification. The actor, if any, is not notified of their own action. */
 export async function sendNotifications(context: SenderContext, input: NotificationInput): Promise<void> {
-  const rows = buildRows(context, input);
-  if (rows.length === 0) return;
+  const recipientIds = listRecipientIds(context, input);
+  if (recipientIds.length === 0) return;
 
-  const insertedRows = await context.database
-    .insertInto('notifications')
-    .values(rows)
+  const insertedRows = await buildInsert(context, recipientIds, input)
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .execute();
@@ -51,12 +49,10 @@ export async function sendNotifications(context: SenderContext, input: Notificat
 
 /** Like `sendNotifications`, but a notification with the same key takes the new text and becomes unread. */
 export async function replaceNotifications(context: SenderContext, input: Required<NotificationInput>): Promise<void> {
-  const rows = buildRows(context, input);
-  if (rows.length === 0) return;
+  const recipientIds = listRecipientIds(context, input);
+  if (recipientIds.length === 0) return;
 
-  const upsertedRows = await context.database
-    .insertInto('notifications')
-    .values(rows)
+  const upsertedRows = await buildInsert(context, recipientIds, input)
     .onConflict((conflict) =>
       conflict.columns(['employeeId', 'deduplicationKey']).doUpdateSet({
         title: input.title,
@@ -72,13 +68,23 @@ export async function replaceNotifications(context: SenderContext, input: Requir
   await deliverNotifications(context, input.category, upsertedRows);
 }
 
-function buildRows(context: SenderContext, { employeeIds, ...content }: NotificationInput) {
+/** Sorted, so concurrent transactions lock rows in the same order. */
+function listRecipientIds({ actor }: SenderContext, { employeeIds }: NotificationInput): string[] {
+  return [...new Set(employeeIds)].filter((employeeId) => employeeId !== actor?.id).sort();
+}
+
+/** `recipientIds` is one array parameter, so the statement has the same size for any number of recipients. */
+function buildInsert(context: Context, recipientIds: string[], input: NotificationInput) {
+  const { category, title, body, target, deduplicationKey = null } = input;
   const createdAt = getNow(context);
   const digestDueAt =
-    EMAIL_MODES[content.category] === 'digest' ? addMinutes(createdAt, DIGEST_DELAY_MINUTES).toISOString() : null;
-  // Sorted, so concurrent transactions lock rows in the same order.
-  const recipientIds = [...new Set(employeeIds)].filter((employeeId) => employeeId !== context.actor?.id).sort();
-  return recipientIds.map((employeeId) => ({ ...content, employeeId, createdAt, digestDueAt }));
+    EMAIL_MODES[category] === 'digest' ? addMinutes(createdAt, DIGEST_DELAY_MINUTES).toISOString() : null;
+  return context.database
+    .insertInto('notifications')
+    .columns(['employeeId', 'category', 'title', 'body', 'target', 'deduplicationKey', 'createdAt', 'digestDueAt'])
+    .expression(
+      sql`select unnest(${recipientIds}::uuid[]), ${category}, ${title}, ${body}, ${target}, ${deduplicationKey}, ${createdAt}, ${digestDueAt}`,
+    );
 }
 
 async function deliverNotifications(
