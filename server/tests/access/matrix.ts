@@ -262,4 +262,5 @@ export const MATRIX = {
   unpublishArticle: [MANAGERS, withRecord(records.addArticle)],
   confirmArticle: [STAFF, withRecord(records.addProcess)],
   listArticleConfirmations: [MANAGERS, withRecord(records.addProcess)],
+  getArticleConfirmationSummary: [MANAGERS, withRecord(records.addProcess)],
 };

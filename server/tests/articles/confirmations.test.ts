@@ -1,7 +1,15 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createArticle, createProcess } from '../factories/articles.ts';
 import { createEmployee } from '../factories/employees.ts';
-import { listRows, requestAs, runEnqueuedTasks, setNow, setUpTestServer, testServer } from '../support/test-server.ts';
+import {
+  listRows,
+  requestAs,
+  runEnqueuedTasks,
+  setNow,
+  setUpTestServer,
+  testServer,
+  updateRow,
+} from '../support/test-server.ts';
 
 setUpTestServer();
 
@@ -66,7 +74,37 @@ describe('GET /articles/{id}/confirmations', () => {
     ]);
   });
 
+  it('pages through the employees who have not confirmed, then the others', async () => {
+    await createEmployee({ name: 'Zoé' });
+    await requestAs(roofer).post(`${path}/confirm`);
+    const query = { unconfirmedFirst: true, limit: 2 };
+    const { body: firstPage } = await requestAs(manager).get(`${path}/confirmations`).query(query);
+    const { body: lastPage } = await requestAs(manager)
+      .get(`${path}/confirmations`)
+      .query({ ...query, cursor: firstPage.nextCursor });
+    expect([firstPage, lastPage]).toMatchObject([
+      { items: [{ name: 'Marc' }, { name: 'Zoé' }] },
+      { items: [{ name: 'Léa' }], nextCursor: null },
+    ]);
+  });
+
   it('returns 403 to a field employee', async () => {
     expect((await requestAs(roofer).get(`${path}/confirmations`)).status).toBe(403);
+  });
+});
+
+describe('GET /articles/{id}/confirmation-summary', () => {
+  it('counts active employees only', async () => {
+    const formerEmployee = await createEmployee();
+    for (const employee of [roofer, formerEmployee]) await requestAs(employee).post(`${path}/confirm`).expect(200);
+    await updateRow('employees', formerEmployee.id, { active: false });
+    const { body } = await requestAs(manager).get(`${path}/confirmation-summary`);
+    expect(body).toEqual({ employeeCount: 2, confirmedCount: 1 });
+  });
+
+  it('ignores confirmations of an earlier round', async () => {
+    await requestAs(roofer).post(`${path}/confirm`).expect(200);
+    await requestAs(manager).patch(path).send({ resetsConfirmations: true });
+    expect((await requestAs(manager).get(`${path}/confirmation-summary`)).body.confirmedCount).toBe(0);
   });
 });

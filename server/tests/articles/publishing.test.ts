@@ -155,6 +155,14 @@ describe('GET /articles/manifest', () => {
     ]);
   });
 
+  it('returns the articles of the unpaginated list across its pages', async () => {
+    await Promise.all([1, 2, 3].map(() => createArticle(manager)));
+    const getManifest = async (query) => (await requestAs(roofer).get('/articles/manifest').query(query)).body;
+    const firstPage = await getManifest({ limit: 2 });
+    const lastPage = await getManifest({ limit: 2, cursor: firstPage.nextCursor });
+    expect([...firstPage.items, ...lastPage.items]).toEqual((await getManifest({})).items);
+  });
+
   it('omits an unpublished article for a field employee', async () => {
     const { id } = await createArticle(manager);
     await requestAs(manager).post(`/articles/${id}/unpublish`);

@@ -1,8 +1,11 @@
+import { sql } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import { createConflictError } from '../../http/errors.ts';
+import { buildPage, isAfterCursor } from '../../http/pagination.ts';
 import { getNow } from '../../time/calendar.ts';
 import { selectMediaUrl } from '../media/urls.ts';
 import { getArticle } from './queries.ts';
+import type { Article, ListConfirmationsQuery } from './schemas.ts';
 import { runWithLockedArticle } from './service.ts';
 
 /** `readRound` is the confirmation round of the copy that the actor read, if the caller knows it. */
@@ -24,20 +27,40 @@ export function confirmArticle(outerContext: RequestContext, id: string, readRou
   });
 }
 
-/** Every active employee by name, with their confirmation of the current round. */
-export async function listConfirmations(context: RequestContext, id: string) {
-  const { confirmationRound } = await getArticle(context, id);
-  const items = await context.database
+/** Every active employee, joined to their confirmation of the current round of `article`. */
+function selectReaders({ database }: RequestContext, article: Pick<Article, 'id' | 'confirmationRound'>) {
+  return database
     .selectFrom('employees')
     .leftJoin('articleConfirmations', (join) =>
       join
         .onRef('employeeId', '=', 'employees.id')
-        .on('articleId', '=', id)
-        .on('confirmationRound', '=', confirmationRound),
+        .on('articleId', '=', article.id)
+        .on('confirmationRound', '=', article.confirmationRound),
     )
+    .where('active', '=', true);
+}
+
+export async function listConfirmations(context: RequestContext, id: string, filter: ListConfirmationsQuery) {
+  const { unconfirmedFirst = false, cursor, limit } = filter;
+  const readers = selectReaders(context, await getArticle(context, id))
     .select(['employees.id', 'name', 'team', 'confirmedAt', selectMediaUrl('photoId').as('photoUrl')])
-    .where('active', '=', true)
+    .select(sql<boolean>`${unconfirmedFirst} and confirmed_at is not null`.as('isInSecondGroup'));
+  let query = context.database
+    .selectFrom(readers.as('readers'))
+    .selectAll()
+    .where(isAfterCursor(['isInSecondGroup', 'name', 'id'], 'asc', cursor))
+    .orderBy('isInSecondGroup')
     .orderBy('name')
-    .execute();
-  return { items };
+    .orderBy('id');
+  if (limit) query = query.limit(limit + 1);
+  return buildPage(await query.execute(), limit ?? Infinity, (row) => [row.isInSecondGroup, row.name, row.id]);
+}
+
+export async function getConfirmationSummary(context: RequestContext, id: string) {
+  return selectReaders(context, await getArticle(context, id))
+    .select(({ fn }) => [
+      fn.countAll<number>().as('employeeCount'),
+      fn.count<number>('employeeId').as('confirmedCount'),
+    ])
+    .executeTakeFirstOrThrow();
 }

@@ -6,7 +6,7 @@ import { buildPage, isAfterCursor } from '../../http/pagination.ts';
 import { hasRole, type Actor } from '../employees/access.ts';
 import { selectMediaUrl } from '../media/urls.ts';
 import { buildExcerpt, EXCERPT_SOURCE_LENGTH, listMediaIds } from './markdown.ts';
-import type { Article, ListArticlesQuery } from './schemas.ts';
+import type { Article, ArticleManifestQuery, ListArticlesQuery } from './schemas.ts';
 
 /** The articles that the actor may read, each joined to the actor's confirmation of its current round. */
 function selectVisibleArticles({ database, actor }: RequestContext) {
@@ -74,13 +74,15 @@ export async function getArticle(context: RequestContext, id: string) {
   return toArticle(context.actor, row);
 }
 
-/** Not paginated: a phone deletes what the manifest lacks, so the list must be one consistent snapshot. */
-export async function getArticleManifest(context: RequestContext) {
-  const items = await selectVisibleArticles(context)
-    .select(['articles.id', 'revision', 'confirmedAt'])
+/** A phone deletes what the manifest lacks. The sort key never changes, so no article moves between two pages. */
+export async function getArticleManifest(context: RequestContext, { cursor, limit }: ArticleManifestQuery) {
+  let query = selectVisibleArticles(context)
+    .select(['articles.id', 'articles.createdAt', 'revision', 'confirmedAt'])
+    .where(isAfterCursor(['articles.createdAt', 'articles.id'], 'desc', cursor))
     .orderBy('articles.createdAt', 'desc')
-    .execute();
-  return { items };
+    .orderBy('articles.id', 'desc');
+  if (limit) query = query.limit(limit + 1);
+  return buildPage(await query.execute(), limit ?? Infinity, (row) => [row.createdAt, row.id]);
 }
 
 function selectPreviews(context: RequestContext) {

@@ -1,15 +1,18 @@
 import { idParamsSchema } from '../../http/fields.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
-import { confirmArticle, listConfirmations } from './confirmations.ts';
+import { confirmArticle, getConfirmationSummary, listConfirmations } from './confirmations.ts';
 import { getArticle, getArticleManifest, listArticles } from './queries.ts';
 import {
+  articleManifestQuerySchema,
   articleManifestSchema,
   articleSchema,
   confirmArticleSchema,
   confirmationListSchema,
+  confirmationSummarySchema,
   createArticleSchema,
   listArticlesQuerySchema,
+  listConfirmationsQuerySchema,
   updateArticleSchema,
 } from './schemas.ts';
 import { createArticle, deleteArticle, publishArticle, unpublishArticle, updateArticle } from './service.ts';
@@ -31,8 +34,9 @@ export const articleRoutes = [
     operationId: 'getArticleManifest',
     summary: 'List the id and revision of every readable article, for offline copies',
     access: 'field',
+    query: articleManifestQuerySchema,
     response: articleManifestSchema,
-    handle: ({ context }) => getArticleManifest(context),
+    handle: ({ context, query }) => getArticleManifest(context, query),
   }),
   defineRoute({
     method: 'get',
@@ -113,7 +117,18 @@ export const articleRoutes = [
     summary: 'List who has and has not confirmed a process',
     access: 'manager',
     params: idParamsSchema,
+    query: listConfirmationsQuerySchema,
     response: confirmationListSchema,
-    handle: ({ context, params }) => listConfirmations(context, params.id),
+    handle: ({ context, params, query }) => listConfirmations(context, params.id, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/articles/{id}/confirmation-summary',
+    operationId: 'getArticleConfirmationSummary',
+    summary: 'Count the active employees, and those who have confirmed a process',
+    access: 'manager',
+    params: idParamsSchema,
+    response: confirmationSummarySchema,
+    handle: ({ context, params }) => getConfirmationSummary(context, params.id),
   }),
 ];

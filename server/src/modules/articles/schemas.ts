@@ -5,16 +5,19 @@ import {
   createRequiredTextSchema,
   createTextSchema,
   emailSchema,
+  flagSchema,
   idSchema,
   instantSchema,
+  nameSchema,
   phoneSchema,
   searchQuerySchema,
 } from '../../http/fields.ts';
-import { createPageQuerySchema } from '../../http/pagination.ts';
+import { createPageQuerySchema, createPageSchema } from '../../http/pagination.ts';
 import { employeeSummarySchema } from '../employees/schemas.ts';
 
 const MAX_BODY_LENGTH = 50_000;
 const MAX_ID_COUNT = 50;
+const MAX_OPTIONAL_LIMIT = 500;
 
 const sectionSchema = z
   .enum(['news', 'infographic', 'process', 'contact'], { error: 'Choose a section.' })
@@ -50,17 +53,19 @@ export const articleSchema = z
   })
   .meta({ id: 'Article' });
 
-export const articleManifestSchema = z
-  .object({ items: z.array(z.object({ id: z.string(), revision: z.number(), confirmedAt: confirmedAtSchema })) })
-  .meta({ id: 'ArticleManifest' });
+export const articleManifestSchema = createPageSchema(
+  z.object({ id: z.string(), revision: z.number(), confirmedAt: confirmedAtSchema }),
+).meta({ id: 'ArticleManifest' });
 
-export const confirmationListSchema = z.object({
-  items: z.array(
-    z
-      .object({ ...employeeSummarySchema.shape, team: z.string(), confirmedAt: confirmedAtSchema })
-      .meta({ id: 'ArticleConfirmation' }),
-  ),
-});
+export const confirmationListSchema = createPageSchema(
+  z
+    .object({ ...employeeSummarySchema.shape, team: z.string(), confirmedAt: confirmedAtSchema })
+    .meta({ id: 'ArticleConfirmation' }),
+);
+
+export const confirmationSummarySchema = z
+  .object({ employeeCount: z.number(), confirmedCount: z.number() })
+  .meta({ id: 'ArticleConfirmationSummary' });
 
 const contentSchema = z.object({
   section: sectionSchema,
@@ -85,7 +90,23 @@ export const confirmArticleSchema = z.object({
   confirmationRound: z.int32().optional().describe('The round of the text that was read. An older one is a 409.'),
 });
 
-export const listArticlesQuerySchema = createPageQuerySchema(z.tuple([instantSchema, idSchema])).extend({
+const articlePageQuerySchema = createPageQuerySchema(z.tuple([instantSchema, idSchema]));
+const optionalLimitSchema = z.coerce
+  .number()
+  .int()
+  .min(1)
+  .max(MAX_OPTIONAL_LIMIT)
+  .optional()
+  .describe('Without it, the response holds the whole list.');
+
+export const articleManifestQuerySchema = articlePageQuerySchema.extend({ limit: optionalLimitSchema });
+
+export const listConfirmationsQuerySchema = createPageQuerySchema(z.tuple([z.boolean(), nameSchema, idSchema])).extend({
+  limit: optionalLimitSchema,
+  unconfirmedFirst: flagSchema.optional().describe('Lists the employees who have not confirmed before the others.'),
+});
+
+export const listArticlesQuerySchema = articlePageQuerySchema.extend({
   section: sectionSchema.optional(),
   q: searchQuerySchema.optional(),
   ids: z
@@ -101,3 +122,5 @@ export type ArticleContent = z.output<typeof contentSchema>;
 export type CreateArticleInput = z.output<typeof createArticleSchema>;
 export type UpdateArticleInput = z.output<typeof updateArticleSchema>;
 export type ListArticlesQuery = z.output<typeof listArticlesQuerySchema>;
+export type ArticleManifestQuery = z.output<typeof articleManifestQuerySchema>;
+export type ListConfirmationsQuery = z.output<typeof listConfirmationsQuerySchema>;
