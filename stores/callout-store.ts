@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { Schemas } from '@/lib/api/types';
 import { uploadMedia } from '@/lib/api/uploads';
 import { createDraftEditor } from '@/lib/callouts/drafts';
-import { recoverPhotos } from '@/lib/callouts/photo-recovery';
+import { PhotoImporter } from '@/lib/callouts/photo-importer';
 import { CalloutQueue, type UploadProgress } from '@/lib/callouts/queue';
 import { CalloutRepository, INITIAL_REPOSITORY_STATE, type RepositoryState } from '@/lib/callouts/repository';
 import { createEmitter } from '@/lib/emitter';
@@ -30,7 +30,7 @@ sessionEnds.subscribe(() => {
   useCalloutStore.setState(useCalloutStore.getInitialState());
 });
 
-/** The draft editor and queue of the current session. */
+/** The draft editor, photo importer and queue of the current session. */
 export function getCalloutOutbox(authorId: string) {
   currentOutbox ??= createOutbox(authorId);
   return currentOutbox;
@@ -57,10 +57,14 @@ function createOutbox(authorId: string) {
     onProgress: (progress) => publishState({ progress }),
     onSynced: calloutSyncs.emit,
   });
-  const drafts = createDraftEditor({ repository, files, getNow, createId: randomUUID });
-  return {
-    queue,
+  const drafts = createDraftEditor({ repository, files, getNow });
+  const photoImporter = new PhotoImporter({
+    repository,
+    files,
     drafts,
-    recoverPhotos: () => recoverPhotos({ repository, files, drafts, getPendingPhotos, resizePhoto }),
-  };
+    resizePhoto,
+    getPendingPhotos,
+    createId: randomUUID,
+  });
+  return { queue, drafts, photoImporter };
 }

@@ -1,22 +1,17 @@
-import { useState } from 'react';
 import { useCalloutForm } from '@/hooks/callouts/use-callout-form';
-import { useIsCalloutUnsaved, usePhotosWithUris } from '@/hooks/callouts/use-unsent-callouts';
+import { useIsCalloutUnsaved } from '@/hooks/callouts/use-unsent-callouts';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { MAX_PHOTO_COUNT, type CalloutFields } from '@/lib/callouts/local-callout';
+import type { CalloutFields, LocalCallout } from '@/lib/callouts/local-callout';
 import { ClientPickerField } from '../clients/client-picker-field';
 import { SwitchField } from '../fields/switch-field';
 import { TextField } from '../fields/text-field';
 import { JobPickerField } from '../jobs/job-picker-field';
-import { PhotoGrid } from '../photos/photo-grid';
-import { PhotoSourceButtons } from '../photos/photo-source-buttons';
 import { FormScreen } from '../screens/form-screen';
 import { goBack } from '../screens/navigation-header';
-import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
-import { ListSection, SectionLabel } from '../ui/list-section';
+import { ListSection } from '../ui/list-section';
 import { Notice } from '../ui/notice';
-import { PhotoLabelOverlay } from './photo-label-overlay';
-import { PhotoLabelSheet } from './photo-label-sheet';
+import { CalloutPhotoEditor } from './callout-photo-editor';
 import { StorageFullNotice } from './storage-full-notice';
 
 interface CalloutFormProps {
@@ -26,12 +21,10 @@ interface CalloutFormProps {
 }
 
 export function CalloutForm({ id, title, initialFields }: CalloutFormProps) {
-  const { form, callout, pickerOptions, ...actions } = useCalloutForm(id, initialFields, goBack);
+  const { form, callout, photoOptions, ...actions } = useCalloutForm(id, initialFields, goBack);
   const { control } = form;
   const [isOnline, isUnsaved] = [useIsOnline(), useIsCalloutUnsaved(id)];
-  const photos = usePhotosWithUris(callout?.photos ?? []);
-  const [selectedPhotoId, setSelectedPhotoId] = useState<string | null>(null);
-  const selectedPhoto = photos.find((photo) => photo.id === selectedPhotoId);
+  const submitBlocker = describeSubmitBlocker(callout);
   const savedNote = callout && !isUnsaved ? 'Draft saved on this phone' : undefined;
 
   return (
@@ -40,8 +33,8 @@ export function CalloutForm({ id, title, initialFields }: CalloutFormProps) {
       form={form}
       savesDraft
       submitLabel="Submit callout"
-      isSubmitDisabled={callout?.isPickerOpen}
-      footerNote={callout?.isPickerOpen ? 'Adding photos…' : savedNote}
+      isSubmitDisabled={submitBlocker !== undefined}
+      footerNote={submitBlocker ?? savedNote}
       headerRight={
         callout && <IconButton icon="delete-outline" label="Discard callout" onPress={actions.discardDraft} />
       }
@@ -69,29 +62,13 @@ export function CalloutForm({ id, title, initialFields }: CalloutFormProps) {
         placeholder="What did you find, and what did you do?"
         maxLength={5000}
       />
-
-      <SectionLabel>{`Photos · ${photos.length} of ${MAX_PHOTO_COUNT}`}</SectionLabel>
-      {/* Above the grid, so that the buttons do not move as photos are added. */}
-      <PhotoSourceButtons {...pickerOptions} />
-      <PhotoGrid
-        photos={photos}
-        onPress={(photo) => setSelectedPhotoId(photo.id)}
-        onRemove={actions.removePhoto}
-        renderOverlay={(photo) => <PhotoLabelOverlay label={photo} />}
-      />
-      {photos.length > 0 && (
-        <AppText variant="detail" color="secondaryText">
-          Tap a photo to add a caption, or to tag it before or after.
-        </AppText>
-      )}
-      {selectedPhoto && (
-        <PhotoLabelSheet
-          photo={selectedPhoto}
-          savesAsTyped
-          onSave={(label) => actions.labelPhoto(selectedPhoto.id, label)}
-          onClose={() => setSelectedPhotoId(null)}
-        />
-      )}
+      <CalloutPhotoEditor calloutId={id} {...photoOptions} />
     </FormScreen>
   );
+}
+
+/** Why the callout cannot be submitted yet. */
+function describeSubmitBlocker(callout: LocalCallout | undefined): string | undefined {
+  if (callout?.isPickerOpen) return 'Adding photos…';
+  return callout?.pickedPhotos.length ? 'Retry or discard the photos that are not added yet.' : undefined;
 }

@@ -10,7 +10,7 @@ import {
   useUploadProgress,
 } from '@/hooks/callouts/use-unsent-callouts';
 import { useFormatters } from '@/hooks/use-calendar';
-import type { LocalCallout } from '@/lib/callouts/local-callout';
+import { countPhotos, type LocalCallout } from '@/lib/callouts/local-callout';
 import { formatCount, joinDetails } from '@/lib/text';
 import { PhotoImage } from '../photos/photo-image';
 import { AppButton } from '../ui/app-button';
@@ -56,7 +56,8 @@ function UnsentCalloutItem({ callout }: { callout: LocalCallout }) {
   const [{ queue }, progress, { formatInstant }] = [useCalloutOutbox(), useUploadProgress(callout), useFormatters()];
   const isUnsaved = useIsCalloutUnsaved(id);
   const [firstPhoto] = usePhotosWithUris(photos.slice(0, 1));
-  const summary = joinDetails(formatInstant(createdAt), photos.length > 0 && formatCount(photos.length, 'photo'));
+  const photoCount = countPhotos(callout);
+  const summary = joinDetails(formatInstant(createdAt), photoCount > 0 && formatCount(photoCount, 'photo'));
   const hasFailed = failure !== null && !progress;
 
   return (

@@ -2,6 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { AppForm } from '@/hooks/forms/use-app-form';
 import type { FormPhoto } from '@/hooks/photos/form-photos';
+import { usePhotoPicker } from '@/hooks/photos/use-photo-picker';
+import { FailedPhotosNotice } from '../photos/failed-photos-notice';
 import { PhotoGrid } from '../photos/photo-grid';
 import { PhotoSourceButtons } from '../photos/photo-source-buttons';
 import { SectionLabel } from '../ui/list-section';
@@ -34,6 +36,9 @@ export function PhotoField<Values extends FieldValues, Output extends FieldValue
     field.onChange([...currentPhotos, { id: randomUUID(), localUri: uri }]);
   }
 
+  const remainingCount = isSingle ? 1 : maxCount - photos.length;
+  const { failedPhotos, ...source } = usePhotoPicker({ remainingCount, onPhoto: addPhoto });
+
   return (
     <>
       <SectionLabel>{isSingle ? label : `${label} · ${photos.length} of ${maxCount}`}</SectionLabel>
@@ -43,7 +48,8 @@ export function PhotoField<Values extends FieldValues, Output extends FieldValue
         onRemove={(photo) => field.onChange(photos.filter(({ id }) => id !== photo.id))}
       />
       <FieldErrorText message={fieldState.error?.message} />
-      <PhotoSourceButtons remainingCount={isSingle ? 1 : maxCount - photos.length} onPhoto={addPhoto} />
+      <PhotoSourceButtons source={source} isDisabled={remainingCount <= 0} />
+      <FailedPhotosNotice failedPhotos={failedPhotos} />
     </>
   );
 }

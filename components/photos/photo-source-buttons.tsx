@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { usePhotoPicker, type PhotoPickerOptions } from '@/hooks/photos/use-photo-picker';
+import type { PhotoSourceState } from '@/hooks/photos/use-photo-source';
 import { AppButton } from '../ui/app-button';
 import { Notice } from '../ui/notice';
 import { Row } from '../ui/stack';
@@ -16,12 +16,12 @@ export function CameraDeniedNotice() {
   );
 }
 
-export function PhotoSourceButtons(options: PhotoPickerOptions) {
-  const { openPicker, activeSource, isCameraDenied } = usePhotoPicker(options);
+export function PhotoSourceButtons({ source, isDisabled }: { source: PhotoSourceState; isDisabled: boolean }) {
+  const { openPicker, activeSource, isCameraDenied } = source;
   const sharedProps = {
     variant: 'secondary',
     isFlexible: true,
-    isDisabled: options.remainingCount <= 0 || activeSource !== null,
+    isDisabled: isDisabled || activeSource !== null,
   } as const;
   return (
     <>

@@ -15,21 +15,23 @@ async function listNamesUnder(directory: string): Promise<string[]> {
   return (await keys<string>()).filter((name) => name.startsWith(`${directory}/`));
 }
 
+async function importFile(sourceUri: string, name: string): Promise<void> {
+  await set(name, await fetchBlob(sourceUri));
+}
+
 /** Keeps files in IndexedDB, so that they survive a reload as they survive a restart on a phone. */
 export const previewFileStorage: FileStorage = {
-  importFile: async (sourceUri, name) => set(name, await fetchBlob(sourceUri)),
+  importFile,
+  moveFile: importFile,
   writeFile: (name, content) => set(name, new Blob([content as BlobPart])),
   readText: async (name) => (await readBlob(name)).text(),
-  async readBase64(name) {
-    const bytes = new Uint8Array(await (await readBlob(name)).arrayBuffer());
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
-  },
   hasFile: async (name) => (await get(name)) !== undefined,
   getUri: async (name) => URL.createObjectURL(await readBlob(name)),
   listFiles: async (directory) =>
     (await listNamesUnder(directory)).filter((name) => name.lastIndexOf('/') === directory.length),
   deleteFile: (name) => del(name),
   deleteDirectory: async (directory) => delMany(await listNamesUnder(directory)),
+  readBytes: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
   getByteSize: async (uri) => (await fetchBlob(uri)).size,
   createFormPart: fetchBlob,
 };

@@ -2,20 +2,13 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { z } from 'zod';
 import type { Schemas } from '@/lib/api/types';
-import {
-  calloutFieldsSchema,
-  isEditable,
-  MAX_PHOTO_COUNT,
-  type CalloutFields,
-  type LocalPhoto,
-  type PhotoLabel,
-} from '@/lib/callouts/local-callout';
+import { calloutFieldsSchema, isEditable, type CalloutFields } from '@/lib/callouts/local-callout';
 import { getJobFields } from '@/lib/callouts/fields';
 import { useCalloutStore } from '@/stores/callout-store';
-import { requestConfirmation, showSnackbar } from '@/stores/feedback-store';
+import { showSnackbar } from '@/stores/feedback-store';
 import { useAppForm } from '../forms/use-app-form';
-import type { PhotoPickerOptions } from '../photos/use-photo-picker';
 import { useIsOnline } from '../use-is-online';
+import type { CalloutPhotoOptions } from './use-callout-photos';
 import { useCalloutOutbox, useDiscardCallout, useUnsentCallout } from './use-unsent-callouts';
 
 const calloutFormSchema = calloutFieldsSchema.extend({
@@ -75,40 +68,20 @@ export function useCalloutForm(id: string, initialFields: CalloutFields, onClose
     setValue('address', address, { shouldValidate: true });
   }
 
-  const pickerOptions: PhotoPickerOptions = {
-    remainingCount: MAX_PHOTO_COUNT - (callout?.photos.length ?? 0),
-    async onBeforeOpen() {
-      await drafts.saveFields(id, calloutFieldsSchema.parse(getValues()));
-      await drafts.openPicker(id);
-    },
-    onPicked: (uris) => drafts.recordPickedPhotos(id, uris),
-    onPhoto: ({ uri }, originalUri) => drafts.addPhoto(id, uri, originalUri),
-    onAfterClose() {
-      const isUntouched = isNew && JSON.stringify(getValues()) === JSON.stringify(initialFields);
-      return drafts.closePicker(id, { discardsIfEmpty: isUntouched });
-    },
+  const photoOptions: CalloutPhotoOptions = {
+    saveDraft: () => drafts.saveFields(id, calloutFieldsSchema.parse(getValues())),
+    isUntouched: () => isNew && JSON.stringify(getValues()) === JSON.stringify(initialFields),
   };
 
   return {
     form,
     callout,
-    pickerOptions,
+    photoOptions,
     fillFromClient: (client: Schemas['Client']) => suggestAddress(client.fullAddress),
     fillFromJob(job: Schemas['Job']): void {
       const { client, address } = getJobFields(job);
       if (job.clientId || !getValues('client')) setValue('client', client, { shouldValidate: true });
       suggestAddress(address);
-    },
-    labelPhoto: (photoId: string, label: PhotoLabel) => drafts.labelPhoto(id, photoId, label),
-    async removePhoto(photo: LocalPhoto): Promise<void> {
-      const isConfirmed = await requestConfirmation({
-        title: 'Remove this photo?',
-        message: 'A photo taken with the camera is not kept anywhere else.',
-        confirmLabel: 'Remove',
-        cancelLabel: 'Keep it',
-        isDestructive: true,
-      });
-      if (isConfirmed) await drafts.removePhoto(id, photo.id);
     },
     async discardDraft(): Promise<void> {
       if (callout && (await discardCallout(callout))) closeForm();

@@ -30,10 +30,10 @@ export function useCalloutQueueRunner(): void {
 
 /** Reopens the form with the photos that were being added when the app last ended. */
 export function usePhotoRecovery(): void {
-  const { recoverPhotos } = useCalloutOutbox();
+  const { photoImporter } = useCalloutOutbox();
   useEffect(() => {
     let isMounted = true;
-    void recoverPhotos().then(({ calloutId, lostCount }) => {
+    void photoImporter.recoverPhotos().then(({ calloutId, lostCount }) => {
       if (!isMounted) return;
       if (calloutId) router.navigate(`/callouts/${calloutId}/edit`);
       if (lostCount > 0) showSnackbar(`${formatCount(lostCount, 'photo')} could not be added to your draft.`, 'danger');
@@ -41,5 +41,5 @@ export function usePhotoRecovery(): void {
     return () => {
       isMounted = false;
     };
-  }, [recoverPhotos]);
+  }, [photoImporter]);
 }

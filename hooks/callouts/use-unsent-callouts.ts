@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { LocalCallout, LocalPhoto } from '@/lib/callouts/local-callout';
+import { countPhotos, type LocalCallout, type LocalPhoto } from '@/lib/callouts/local-callout';
 import { formatCount } from '@/lib/text';
 import { getAppServices } from '@/services/app-services';
 import { getCalloutOutbox, useCalloutStore } from '@/stores/callout-store';
@@ -74,8 +74,9 @@ export function usePhotosWithUris(photos: LocalPhoto[]) {
 /** Returns a function that asks before discarding, and resolves to whether the callout was discarded. */
 export function useDiscardCallout(): (callout: LocalCallout) => Promise<boolean> {
   const { drafts } = useCalloutOutbox();
-  return async ({ id, photos }) => {
-    const subject = photos.length > 0 ? `It and its ${formatCount(photos.length, 'photo')}` : 'It';
+  return async (callout) => {
+    const photoCount = countPhotos(callout);
+    const subject = photoCount > 0 ? `It and its ${formatCount(photoCount, 'photo')}` : 'It';
     const isConfirmed = await requestConfirmation({
       title: 'Discard this callout?',
       message: `${subject} will be deleted from this phone without being sent.`,
@@ -83,7 +84,7 @@ export function useDiscardCallout(): (callout: LocalCallout) => Promise<boolean>
       cancelLabel: 'Keep it',
       isDestructive: true,
     });
-    if (isConfirmed) void drafts.discardCallout(id);
+    if (isConfirmed) void drafts.discardCallout(callout.id);
     return isConfirmed;
   };
 }

@@ -1,52 +1,58 @@
 import { useState } from 'react';
 import { formatCount } from '@/lib/text';
-import { pickPhotos, resizePhoto, type PhotoSource, type ResizedPhoto } from '@/services/photos';
+import { resizePhoto, type PhotoSource, type ResizedPhoto } from '@/services/photos';
 import { showSnackbar } from '@/stores/feedback-store';
+import { usePhotoSource, type PhotoSourceOptions } from './use-photo-source';
 
-export interface PhotoPickerOptions {
-  remainingCount: number;
-  /** Awaited before the camera or gallery opens, since Android may kill the app behind it. */
-  onBeforeOpen?(): Promise<unknown>;
-  /** Awaited before the first resize, with the URIs of the originals. */
-  onPicked?(uris: string[]): Promise<unknown>;
-  /** Called once every photo is handled, also after a cancel or a failure. */
-  onAfterClose?(): unknown;
+interface PhotoPickerOptions extends Omit<PhotoSourceOptions, 'onPicked'> {
   /** Called for each photo in turn. */
-  onPhoto(photo: ResizedPhoto, originalUri: string): unknown;
+  onPhoto(photo: ResizedPhoto): unknown;
 }
 
-export function usePhotoPicker({ remainingCount, onBeforeOpen, onPicked, onAfterClose, onPhoto }: PhotoPickerOptions) {
-  const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
+/** Photos that could not be resized or stored, and whose originals are kept. */
+export interface FailedPhotos {
+  count: number;
+  isRetrying: boolean;
+  retry(): void;
+  discard(): void;
+}
 
-  async function collectPhotos(source: PhotoSource): Promise<void> {
-    await onBeforeOpen?.();
-    const uris = await pickPhotos(source, remainingCount);
-    if (source === 'camera') setIsCameraDenied(uris === 'denied');
-    if (uris === 'denied') return;
+/** Picks and resizes photos. A camera photo that fails exists nowhere else, so it waits in `failedPhotos`. */
+export function usePhotoPicker({ onPhoto, ...options }: PhotoPickerOptions) {
+  const [failedUris, setFailedUris] = useState<string[]>([]);
+  const [isRetrying, setIsRetrying] = useState(false);
 
-    const acceptedUris = uris.slice(0, remainingCount);
-    await onPicked?.(acceptedUris);
-    let addedCount = 0;
-    for (const uri of acceptedUris) {
-      // One unreadable photo must not drop the others.
-      addedCount += await resizePhoto(uri)
-        .then((photo) => onPhoto(photo, uri))
-        .then(
-          () => 1,
-          () => 0,
-        );
-    }
-    if (addedCount < uris.length)
-      showSnackbar(`${formatCount(uris.length - addedCount, 'photo')} could not be added.`, 'danger');
+  /** Resolves to the URIs that failed. One failure does not stop the others. */
+  async function addPhotos(uris: string[]): Promise<string[]> {
+    const rejectedUris: string[] = [];
+    for (const uri of uris)
+      await resizePhoto(uri)
+        .then(onPhoto)
+        .catch(() => rejectedUris.push(uri));
+    if (rejectedUris.length > 0)
+      showSnackbar(`${formatCount(rejectedUris.length, 'photo')} could not be added.`, 'danger');
+    return rejectedUris;
   }
 
-  async function openPicker(source: PhotoSource): Promise<void> {
-    setActiveSource(source);
-    await collectPhotos(source).catch(() => showSnackbar(`The ${source} could not be opened.`, 'danger'));
-    onAfterClose?.();
-    setActiveSource(null);
+  async function handlePicked(uris: string[], source: PhotoSource): Promise<void> {
+    const rejectedUris = await addPhotos(uris);
+    if (source === 'camera') setFailedUris((currentUris) => [...currentUris, ...rejectedUris]);
   }
 
-  return { openPicker, activeSource, isCameraDenied };
+  async function retryFailedPhotos(): Promise<void> {
+    setIsRetrying(true);
+    const retriedUris = failedUris.slice(0, options.remainingCount);
+    if (retriedUris.length === 0) showSnackbar('Remove another photo to make room.', 'danger');
+    const rejectedUris = await addPhotos(retriedUris);
+    setFailedUris((uris) => uris.filter((uri) => !retriedUris.includes(uri) || rejectedUris.includes(uri)));
+    setIsRetrying(false);
+  }
+
+  const failedPhotos: FailedPhotos = {
+    count: failedUris.length,
+    isRetrying,
+    retry: () => void retryFailedPhotos(),
+    discard: () => setFailedUris([]),
+  };
+  return { ...usePhotoSource({ ...options, onPicked: handlePicked }), failedPhotos };
 }

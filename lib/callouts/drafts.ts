@@ -1,12 +1,15 @@
 import type { FileStorage } from '../storage/types';
 import {
   changePhoto,
+  countPhotos,
+  getOriginalFileName,
   getPhotoFileName,
   isEditable,
   MAX_PHOTO_COUNT,
   type CalloutFields,
   type LocalCallout,
   type PhotoLabel,
+  type PickedPhoto,
 } from './local-callout';
 import type { CalloutRepository } from './repository';
 
@@ -15,13 +18,12 @@ interface DraftEditorOptions {
   files: FileStorage;
   /** An ISO 8601 instant. */
   getNow(): string;
-  createId(): string;
 }
 
 export type DraftEditor = ReturnType<typeof createDraftEditor>;
 
 /** Changes drafts and rejected callouts. A callout that the queue may be sending is never changed. */
-export function createDraftEditor({ repository, files, getNow, createId }: DraftEditorOptions) {
+export function createDraftEditor({ repository, files, getNow }: DraftEditorOptions) {
   function findEditable(id: string): LocalCallout | undefined {
     const callout = repository.findCallout(id);
     return callout && isEditable(callout) ? callout : undefined;
@@ -31,50 +33,45 @@ export function createDraftEditor({ repository, files, getNow, createId }: Draft
     return findEditable(id) ? repository.updateCallout(id, applyChange) : false;
   }
 
-  function assertAcceptsPhoto(id: string): void {
-    const callout = findEditable(id);
-    if (!callout) throw new Error(`Callout ${id} is missing or not editable`);
-    if (callout.photos.length >= MAX_PHOTO_COUNT)
-      throw new Error(`Callout ${id} already has ${MAX_PHOTO_COUNT} photos`);
-  }
-
-  /** Lists a photo whose file is already in the callout's directory. */
-  async function appendPhoto(id: string, photoId: string): Promise<void> {
-    assertAcceptsPhoto(id);
-    const fileName = getPhotoFileName(id, photoId);
-    const photo = { id: photoId, fileName, takenAt: getNow(), caption: '', tag: null, isUploaded: false };
-    await editCallout(id, (callout) => ({
-      ...callout,
-      photos: [...callout.photos.filter((candidate) => candidate.id !== photoId), photo],
-      pickedPhotos: callout.pickedPhotos.filter((candidate) => candidate.id !== photoId),
-    }));
-  }
-
   return {
-    appendPhoto,
-
     openPicker(id: string): Promise<boolean> {
       return editCallout(id, (callout) => ({ ...callout, isPickerOpen: true }));
     },
 
-    /** Stores the URIs of the originals, so that a restart during their resize does not lose them. */
-    recordPickedPhotos(id: string, uris: string[]): Promise<boolean> {
-      const pickedPhotos = uris.map((uri) => ({ id: createId(), uri }));
+    /** With `discardsIfEmpty`, a draft that has no photo is deleted. */
+    async closePicker(id: string, { discardsIfEmpty = false } = {}): Promise<void> {
+      const callout = findEditable(id);
+      if (discardsIfEmpty && callout && countPhotos(callout) === 0) await repository.deleteCallout(id);
+      else await editCallout(id, (current) => ({ ...current, isPickerOpen: false }));
+    },
+
+    appendPickedPhotos(id: string, pickedPhotos: PickedPhoto[]): Promise<boolean> {
       return editCallout(id, (callout) => ({ ...callout, pickedPhotos: [...callout.pickedPhotos, ...pickedPhotos] }));
     },
 
-    /** `uri` is the resized copy of `originalUri`. Both are in the purgeable cache directory. */
-    async addPhoto(id: string, uri: string, originalUri?: string): Promise<void> {
-      assertAcceptsPhoto(id);
-      const photoId = findEditable(id)?.pickedPhotos.find((photo) => photo.uri === originalUri)?.id ?? createId();
-      await files.importFile(uri, getPhotoFileName(id, photoId));
-      await appendPhoto(id, photoId);
+    async removePickedPhotos(id: string, photoIds: string[]): Promise<void> {
+      if (!findEditable(id)) return;
+      // The files go first: on a full storage the record cannot be written until they have freed their space.
+      for (const photoId of photoIds) await files.deleteFile(getOriginalFileName(id, photoId)).catch(() => undefined);
+      await editCallout(id, (callout) => ({
+        ...callout,
+        pickedPhotos: callout.pickedPhotos.filter((photo) => !photoIds.includes(photo.id)),
+      }));
     },
 
-    /** With `discardsIfEmpty`, a draft that has no photo is deleted. */
-    async closePicker(id: string, { discardsIfEmpty = false } = {}): Promise<void> {
-      if (discardsIfEmpty && findEditable(id)?.photos.length === 0) await repository.deleteCallout(id);
-      else await editCallout(id, (callout) => ({ ...callout, isPickerOpen: false, pickedPhotos: [] }));
+    /** Lists a photo whose resized file is already in the callout's directory. */
+    async appendPhoto(id: string, photoId: string): Promise<void> {
+      const photoCount = findEditable(id)?.photos.length;
+      if (photoCount === undefined) throw new Error(`Callout ${id} is missing or not editable`);
+      if (photoCount >= MAX_PHOTO_COUNT) throw new Error(`Callout ${id} already has ${MAX_PHOTO_COUNT} photos`);
+
+      const fileName = getPhotoFileName(id, photoId);
+      const photo = { id: photoId, fileName, takenAt: getNow(), caption: '', tag: null, isUploaded: false };
+      await editCallout(id, (callout) => ({
+        ...callout,
+        photos: [...callout.photos.filter((candidate) => candidate.id !== photoId), photo],
+        pickedPhotos: callout.pickedPhotos.filter((candidate) => candidate.id !== photoId),
+      }));
     },
 
     /** Creates the draft on the first call. */

@@ -22,6 +22,12 @@ const localPhotoSchema = z.object({
   isUploaded: z.boolean(),
 });
 
+const pickedPhotoSchema = z.object({
+  id: z.string(),
+  /** Where the picker left the original. It is read only until the file is moved to `getOriginalFileName`. */
+  uri: z.string(),
+});
+
 /** The stored format. A change that old records do not satisfy needs a new STORAGE_VERSION and a migration. */
 export const localCalloutSchema = z.object({
   id: z.string(),
@@ -34,12 +40,13 @@ export const localCalloutSchema = z.object({
   failure: z.object({ message: z.string(), isRejected: z.boolean() }).nullable(),
   /** True from before the camera or gallery opens until its last photo is stored. */
   isPickerOpen: z.boolean(),
-  /** The picker's originals, in the cache directory, that are not yet resized into `photos` under their `id`. */
-  pickedPhotos: z.array(z.object({ id: z.string(), uri: z.string() })).default([]),
+  /** The picker's originals that are not yet resized into `photos` under their `id`. They block the submit. */
+  pickedPhotos: z.array(pickedPhotoSchema).default([]),
 });
 
 export type CalloutFields = z.output<typeof calloutFieldsSchema>;
 export type LocalPhoto = z.output<typeof localPhotoSchema>;
+export type PickedPhoto = z.output<typeof pickedPhotoSchema>;
 export type PhotoLabel = Pick<LocalPhoto, 'caption' | 'tag'>;
 /** A callout that the server has not confirmed. */
 export type LocalCallout = z.output<typeof localCalloutSchema>;
@@ -58,6 +65,18 @@ export function getPhotoDirectory(calloutId: string): string {
 
 export function getPhotoFileName(calloutId: string, photoId: string): string {
   return `${getPhotoDirectory(calloutId)}/${photoId}.jpg`;
+}
+
+export function getOriginalDirectory(calloutId: string): string {
+  return `${getPhotoDirectory(calloutId)}/originals`;
+}
+
+export function getOriginalFileName(calloutId: string, photoId: string): string {
+  return `${getOriginalDirectory(calloutId)}/${photoId}`;
+}
+
+export function countPhotos({ photos, pickedPhotos }: LocalCallout): number {
+  return photos.length + pickedPhotos.length;
 }
 
 export function changePhoto(callout: LocalCallout, photoId: string, changes: Partial<LocalPhoto>): LocalCallout {

@@ -105,6 +105,13 @@ export class CalloutQueue {
   }
 
   private async uploadAndSave(callout: LocalCallout): Promise<Callout> {
+    // A sync deletes the callout's directory, with the originals that are still waiting for a retry.
+    if (callout.pickedPhotos.length > 0) {
+      throw new RejectedPhotoError(
+        callout.photos.length,
+        'It is not added yet. Edit the callout to retry or discard it.',
+      );
+    }
     try {
       await this.uploadPhotos(callout);
       return await this.saveOnServer(callout);

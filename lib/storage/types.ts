@@ -17,9 +17,10 @@ export interface KeyValueStorage {
 export interface FileStorage {
   /** Copies a picker, manipulator or print result out of the purgeable cache directory. */
   importFile(sourceUri: string, name: string): Promise<void>;
+  /** Like `importFile`, but atomic and without needing free space. Rejects for a file that the app does not own. */
+  moveFile(sourceUri: string, name: string): Promise<void>;
   writeFile(name: string, content: string | Uint8Array): Promise<void>;
   readText(name: string): Promise<string>;
-  readBase64(name: string): Promise<string>;
   hasFile(name: string): Promise<boolean>;
   /** A URI for an image, an upload or the share sheet, valid until the app restarts. */
   getUri(name: string): Promise<string>;
@@ -28,6 +29,7 @@ export interface FileStorage {
   /** Deleting what does not exist succeeds. */
   deleteFile(name: string): Promise<void>;
   deleteDirectory(directory: string): Promise<void>;
+  readBytes(uri: string): Promise<Uint8Array>;
   getByteSize(uri: string): Promise<number>;
   /** The value to append to a FormData. */
   createFormPart(uri: string, mimeType: string): Promise<Blob>;

@@ -17,9 +17,13 @@ function deleteIfExists(entry: File | Directory): void {
 
 export const deviceFileStorage: FileStorage = {
   importFile: async (sourceUri, name) => new File(sourceUri).copy(prepareFile(name), { overwrite: true }),
+  async moveFile(sourceUri, name) {
+    // Android's picker can return a `content:` URI, and moving that would delete the user's own picture.
+    if (!sourceUri.startsWith('file:')) throw new Error(`sourceUri must be a file URI, received "${sourceUri}"`);
+    await new File(sourceUri).move(prepareFile(name), { overwrite: true });
+  },
   writeFile: async (name, content) => prepareFile(name).write(content),
   readText: async (name) => getFile(name).text(),
-  readBase64: async (name) => getFile(name).base64(),
   hasFile: async (name) => getFile(name).exists,
   getUri: async (name) => getFile(name).uri,
   async listFiles(directoryName) {
@@ -29,6 +33,7 @@ export const deviceFileStorage: FileStorage = {
   },
   deleteFile: async (name) => deleteIfExists(getFile(name)),
   deleteDirectory: async (directoryName) => deleteIfExists(new Directory(Paths.document, directoryName)),
+  readBytes: async (uri) => new File(uri).bytes(),
   getByteSize: async (uri) => new File(uri).size,
   // React Native's FormData streams a part of this shape from disk; its type declares only Blob.
   createFormPart: async (uri, mimeType) => ({ uri, name: 'file', type: mimeType }) as unknown as Blob,

@@ -49,6 +49,16 @@ describe('file storage', () => {
     expect(await fileStorage.readText('callouts/a/1.jpg')).toBe('photo');
   });
 
+  it('leaves nothing in the cache directory after a move', async () => {
+    const cachedFile = createCachedFile('photo');
+    await fileStorage.moveFile(cachedFile.uri, 'callouts/a/originals/1');
+    expect([await fileStorage.readText('callouts/a/originals/1'), cachedFile.exists]).toEqual(['photo', false]);
+  });
+
+  it('refuses to move a content URI', async () => {
+    await expect(fileStorage.moveFile('content://media/1', 'a/1.jpg')).rejects.toThrow('must be a file URI');
+  });
+
   it('replaces a file on a second import', async () => {
     await fileStorage.writeFile('a/1.jpg', 'first');
     await fileStorage.importFile(createCachedFile('second').uri, 'a/1.jpg');
@@ -143,7 +153,7 @@ describe('documents', () => {
 });
 
 describe('photos', () => {
-  function mockManipulator(size, saveAsync = async () => ({ uri: 'file:///resized.jpg' })) {
+  function mockManipulator(size, saveAsync = async () => createCachedFile(new Uint8Array([0xff, 0xd8, 0xff, 0xd9]))) {
     const release = jest.fn();
     const context = {
       release,
@@ -168,6 +178,20 @@ describe('photos', () => {
     const { release } = mockManipulator({ width: 4000, height: 3000 }, () => Promise.reject(new Error('Disk full')));
     await expect(resizePhoto('file:///original.heic')).rejects.toThrow('Disk full');
     expect(release).toHaveBeenCalledTimes(3);
+  });
+
+  it.each([
+    ['empty', []],
+    ['without its end marker', [0xff, 0xd8, 0xff, 0xe0]],
+  ])('rejects when the saved JPEG is %s', async (_description, bytes) => {
+    mockManipulator({ width: 4000, height: 3000 }, async () => createCachedFile(new Uint8Array(bytes)));
+    await expect(resizePhoto('file:///original.heic')).rejects.toThrow('truncated');
+  });
+
+  it('reports the camera as denied when Android 9 is refused the storage permission', async () => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    expect(await pickPhotos('camera', 20)).toBe('denied');
   });
 
   it('does not open the camera without its permission', async () => {

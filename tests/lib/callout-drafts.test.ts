@@ -30,7 +30,8 @@ describe('a draft', () => {
   it('refuses a 21st photo', async () => {
     const phone = new SimulatedPhone();
     const id = await phone.createDraft({ photoContents: Array(20).fill('ridge') });
-    await expect(phone.drafts.addPhoto(id, phone.takePhoto('valley'))).rejects.toThrow('20 photos');
+    await phone.addPhotos(id, ['valley']);
+    expect(phone.listPhotoContents(id)).toHaveLength(20);
   });
 
   it('deletes the file of a removed photo', async () => {
@@ -65,9 +66,9 @@ describe('a draft', () => {
   it('keeps its photos when the session ends while the picker is open', async () => {
     const phone = new SimulatedPhone('sam');
     const id = await phone.createDraft({ photoContents: ['ridge'] });
-    const { drafts } = phone;
+    const { drafts, photoImporter } = phone;
     phone.switchEmployee('lea');
-    await drafts.addPhoto(id, phone.takePhoto('valley'));
+    await photoImporter.importPhotos(id, [phone.takePhoto('valley')]);
     await drafts.closePicker(id, { discardsIfEmpty: true });
     phone.switchEmployee('sam');
     await loadAfterRestart(phone);

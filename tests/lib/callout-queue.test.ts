@@ -226,7 +226,7 @@ describe('CalloutQueue', () => {
     failRequests(phone, 'createCallout', FAULTS.rejection);
     await phone.queue.run();
     await phone.drafts.saveFields(id, { ...VALID_FIELDS, comments: 'Tarp fitted' });
-    await phone.drafts.addPhoto(id, phone.takePhoto('tarp'));
+    await phone.addPhotos(id, ['tarp']);
     phone.selectFault = () => FAULTS.none;
     await phone.retryCallout(id);
     expect(phone.server.callouts.get(id)).toMatchObject({ comments: 'Tarp fitted', photos: { length: 2 } });

@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
-import { getPendingPhotos, pickPhotos } from '@/services/photos';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { getPendingPhotos, pickPhotos, resizePhoto } from '@/services/photos';
 import { useCalloutStore } from '@/stores/callout-store';
 import { signOut, startSession } from '@/stores/session-store';
 import { buildTokens } from '../factories/account';
@@ -22,7 +22,7 @@ import {
 jest.mock('@/services/photos', () => ({
   pickPhotos: jest.fn(),
   getPendingPhotos: jest.fn(async () => []),
-  resizePhoto: async (uri) => ({ uri, width: 2000, height: 1500 }),
+  resizePhoto: jest.fn(async (uri) => ({ uri, width: 2000, height: 1500 })),
 }));
 
 const CAMERA_URI = 'file:///cache/camera.jpg';
@@ -133,6 +133,31 @@ describe('the callout form', () => {
     expect(testApp.server.getRecords('/callouts')).toMatchObject([
       { photos: [{ caption: 'Loose mortar', tag: 'before' }] },
     ]);
+  });
+});
+
+describe('a photo whose resize fails', () => {
+  beforeEach(async () => {
+    resizePhoto.mockRejectedValueOnce(new Error('No space left on device'));
+    await openJobCalloutForm();
+    await pressButton('Camera');
+  });
+
+  it('blocks Submit', async () => {
+    expect(await screen.findByText(/^1 photo is not added yet/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Submit callout' })).toBeDisabled();
+  });
+
+  it('is added by Retry', async () => {
+    await pressButton('Retry');
+    expect(await screen.findByText('Photos · 1 of 20')).toBeOnTheScreen();
+  });
+
+  it('unblocks Submit once its discard is confirmed', async () => {
+    await pressButton('Discard');
+    await screen.findByText('Discard 1 photo?');
+    await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1)));
+    expect(screen.getByRole('button', { name: 'Submit callout' })).toBeEnabled();
   });
 });
 

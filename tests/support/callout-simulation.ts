@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@/lib/api/errors';
 import { createDraftEditor } from '@/lib/callouts/drafts';
 import { EMPTY_FIELDS } from '@/lib/callouts/local-callout';
-import { recoverPhotos } from '@/lib/callouts/photo-recovery';
+import { PhotoImporter } from '@/lib/callouts/photo-importer';
 import { CalloutQueue } from '@/lib/callouts/queue';
 import { CalloutRepository } from '@/lib/callouts/repository';
 import { buildCalloutResponse } from '../factories/callouts';
@@ -71,6 +71,9 @@ export class SimulatedPhone {
   now = '2027-06-02T08:00:00.000Z';
   /** While true, every write to `storage` fails. */
   isStorageFull = false;
+  /** The contents of the photos whose resize fails. */
+  unresizableContents = [];
+  getPendingPhotos = async () => [];
   /** Returns the fault for a request, by its name and body. */
   selectFault = () => FAULTS.none;
   /** Awaited before each storage, file and network operation. */
@@ -110,7 +113,7 @@ export class SimulatedPhone {
   async createDraft({ photoContents = [], ...fields } = {}) {
     const id = randomUUID();
     await this.drafts.saveFields(id, { ...VALID_FIELDS, ...fields });
-    for (const content of photoContents) await this.drafts.addPhoto(id, this.takePhoto(content));
+    if (photoContents.length > 0) await this.addPhotos(id, photoContents);
     return id;
   }
 
@@ -126,14 +129,9 @@ export class SimulatedPhone {
     await this.queue.run();
   }
 
-  /** Runs the recovery of the app's start. A resize fails if the original is gone. */
-  recoverPhotos(getPendingPhotos = async () => []) {
-    const { repository, files, drafts } = this;
-    const resizePhoto = async (uri) => {
-      if (!files.files.has(uri)) throw new Error(`File "${uri}" does not exist`);
-      return { uri: this.takePhoto(files.files.get(uri)) };
-    };
-    return recoverPhotos({ repository, files, drafts, getPendingPhotos, resizePhoto });
+  addPhotos(id, photoContents) {
+    const uris = photoContents.map((content) => this.takePhoto(content));
+    return this.photoImporter.importPhotos(id, uris);
   }
 
   listPhotoContents(id) {
@@ -154,7 +152,15 @@ export class SimulatedPhone {
     this.authorId = authorId;
     this.state = undefined;
     this.repository = repository;
-    this.drafts = createDraftEditor({ repository, files, getNow, createId: randomUUID });
+    this.drafts = createDraftEditor({ repository, files, getNow });
+    this.photoImporter = new PhotoImporter({
+      repository,
+      files,
+      drafts: this.drafts,
+      resizePhoto: (uri) => this.resizePhoto(uri),
+      getPendingPhotos: () => this.getPendingPhotos(),
+      createId: randomUUID,
+    });
     const transport = this.createTransport();
     this.queue = new CalloutQueue({
       repository,
@@ -164,6 +170,12 @@ export class SimulatedPhone {
       onProgress: ignoreEvent,
       onSynced: ignoreEvent,
     });
+  }
+
+  private async resizePhoto(uri) {
+    const content = this.files.files.get(uri);
+    if (content === undefined || this.unresizableContents.includes(content)) throw new Error(`Cannot resize "${uri}"`);
+    return { uri: this.takePhoto(content) };
   }
 
   private createTransport() {

@@ -23,15 +23,19 @@ export function createInMemoryFileStorage() {
   return {
     files,
     importFile: async (sourceUri, name) => void files.set(toUri(name), readUri(sourceUri)),
+    async moveFile(sourceUri, name) {
+      files.set(toUri(name), readUri(sourceUri));
+      files.delete(sourceUri);
+    },
     writeFile: async (name, content) => void files.set(toUri(name), content),
     readText: async (name) => Buffer.from(readUri(toUri(name))).toString(),
-    readBase64: async (name) => Buffer.from(readUri(toUri(name))).toString('base64'),
     hasFile: async (name) => files.has(toUri(name)),
     getUri: async (name) => toUri(name),
     listFiles: async (directory) =>
       listNamesUnder(directory).filter((name) => name.lastIndexOf('/') === directory.length),
     deleteFile: async (name) => void files.delete(toUri(name)),
     deleteDirectory: async (directory) => listNamesUnder(directory).forEach((name) => files.delete(toUri(name))),
+    readBytes: async (uri) => Buffer.from(readUri(uri)),
     getByteSize: async (uri) => readUri(uri).length,
     createFormPart: async (uri) => Buffer.from(readUri(uri)).toString(),
   };
