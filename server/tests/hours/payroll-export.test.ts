@@ -1,5 +1,7 @@
+import { once } from 'node:events';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, it } from 'vitest';
+import { exportTimesheets } from '../../src/modules/timesheets/export.ts';
 import { createEmployee } from '../factories/employees.ts';
 import {
   createDayOfLeave,
@@ -9,9 +11,11 @@ import {
   createTimeEntry,
   createTimesheetApproval,
 } from '../factories/hours.ts';
-import { requestAs, setUpTestServer } from '../support/test-server.ts';
+import { requestAs, setUpTestServer, testServer } from '../support/test-server.ts';
 
 setUpTestServer();
+
+const YEAR = { from: '2027-01-01', to: '2027-12-31' };
 
 function requestExport(manager, query = {}) {
   return requestAs(manager)
@@ -19,8 +23,13 @@ function requestExport(manager, query = {}) {
     .query({ from: '2027-06-01', to: '2027-06-30', ...query });
 }
 
-async function listExportedRows(manager) {
-  return parse((await requestExport(manager)).text, { bom: true, columns: true });
+/** 40 employees in the order of the export, which for YEAR is four batches. */
+function createSeveralBatches() {
+  return Promise.all(Array.from({ length: 40 }, (_, index) => createEmployee({ name: `Worker ${10 + index}` })));
+}
+
+async function listExportedRows(manager, query) {
+  return parse((await requestExport(manager, query)).text, { bom: true, columns: true });
 }
 
 describe('GET /timesheets/export', () => {
@@ -76,9 +85,24 @@ describe('GET /timesheets/export', () => {
     ]);
   });
 
+  it('quotes a name that holds the delimiter', async () => {
+    await createTimeEntry(await createEmployee({ name: 'Martin; Léa' }));
+    const { text } = await requestExport(await createEmployee({ role: 'manager' }), { delimiter: 'semicolon' });
+    expect(text).toContain('\r\n"Martin; Léa";');
+  });
+
   it('exports every employee of a company larger than one batch', async () => {
-    for (let index = 0; index < 30; index++) await createTimeEntry(await createEmployee({ team: `Team ${index}` }));
-    expect(await listExportedRows(await createEmployee({ role: 'admin' }))).toHaveLength(30);
+    for (const employee of await createSeveralBatches()) await createTimeEntry(employee);
+    expect(await listExportedRows(await createEmployee({ role: 'admin' }), YEAR)).toHaveLength(40);
+  });
+
+  it('queries the last batch only after the earlier chunks are read', async () => {
+    const lastEmployee = (await createSeveralBatches()).at(-1);
+    const context = { ...testServer.context, actor: await createEmployee({ role: 'admin' }) };
+    const { stream } = await exportTimesheets(context, { ...YEAR, delimiter: 'comma' });
+    await once(stream, 'readable');
+    await createTimeEntry(lastEmployee);
+    expect((await stream.toArray()).join('')).toContain(lastEmployee.email);
   });
 
   it('returns 422 for more than 366 days', async () => {

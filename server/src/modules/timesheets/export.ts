@@ -2,13 +2,18 @@ import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify/sync';
 import type { RequestContext } from '../../context.ts';
 import type { FileResponse } from '../../http/route.ts';
+import { listDates, type DateRange } from '../../time/calendar.ts';
 import { LEAVE_TYPE_LABELS } from '../leave-requests/labels.ts';
-import { buildTimesheets, type EmployeeTimesheet } from './build.ts';
+import { buildTimesheets, expandToWeeks, type EmployeeTimesheet } from './build.ts';
 import { isOnPayroll, selectVisibleEmployees, type TimesheetEmployee } from './employees.ts';
 import type { ExportTimesheetsQuery } from './schemas.ts';
 
-/** Bounds the memory of an export, and how long it blocks other requests. */
-const EMPLOYEE_BATCH_SIZE = 25;
+/** Employees times days. Bounds the memory of an export, and how long it blocks other requests. */
+const DAYS_PER_BATCH = 4000;
+
+/** Without it, Excel reads UTF-8 as the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
 
 const HEADER = [
   'Employee',
@@ -31,6 +36,8 @@ const DIALECTS = {
   semicolon: { delimiter: ';', decimalSeparator: ',' },
 };
 
+type Dialect = (typeof DIALECTS)[keyof typeof DIALECTS];
+
 export async function exportTimesheets(context: RequestContext, query: ExportTimesheetsQuery): Promise<FileResponse> {
   const employees = await selectVisibleEmployees(context).where(isOnPayroll(query)).execute();
   return {
@@ -40,39 +47,54 @@ export async function exportTimesheets(context: RequestContext, query: ExportTim
   };
 }
 
+/** The stream requests a chunk only when the client has taken the previous one, and no connection is held in between. */
 async function* generateCsvChunks(
   context: RequestContext,
   employees: TimesheetEmployee[],
   query: ExportTimesheetsQuery,
 ): AsyncGenerator<string> {
-  const { delimiter } = DIALECTS[query.delimiter];
-  const options = { delimiter, record_delimiter: 'windows', quote_record_delimiter: true, escape_formulas: true };
-  // Without a byte order mark, Excel reads UTF-8 as the system's legacy encoding.
-  yield stringify([HEADER], { ...options, bom: true });
+  const dialect = DIALECTS[query.delimiter];
+  yield BYTE_ORDER_MARK + HEADER.join(dialect.delimiter) + LINE_END;
 
-  for (let offset = 0; offset < employees.length; offset += EMPLOYEE_BATCH_SIZE) {
-    const timesheets = await buildTimesheets(context, employees.slice(offset, offset + EMPLOYEE_BATCH_SIZE), query);
-    yield stringify(
-      timesheets.flatMap((timesheet) => buildRows(timesheet, query)),
-      options,
-    );
+  const batchSize = Math.ceil(DAYS_PER_BATCH / listDates(expandToWeeks(query)).length);
+  for (let offset = 0; offset < employees.length; offset += batchSize) {
+    const timesheets = await buildTimesheets(context, employees.slice(offset, offset + batchSize), query);
+    yield timesheets.map((timesheet) => formatRows(timesheet, query, dialect)).join('');
   }
 }
 
 /** One row for each day with an entry, and for each working day of approved leave. */
-function buildRows(timesheet: EmployeeTimesheet, { from, to, delimiter }: ExportTimesheetsQuery): string[][] {
-  const { employee, status, history } = timesheet;
+function formatRows(
+  { employee, status, history, days }: EmployeeTimesheet,
+  { from, to }: DateRange,
+  dialect: Dialect,
+): string {
   const approval = status === 'approved' ? ['Approved', history.at(-1)?.reviewerName ?? ''] : ['Not approved', ''];
-  const formatDecimal = (value: number) => value.toFixed(2).replace('.', DIALECTS[delimiter].decimalSeparator);
+  // Only these cells hold text that users typed. Escaping every cell of every row is measurably slower.
+  const employeeCells = escapeCells([employee.name, employee.email, employee.team], dialect);
+  const approvalCells = escapeCells(approval, dialect);
+  const formatDecimal = (value: number) => value.toFixed(2).replace('.', dialect.decimalSeparator);
 
-  return timesheet.days.flatMap(({ date, isWorkingDay, entry, leave }) => {
+  let rows = '';
+  for (const { date, isWorkingDay, entry, leave } of days) {
     const isOnLeave = isWorkingDay && leave?.status === 'approved';
-    if (date < from || date > to || (!entry && !isOnLeave)) return [];
+    if (date < from || date > to || (!entry && !isOnLeave)) continue;
 
     const entryCells = entry
-      ? [entry.start, entry.end, String(entry.breakMinutes), String(entry.minutes), formatDecimal(entry.hours)]
+      ? [entry.start, entry.end, entry.breakMinutes, entry.minutes, formatDecimal(entry.hours)]
       : ['', '', '', '', ''];
     const leaveCells = isOnLeave ? [LEAVE_TYPE_LABELS[leave.type], formatDecimal(leave.halfDay ? 0.5 : 1)] : ['', ''];
-    return [[employee.name, employee.email, employee.team, date, ...entryCells, ...leaveCells, ...approval]];
+    rows += [employeeCells, date, ...entryCells, ...leaveCells, approvalCells].join(dialect.delimiter) + LINE_END;
+  }
+  return rows;
+}
+
+function escapeCells(cells: string[], { delimiter }: Dialect): string {
+  return stringify([cells], {
+    delimiter,
+    record_delimiter: LINE_END,
+    quote_record_delimiter: true,
+    escape_formulas: true,
+    eof: false,
   });
 }
