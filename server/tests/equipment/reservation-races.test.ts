@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { createEmployee } from '../factories/employees.ts';
 import { createEquipment, createReservation } from '../factories/equipment.ts';
+import { importFile } from '../factories/imports.ts';
 import { buildJuneTimes, createJob } from '../factories/jobs.ts';
 import { requestAs, setUpTestServer, testServer } from '../support/test-server.ts';
 import {
@@ -156,4 +157,27 @@ describe('a job change against a reservation change', () => {
     ];
     expect(await raceRequests('jobs', job.id, requests)).toEqual([200, 422]);
   });
+});
+
+describe('a job change against an equipment import', () => {
+  it.each([[['move', 'import']], [['import', 'move']]])(
+    'in the order %j applies both without a deadlock',
+    async (actions) => {
+      const admin = await createEmployee({ role: 'admin' });
+      const job = await createJob(admin, buildJuneTimes(7));
+      // The table and the file list the higher id first, which is the reverse of the lock order.
+      const hoist = await createEquipment(admin, { id: 'ffffffff-0000-4000-8000-000000000000', reference: 'HOI-002' });
+      const ladder = await createEquipment(admin, { id: '00000000-0000-4000-8000-000000000000', reference: 'LAD-014' });
+      const values = { status: 'approved', jobId: job.id, fromDate: '2027-06-07', toDate: '2027-06-07' };
+      for (const equipment of [hoist, ladder]) await createReservation(admin, equipment, values);
+      const requestsByAction = {
+        move: requestAs(admin)
+          .post(`/jobs/${job.id}/reschedule`)
+          .send({ start: buildJuneTimes(8).startAt }),
+        import: importFile(admin, 'equipment', ['Reference,Name', 'HOI-002,New hoist', 'LAD-014,New ladder']),
+      };
+      const requests = actions.map((action) => requestsByAction[action]);
+      expect(await raceRequests('equipment', ladder.id, requests)).toEqual([200, 200]);
+    },
+  );
 });
