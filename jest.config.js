@@ -1,5 +1,4 @@
-const TRANSFORMED_PACKAGES =
-  '(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|fast-check|pure-rand';
+const TRANSFORMED_PACKAGES = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|fast-check|pure-rand';
 const BABEL_PRESET = require.resolve('expo/internal/babel-preset');
 
 function createProject(displayName, platform, testMatch) {

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { EmptyView, type EmptyViewProps } from '../ui/empty-view';
@@ -11,6 +10,9 @@ import { Column } from '../ui/stack';
 import { getVisibleData, QueryPlaceholder, type ScreenQuery } from './query-content';
 import { useRefreshControl } from './use-refresh-control';
 
+/** The rows stay mounted within this many screen heights, centred on the visible one. */
+const WINDOW_SIZE = 7;
+
 export interface ListQuery<Item> extends ScreenQuery<readonly Item[]> {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
@@ -19,7 +21,6 @@ export interface ListQuery<Item> extends ScreenQuery<readonly Item[]> {
 
 export interface QueryListProps<Item> {
   query: ListQuery<Item>;
-  /** Rows are recycled: give a row that holds state a `key`. */
   renderItem(item: Item): ReactElement;
   /** `grouped` puts ListItem rows on one card. `cards` spaces out items that draw their own card. */
   layout?: 'grouped' | 'cards';
@@ -67,7 +68,8 @@ export function QueryList<Item extends { id: string }>({
 
   return (
     <View style={styles.container}>
-      <FlashList
+      {/* FlashList 2.0–2.3 throws "index out of bounds, not enough layouts" on some filtered lists (Shopify/flash-list#2440). */}
+      <FlatList
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={renderRow}
@@ -81,8 +83,7 @@ export function QueryList<Item extends { id: string }>({
         ListFooterComponent={query.isFetchingNextPage ? <SkeletonList rowCount={1} /> : <>{footer}</>}
         onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage?.()}
         onEndReachedThreshold={1}
-        // A new first item must come into view, not push the scroll position down.
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={WINDOW_SIZE}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

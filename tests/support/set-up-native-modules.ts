@@ -26,5 +26,3 @@ jest.mock('expo-image', () => ({
     prefetch: jest.fn(async () => true),
   }),
 }));
-// FlashList renders only the rows that fit its measured size, and nothing is measured here.
-jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
