@@ -27,7 +27,7 @@ export function CodeInput({ value, onChange }: CodeInputProps) {
       <TextInput
         aria-label="6-digit code"
         value={value}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(getNextCode(value, text))}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
@@ -36,6 +36,13 @@ export function CodeInput({ value, onChange }: CodeInputProps) {
       />
     </View>
   );
+}
+
+/** The caret is hidden at the end, so input that overflows the code is a new code and replaces it. */
+function getNextCode(currentCode: string, text: string): string {
+  const digits = text.replace(/\D/g, '');
+  const isOverflow = digits.length > CODE_LENGTH && digits.startsWith(currentCode);
+  return digits.slice(isOverflow ? currentCode.length : 0).slice(0, CODE_LENGTH);
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,4 +1,5 @@
-import { useId, useLayoutEffect } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, useEffectEvent, useId, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { registerModal, useFeedbackStore } from '@/stores/feedback-store';
 import { Snackbar } from '../shell/snackbar';
@@ -14,6 +15,7 @@ export function AppModal({ label, onClose, children }: NativeModalProps) {
   useLayoutEffect(() => registerModal(modalId), [modalId]);
   const isTopModal = useFeedbackStore((state) => state.modalIds.at(-1) === modalId);
   const confirmation = useFeedbackStore((state) => (isTopModal ? state.confirmation : null));
+  useOnScreenBlur(onClose);
 
   return (
     <NativeModal label={label} onClose={confirmation ? () => confirmation.resolve(false) : onClose}>
@@ -24,4 +26,11 @@ export function AppModal({ label, onClose, children }: NativeModalProps) {
       {isTopModal && <Snackbar />}
     </NativeModal>
   );
+}
+
+/** A link can cover the screen. Its modal would then be off screen, with the snackbar and confirmations inside it. */
+function useOnScreenBlur(callback: () => void): void {
+  const navigation = use(NavigationContext);
+  const handleBlur = useEffectEvent(callback);
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
 }

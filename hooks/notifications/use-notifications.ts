@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, type Href } from 'expo-router';
 import type { Schemas } from '@/lib/api/types';
+import { openPath } from '@/services/navigation';
 import { api } from '@/stores/api';
 import { invalidateResources, persistQuery } from '@/stores/query-client';
 import { useActionMutation } from '../api/use-action-mutation';
@@ -27,7 +27,7 @@ export function useMarkAllNotificationsRead() {
 }
 
 export function openNotification({ id, target, read }: Schemas['Notification']): void {
-  router.navigate(target as Href);
+  openPath(target);
   if (read) return;
   // Offline, the notification stays unread.
   api.post('/notifications/{id}/read', { path: { id } }).then(

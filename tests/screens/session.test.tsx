@@ -1,14 +1,13 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 import { api } from '@/stores/api';
 import { restorePreferences } from '@/stores/preferences-store';
 import { createFakePushGateway } from '../../dev/fake-push-gateway';
-import { buildTokens } from '../factories/account';
 import { buildNotification } from '../factories/notifications';
+import { acceptSignIn, completeSignIn, requestCode, signOutFromProfile } from '../support/sign-in';
 import {
   advanceTime,
   launchApp,
@@ -24,31 +23,12 @@ import {
 
 const STAFF_ONLY_ERROR = { code: 'staff_only', message: 'Access reserved to company staff' };
 
-async function requestCode() {
-  await typeText('Work e-mail', 'sam@ridgecap.example');
-  await pressButton('Send me a code');
-}
-
 async function openCodeStep(url) {
   setUpAccount();
-  testApp.server.setResponse('post', '/auth/request', undefined);
-  testApp.server.setResponse('post', '/auth/verify', buildTokens());
+  acceptSignIn();
   const app = await launchApp(url);
   await requestCode();
   return app;
-}
-
-async function signOutFromProfile() {
-  await pressButton('Sign out');
-  await pressButton('Yes, sign out');
-  await screen.findByLabelText('Work e-mail');
-}
-
-async function completeSignIn() {
-  testApp.server.setResponse('post', '/auth/request', undefined);
-  testApp.server.setResponse('post', '/auth/verify', buildTokens());
-  await requestCode();
-  await typeText('6-digit code', '481516');
 }
 
 describe('sign-in', () => {
@@ -58,18 +38,23 @@ describe('sign-in', () => {
     expect(testApp.server.listRequests('post', '/auth/verify')).toMatchObject([{ body: { code: '481516' } }]);
   });
 
-  it('continues to the link that was opened while signed out', async () => {
-    await openCodeStep('/profile');
-    await typeText('6-digit code', '481516');
-    expect(await screen.findByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+  it.each([
+    ['a refused code', '000000'],
+    ['the first digits', '48'],
+  ])('submits a code that is pasted after %s', async (_description, previousDigits) => {
+    await openCodeStep();
+    testApp.server.setError('post', '/auth/verify', 422, { code: 'code_incorrect', message: 'Not right.' });
+    await typeText('6-digit code', previousDigits);
+    await typeText('6-digit code', `${previousDigits}481516`);
+    expect(testApp.server.listRequests('post', '/auth/verify').at(-1)).toMatchObject({ body: { code: '481516' } });
   });
 
-  it('continues to a link that was opened after a sign-out', async () => {
-    await renderApp('/profile');
-    await signOutFromProfile();
-    await act(async () => router.navigate('/notifications'));
-    await completeSignIn();
-    expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
+  it('starts a new code when a digit is typed after a refused one', async () => {
+    await openCodeStep();
+    testApp.server.setError('post', '/auth/verify', 422, { code: 'code_incorrect', message: 'Not right.' });
+    await typeText('6-digit code', '000000');
+    await typeText('6-digit code', '0000004');
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('4');
   });
 
   it('opens Home, not the last screen of the previous session', async () => {
