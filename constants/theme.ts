@@ -1,6 +1,7 @@
 const sharedColors = {
   accentFill: '#C8460F',
   onAccent: '#FFFFFF',
+  textSelection: 'rgba(200, 70, 15, 0.35)',
   switchTrack: '#7C7C82',
   tabBar: '#1C1C1E',
   tabBarInactive: '#A6A6AD',
@@ -103,3 +104,6 @@ export const SIZES = { touchTarget: 44, control: 52, floatingButton: 56, tabBar:
 
 /** The largest text scale for labels in a cell of fixed size, such as a tab, a badge or a calendar day. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+/** The largest text scale for a card's title, at which it is as large as a screen's. */
+export const CARD_TITLE_FONT_SCALE = 1.65;

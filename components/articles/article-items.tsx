@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { useFormatters, useTimeZone } from '@/hooks/use-calendar';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Schemas } from '@/lib/api/types';
 import type { ArticleSummary } from '@/lib/articles/library-files';
 import { needsConfirmation } from '@/lib/articles/sections';
@@ -35,15 +36,15 @@ interface ArticlePreviewItemProps extends Pick<ListItemProps, 'action' | 'childr
 
 export function ArticlePreviewItem({ article, section, children, action }: ArticlePreviewItemProps) {
   const { id, title, excerpt, imageUrl } = article;
+  const isLargeText = useIsLargeText();
+  const picture = imageUrl ? (
+    <ArticleThumbnail url={imageUrl} style={styles.thumbnail} />
+  ) : (
+    <IconTile {...SECTION_APPEARANCES[section]} />
+  );
   return (
     <ListItem
-      leading={
-        imageUrl ? (
-          <ArticleThumbnail url={imageUrl} style={styles.thumbnail} />
-        ) : (
-          <IconTile {...SECTION_APPEARANCES[section]} />
-        )
-      }
+      leading={!isLargeText && picture}
       label={title}
       description=""
       action={action}

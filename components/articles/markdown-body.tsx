@@ -6,6 +6,7 @@ import { isAllowedLink, isOwnMediaUrl } from '@/lib/articles/markdown';
 import { openLink } from '@/services/links';
 import { AppText } from '../ui/app-text';
 import { ArticleImage } from './article-image';
+import { TABLE_RULES } from './markdown-table';
 
 const parser = MarkdownIt({ html: false, linkify: true });
 // A refused link stays plain text.
@@ -24,6 +25,7 @@ const renderHeading: RenderFunction = (node, children) => (
 );
 
 const RULES: RenderRules = {
+  ...TABLE_RULES,
   heading1: renderHeading,
   heading2: renderHeading,
   heading3: renderHeading,
@@ -56,12 +58,12 @@ const useStyles = createThemedStyles((colors) => {
   const codeBlock = { ...code, padding: SPACING.md, borderRadius: RADII.field };
   const listMarker = {
     ...TYPOGRAPHY.bodyStrong,
-    minWidth: SPACING.xl,
+    minWidth: SPACING.lg,
     marginLeft: 0,
-    marginRight: SPACING.xs,
+    marginRight: SPACING.sm,
+    fontVariant: ['tabular-nums' as const],
     color: colors.accent,
   };
-  const tableCell = { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm };
   return {
     body: { ...TYPOGRAPHY.body, gap: SPACING.md, color: colors.text },
     paragraph: { marginTop: 0, marginBottom: 0 },
@@ -90,10 +92,6 @@ const useStyles = createThemedStyles((colors) => {
     code_inline: { ...code, padding: 0 },
     code_block: codeBlock,
     fence: codeBlock,
-    table: { overflow: 'hidden', borderBottomWidth: 0, borderRadius: RADII.field, borderColor: colors.separator },
-    thead: { ...TYPOGRAPHY.secondaryStrong, backgroundColor: colors.controlFill },
-    tr: { borderColor: colors.separator },
-    th: tableCell,
-    td: tableCell,
+    thead: TYPOGRAPHY.secondaryStrong,
   };
 });

@@ -33,7 +33,9 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
       </AppText>
       <Column>
         <AppText color="secondaryText">We sent a 6-digit code to</AppText>
-        <AppText variant="bodyStrong">{email}</AppText>
+        <AppText variant="bodyStrong" isCompact>
+          {email}
+        </AppText>
       </Column>
       <CodeInput value={field.value} onChange={handleCodeChange} />
       <FieldErrorText message={fieldState.error?.message} />

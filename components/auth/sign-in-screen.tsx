@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '@/constants/theme';
 import { useSessionStore } from '@/stores/session-store';
-import { ScreenBackground } from '../screens/screen-frame';
+import { ScreenBackground, useContentBottomPadding } from '../screens/screen-frame';
 import { BrandMark } from './brand-mark';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
@@ -14,6 +14,7 @@ const KEYBOARD_OFFSET = 140;
 export function SignInScreen({ nextPath }: { nextPath?: string }) {
   const isSignedIn = useSessionStore((state) => state.account !== null);
   const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
+  const paddingBottom = useContentBottomPadding({});
   if (isSignedIn) return <Redirect href={nextPath && /^\/\w/.test(nextPath) ? (nextPath as Href) : '/'} withAnchor />;
 
   return (
@@ -21,7 +22,12 @@ export function SignInScreen({ nextPath }: { nextPath?: string }) {
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: SPACING.lg, padding: SPACING.gutter, paddingTop: SPACING.xxxl * 2 }}
+        contentContainerStyle={{
+          gap: SPACING.lg,
+          padding: SPACING.gutter,
+          paddingTop: SPACING.xxxl * 2,
+          paddingBottom,
+        }}
       >
         <BrandMark />
         {isCodeSent ? (

@@ -1,11 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
-import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
-import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/use-theme';
 import { AppButton } from '../ui/app-button';
+import { AppIcon } from '../ui/app-icon';
 import { ModalSheet } from '../ui/modal-sheet';
 import type { Option } from '../ui/options';
 import { FieldRow, type FieldProps } from './field';
@@ -15,7 +15,7 @@ type PickerFieldProps<Values extends FieldValues, Output extends FieldValues> = 
   options: Option<string>[];
 };
 
-/** A row that selects one of a few options with the system picker: a menu on Android, a wheel in a sheet on iOS. */
+/** A row that selects one of a few options with the system picker: a dialog on Android, a wheel in a sheet on iOS. */
 export function PickerField<Values extends FieldValues, Output extends FieldValues>({
   control,
   name,
@@ -23,10 +23,11 @@ export function PickerField<Values extends FieldValues, Output extends FieldValu
   icon,
   options,
 }: PickerFieldProps<Values, Output>) {
-  const [styles, colors] = [useStyles(), useTheme()];
+  const colors = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const { field, fieldState } = useController({ control, name });
-  const rowProps = { icon, label, errorMessage: fieldState.error?.message };
+  const selectedLabel = options.find(({ value }) => value === field.value)?.label;
+  const rowProps = { icon, label, value: selectedLabel, errorMessage: fieldState.error?.message };
   const isWheel = Platform.OS === 'ios';
   const picker = (
     <Picker
@@ -34,9 +35,8 @@ export function PickerField<Values extends FieldValues, Output extends FieldValu
       prompt={label}
       selectedValue={field.value}
       onValueChange={(value) => field.onChange(value)}
-      dropdownIconColor={colors.secondaryText}
       itemStyle={{ color: colors.text }}
-      style={!isWheel && styles.menu}
+      style={!isWheel && styles.overlay}
     >
       {options.map((option) => (
         <Picker.Item key={option.value} value={option.value} label={option.label} />
@@ -44,14 +44,17 @@ export function PickerField<Values extends FieldValues, Output extends FieldValu
     </Picker>
   );
 
-  if (!isWheel) return <FieldRow {...rowProps} action={picker} />;
+  if (!isWheel) {
+    return (
+      <View>
+        <FieldRow {...rowProps} trailing={<AppIcon name="expand-more" />} />
+        {picker}
+      </View>
+    );
+  }
   return (
     <>
-      <FieldRow
-        {...rowProps}
-        value={options.find(({ value }) => value === field.value)?.label}
-        onPress={() => setIsOpen(true)}
-      />
+      <FieldRow {...rowProps} onPress={() => setIsOpen(true)} />
       <ModalSheet isVisible={isOpen} title={label} onClose={() => setIsOpen(false)}>
         {picker}
         <AppButton label="Done" onPress={() => setIsOpen(false)} />
@@ -60,14 +63,7 @@ export function PickerField<Values extends FieldValues, Output extends FieldValu
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  menu: {
-    width: '50%',
-    minHeight: SIZES.control,
-    marginLeft: SPACING.sm,
-    borderWidth: 0,
-    fontSize: TYPOGRAPHY.secondary.fontSize,
-    color: colors.secondaryText,
-    backgroundColor: colors.cardFill,
-  },
-}));
+const styles = StyleSheet.create({
+  // The system control can neither wrap nor align its text, so it lies unseen over the row. TalkBack skips an opacity of 0.
+  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.001 },
+});

@@ -1,16 +1,21 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
-import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { View, type TextInputProps } from 'react-native';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { createThemedStyles } from '@/hooks/use-theme';
 import { AppText } from '../ui/app-text';
+import { AppTextInput } from '../ui/app-text-input';
 import { Column } from '../ui/stack';
 import { FieldErrorText, type FieldProps } from './field';
 
+/** One line of input that wraps, so that a long value or placeholder stays visible. Return submits it. */
+const WRAPPING_PROPS = { multiline: true, submitBehavior: 'blurAndSubmit' } as const;
+
 const INPUT_PRESETS = {
-  text: {},
-  name: { autoCapitalize: 'words', autoCorrect: false },
-  multiline: { multiline: true },
+  text: WRAPPING_PROPS,
+  name: { ...WRAPPING_PROPS, autoCapitalize: 'words', autoCorrect: false },
+  multiline: { multiline: true, submitBehavior: 'newline' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
   phone: { inputMode: 'tel' },
   integer: { inputMode: 'numeric' },
@@ -35,7 +40,7 @@ export function TextField<Values extends FieldValues, Output extends FieldValues
   hint,
   ...inputProps
 }: TextFieldProps<Values, Output>) {
-  const [styles, colors] = [useStyles(), useTheme()];
+  const [styles, isLargeText] = [useStyles(), useIsLargeText()];
   const [isFocused, setIsFocused] = useState(false);
   const {
     field: { ref, value, onChange },
@@ -48,17 +53,16 @@ export function TextField<Values extends FieldValues, Output extends FieldValues
         <AppText aria-hidden variant="detail" color="secondaryText" style={styles.label}>
           {label}
         </AppText>
-        <TextInput
+        <AppTextInput
+          {...(isLargeText && WRAPPING_PROPS)}
           {...INPUT_PRESETS[kind]}
           {...inputProps}
           ref={ref}
           aria-label={label}
           value={value}
-          onChangeText={onChange}
+          onChangeText={(text) => onChange(kind === 'multiline' ? text : text.replace(/[\r\n]+/g, ' '))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accentFill}
           style={[styles.input, kind === 'multiline' && styles.multilineInput]}
         />
       </View>
@@ -86,13 +90,11 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     minHeight: SIZES.control + SPACING.md,
     marginTop: -28,
-    paddingTop: 30,
-    paddingBottom: 10,
+    paddingTop: 32,
+    paddingBottom: SPACING.md,
     paddingHorizontal: SPACING.lg - 1.5,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
+    textAlignVertical: 'top',
   },
-  multilineInput: { minHeight: 104, marginTop: 0, paddingTop: SPACING.xs, textAlignVertical: 'top' },
+  // A longer text scrolls, so that what follows the field stays within reach.
+  multilineInput: { minHeight: 104, maxHeight: 260, marginTop: 0, paddingTop: SPACING.xs },
 }));

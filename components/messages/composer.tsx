@@ -1,11 +1,12 @@
 import * as Haptics from 'expo-haptics';
-import { ActivityIndicator, TextInput, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useComposer } from '@/hooks/messages/use-composer';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { CameraDeniedNotice } from '../photos/photo-source-buttons';
 import { ActionMenu } from '../ui/action-menu';
+import { AppTextInput } from '../ui/app-text-input';
 import { IconButton } from '../ui/icon-button';
 import { Notice } from '../ui/notice';
 import { Column, Row } from '../ui/stack';
@@ -48,26 +49,21 @@ export function Composer({ conversationId, onRetryConnection }: ComposerProps) {
             icon="add-circle-outline"
             label="Attach"
             title="Attach"
-            actions={
-              composer.canAttach
-                ? [
-                    { label: 'Camera', icon: 'photo-camera', onPress: () => void composer.attachPhotos('camera') },
-                    { label: 'Gallery', icon: 'photo-library', onPress: () => void composer.attachPhotos('gallery') },
-                    { label: 'File, up to 10 MB', icon: 'attach-file', onPress: composer.attachDocument },
-                  ]
-                : []
-            }
+            isDisabled={!composer.canAttach}
+            actions={[
+              { label: 'Camera', icon: 'photo-camera', onPress: () => void composer.attachPhotos('camera') },
+              { label: 'Gallery', icon: 'photo-library', onPress: () => void composer.attachPhotos('gallery') },
+              { label: 'File, up to 10 MB', icon: 'attach-file', onPress: composer.attachDocument },
+            ]}
           />
         )}
-        <TextInput
+        <AppTextInput
           multiline
           aria-label="Message"
           placeholder="Message"
           value={text}
           onChangeText={composer.setText}
           maxLength={MAX_TEXT_LENGTH}
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accentFill}
           // An explicit height collapses the field once its text is sent.
           style={[styles.input, text === '' && { height: singleLineHeight }]}
         />
@@ -96,17 +92,13 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     ...TYPOGRAPHY.body,
     flex: 1,
-    minWidth: 0,
     minHeight: SIZES.touchTarget,
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: SPACING.lg,
     paddingTop: INPUT_PADDING,
     paddingBottom: INPUT_PADDING,
     borderRadius: RADII.button,
-    color: colors.text,
     backgroundColor: colors.cardFill,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   sendButton: { borderRadius: RADII.button, backgroundColor: colors.accentFill },
 }));

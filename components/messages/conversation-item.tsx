@@ -5,6 +5,7 @@ import { useDraft } from '@/hooks/messages/use-composer';
 import { showConversation } from '@/hooks/messages/use-conversations';
 import { useOutgoingMessages } from '@/hooks/messages/use-outgoing-messages';
 import { useFormatters, useTimeZone, useToday } from '@/hooks/use-calendar';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { countDaysBetween } from '@/lib/dates/calendar';
 import { toLocalDate } from '@/lib/dates/time-zone';
 import { isDraftEmpty } from '@/lib/messages/outbox-state';
@@ -21,15 +22,16 @@ export function ConversationItem({ conversation }: { conversation: Conversation 
   const identity = getConversationIdentity(conversation, useAccount().profile.id);
   const preview = usePreview(conversation);
   const time = useRecencyLabel(conversation.lastMessageAt);
+  const isLargeText = useIsLargeText();
   const { unreadCount } = conversation;
   const isUnread = unreadCount > 0;
 
   return (
     <Touchable onPress={() => showConversation(conversation)} style={styles.row}>
-      <EmployeeAvatar employee={identity} />
+      {!isLargeText && <EmployeeAvatar employee={identity} />}
       <Column isFlexible style={styles.texts}>
         <Row justify="space-between">
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={isLargeText ? 2 : 1}>
             {identity.name}
           </AppText>
           <AppText

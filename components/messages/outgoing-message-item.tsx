@@ -33,18 +33,20 @@ export function OutgoingMessageItem({ message, isFirstOfSender }: OutgoingMessag
       </Bubble>
       {attachment && !hasFailed && <UploadProgress attachment={attachment} />}
       {hasFailed && (
-        <Row justify="flex-end" style={styles.failure}>
-          <AppText role="alert" variant="detailStrong" color="danger">
+        <Column gap="xs" align="flex-end" style={styles.failure}>
+          <AppText role="alert" variant="detailStrong" color="danger" style={styles.failureText}>
             {errorMessage}
           </AppText>
-          <IconButton
-            icon="delete-outline"
-            label="Delete unsent message"
-            color="secondaryText"
-            onPress={() => void discardMessage(id)}
-          />
-          <AppButton variant="secondary" isCompact icon="refresh" label="Retry" onPress={() => retryMessage(id)} />
-        </Row>
+          <Row>
+            <IconButton
+              icon="delete-outline"
+              label="Delete unsent message"
+              color="secondaryText"
+              onPress={() => void discardMessage(id)}
+            />
+            <AppButton variant="secondary" isCompact icon="refresh" label="Retry" onPress={() => retryMessage(id)} />
+          </Row>
+        </Column>
       )}
     </BubbleRow>
   );
@@ -72,5 +74,6 @@ function UploadProgress({ attachment }: { attachment: Attachment }) {
 
 const styles = StyleSheet.create({
   failure: { paddingBottom: SPACING.sm },
+  failureText: { textAlign: 'right' },
   progress: { alignSelf: 'flex-end', width: '60%', paddingBottom: SPACING.xs },
 });

@@ -4,14 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useConversation } from '@/hooks/messages/use-conversations';
 import { useThread } from '@/hooks/messages/use-thread';
-import { useFormatters } from '@/hooks/use-calendar';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { Conversation } from '@/lib/messages/thread';
 import { getVisibleData, QueryPlaceholder } from '../screens/query-content';
 import { RecordLoader } from '../screens/record-loader';
 import { ScreenBackground } from '../screens/screen-frame';
 import { Notice } from '../ui/notice';
-import { OfflineBanner } from '../ui/offline-banner';
+import { OfflineBanner, useLastUpdatedLabel } from '../ui/offline-banner';
 import { Column } from '../ui/stack';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
@@ -28,14 +27,12 @@ export function ThreadScreen({ id }: { id: string }) {
 }
 
 function Thread({ conversation, thread }: { conversation: Conversation; thread: ReturnType<typeof useThread> }) {
-  const [insets, isOnline, { formatInstant }] = [useSafeAreaInsets(), useIsOnline(), useFormatters()];
+  const [insets, isOnline] = [useSafeAreaInsets(), useIsOnline()];
+  const lastUpdated = useLastUpdatedLabel(thread.dataUpdatedAt);
   const messages = getVisibleData(thread);
   return (
     <ScreenBackground>
-      <ThreadHeader
-        conversation={conversation}
-        statusText={messages && !isOnline ? `Last updated: ${formatInstant(thread.dataUpdatedAt)}` : undefined}
-      />
+      <ThreadHeader conversation={conversation} statusText={messages && !isOnline ? lastUpdated : undefined} />
       {/* The keyboard covers the bottom inset, so the offset takes it back. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.content}>
         {messages && isOnline && thread.error !== null && (

@@ -1,5 +1,6 @@
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Schemas } from '@/lib/api/types';
 import { IconTile } from '../ui/icon-tile';
 import { ListItem, type ListItemProps } from '../ui/list-item';
@@ -21,11 +22,12 @@ export function NotificationItem({
   notification,
   ...props
 }: { notification: Notification } & Omit<ListItemProps, 'label'>) {
+  const isLargeText = useIsLargeText();
   // A newer server may send a category that this version does not know.
   const appearance = CATEGORY_APPEARANCES[notification.category] ?? CATEGORY_APPEARANCES.news;
   return (
     <ListItem
-      leading={<IconTile {...appearance} />}
+      leading={!isLargeText && <IconTile {...appearance} />}
       label={notification.title}
       description={notification.body}
       {...props}

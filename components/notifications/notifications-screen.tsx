@@ -5,11 +5,13 @@ import {
   useUnreadNotificationCount,
 } from '@/hooks/notifications/use-notifications';
 import { useFormatters, useTimeZone } from '@/hooks/use-calendar';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
+import type { Schemas } from '@/lib/api/types';
 import { toLocalDate } from '@/lib/dates/time-zone';
 import { ListScreen } from '../screens/list-screen';
 import { AppButton } from '../ui/app-button';
 import { AppText } from '../ui/app-text';
-import { Column } from '../ui/stack';
+import { Column, Row } from '../ui/stack';
 import { StatusTag } from '../ui/status-tag';
 import { NotificationItem } from './notification-item';
 
@@ -17,7 +19,7 @@ export function NotificationsScreen() {
   const query = useNotifications();
   const unreadCount = useUnreadNotificationCount();
   const markAllRead = useMarkAllNotificationsRead();
-  const { formatDay, formatInstantTime } = useFormatters();
+  const { formatDay } = useFormatters();
   const timeZone = useTimeZone();
 
   return (
@@ -36,20 +38,34 @@ export function NotificationsScreen() {
         title: 'No notifications yet',
         message: 'New jobs, decisions and company news will show up here.',
       }}
-      renderItem={(notification) => (
-        <NotificationItem
-          notification={notification}
-          onPress={() => openNotification(notification)}
-          trailing={
-            <Column gap="xs" align="flex-end">
-              <AppText variant="detail" color="secondaryText" isCompact>
-                {formatInstantTime(notification.createdAt)}
-              </AppText>
-              {!notification.read && <StatusTag label="New" tone="accent" />}
-            </Column>
-          }
-        />
-      )}
+      renderItem={(notification) => <NotificationRow notification={notification} />}
     />
+  );
+}
+
+function NotificationRow({ notification }: { notification: Schemas['Notification'] }) {
+  const [{ formatInstantTime }, isLargeText] = [useFormatters(), useIsLargeText()];
+  const status = (
+    <>
+      <AppText variant="detail" color="secondaryText" isCompact>
+        {formatInstantTime(notification.createdAt)}
+      </AppText>
+      {!notification.read && <StatusTag label="New" tone="accent" />}
+    </>
+  );
+  return (
+    <NotificationItem
+      notification={notification}
+      onPress={() => openNotification(notification)}
+      trailing={
+        !isLargeText && (
+          <Column gap="xs" align="flex-end">
+            {status}
+          </Column>
+        )
+      }
+    >
+      {isLargeText && <Row>{status}</Row>}
+    </NotificationItem>
   );
 }

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { useAccount } from '@/hooks/auth/use-account';
 import { useSetEmailDigest, useSignOut } from '@/hooks/profile/use-profile-actions';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { ROLE_LABELS } from '@/lib/auth/roles';
 import { setThemePreference, usePreferencesStore, type ThemePreference } from '@/stores/preferences-store';
 import { ScrollScreen } from '../screens/scroll-screen';
@@ -19,11 +20,16 @@ export function ProfileScreen() {
   const theme = usePreferencesStore((state) => state.theme);
   const setEmailDigest = useSetEmailDigest();
   const signOut = useSignOut();
+  const isLargeText = useIsLargeText();
 
   return (
     <ScrollScreen title="Profile">
       <ListSection>
-        <ListItem leading={<EmployeeAvatar employee={profile} />} label={profile.name} description={profile.email} />
+        <ListItem
+          leading={!isLargeText && <EmployeeAvatar employee={profile} />}
+          label={profile.name}
+          description={profile.email}
+        />
         <ListItem icon="badge" label="Role" value={ROLE_LABELS[profile.role]} />
         <ListItem icon="groups" label="Team" value={profile.team} />
       </ListSection>

@@ -68,6 +68,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADII.tabBar,
     borderTopRightRadius: RADII.tabBar,
     backgroundColor: colors.tabBar,
+    // In the dark theme the bar has the colour of the cards that scroll under it.
+    boxShadow: `0 -1px 0 ${colors.separator}`,
   },
   tab: { flex: 1, minHeight: SIZES.tabBar, justifyContent: 'flex-end' },
   content: { alignItems: 'center', gap: SPACING.xs },

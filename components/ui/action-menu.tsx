@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { IconButton } from './icon-button';
 import { ListItem } from './list-item';
@@ -18,13 +19,25 @@ interface ActionMenuProps {
   actions: (MenuAction | false)[];
   icon?: IconName;
   label?: string;
+  isDisabled?: boolean;
 }
 
 /** A button that opens a sheet of actions. It renders nothing without an action. */
-export function ActionMenu({ title, actions, icon = 'more-horiz', label = 'More actions' }: ActionMenuProps) {
+export function ActionMenu({
+  title,
+  actions,
+  icon = 'more-horiz',
+  label = 'More actions',
+  isDisabled,
+}: ActionMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
   const availableActions = actions.filter((action) => action !== false);
   if (availableActions.length === 0) return null;
+
+  function openMenu() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
 
   function runAction(action: MenuAction) {
     setIsOpen(false);
@@ -34,7 +47,7 @@ export function ActionMenu({ title, actions, icon = 'more-horiz', label = 'More 
 
   return (
     <>
-      <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />
+      <IconButton icon={icon} label={label} isDisabled={isDisabled} onPress={openMenu} />
       <ModalSheet isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <ListSection>
           {availableActions.map((action) => (

@@ -23,6 +23,8 @@ export interface AppButtonProps extends Pick<TouchableProps, 'onPress' | 'style'
   /** Shows a spinner and blocks a second press. */
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** Limits text scaling, for a button that floats over content. */
+  hasCompactLabel?: boolean;
   /** Shares the width of a Row with its siblings. */
   isFlexible?: boolean;
 }
@@ -34,6 +36,7 @@ export function AppButton({
   isCompact,
   isLoading,
   isDisabled,
+  hasCompactLabel,
   isFlexible,
   style,
   ...props
@@ -60,7 +63,12 @@ export function AppButton({
       ) : (
         icon && <AppIcon name={icon} color={foreground} />
       )}
-      <AppText variant={isCompact || isText ? 'bodyStrong' : 'button'} color={foreground} isCentered isCompact={isText}>
+      <AppText
+        variant={isCompact || isText ? 'bodyStrong' : 'button'}
+        color={foreground}
+        isCentered
+        isCompact={isText || hasCompactLabel}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,5 +1,11 @@
 import { Text, type TextProps } from 'react-native';
-import { COMPACT_FONT_SCALE, TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
+import {
+  CARD_TITLE_FONT_SCALE,
+  COMPACT_FONT_SCALE,
+  TYPOGRAPHY,
+  type ColorName,
+  type TextVariant,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 interface AppTextProps extends TextProps {
@@ -12,9 +18,10 @@ interface AppTextProps extends TextProps {
 
 export function AppText({ variant = 'body', color = 'text', isCentered, isCompact, style, ...props }: AppTextProps) {
   const colors = useTheme();
+  const variantFontScale = variant === 'cardTitle' ? CARD_TITLE_FONT_SCALE : undefined;
   return (
     <Text
-      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : variantFontScale}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], flexShrink: 1 },

@@ -66,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.separator,

@@ -10,7 +10,9 @@ export function FloatingActionButton({
   ...props
 }: FloatingAction & { bottomInset: number }) {
   const styles = useStyles();
-  return <AppButton icon={icon} style={[styles.button, { bottom: bottomInset + SPACING.lg }]} {...props} />;
+  return (
+    <AppButton icon={icon} hasCompactLabel style={[styles.button, { bottom: bottomInset + SPACING.lg }]} {...props} />
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

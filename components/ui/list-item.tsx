@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { SIZES, SPACING, type ColorName } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { AppIcon } from './app-icon';
 import { AppText } from './app-text';
 import { CountBadge } from './count-badge';
@@ -10,6 +11,7 @@ import { Touchable, type TouchableProps } from './touchable';
 
 export interface ListItemProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
   label: string;
+  /** Decorative. With large text, the label takes its space. */
   icon?: IconName;
   /** An avatar, thumbnail or IconTile in the place of `icon`. */
   leading?: ReactNode;
@@ -47,10 +49,11 @@ export function ListItem(props: ListItemProps) {
     onPress,
     ...accessibilityProps
   } = props;
+  const isLargeText = useIsLargeText();
   const showsChevron = onPress && !isDisabled && trailing === undefined && !trailingIcon && !action;
   const content = (
     <>
-      {leading ?? (icon && <AppIcon name={icon} color={color} />)}
+      {leading ?? (icon && !isLargeText && <AppIcon name={icon} color={color} />)}
       <Column isFlexible style={styles.texts}>
         <Row justify="space-between" canWrap style={styles.labelRow}>
           <AppText variant={description === undefined ? 'body' : 'bodyStrong'} color={color} style={styles.label}>
@@ -63,7 +66,7 @@ export function ListItem(props: ListItemProps) {
           )}
         </Row>
         {Boolean(description) && (
-          <AppText variant="detail" color="secondaryText" numberOfLines={3}>
+          <AppText variant="detail" color="secondaryText" numberOfLines={isLargeText ? 6 : 3}>
             {description}
           </AppText>
         )}

@@ -1,7 +1,8 @@
-import { TextInput } from 'react-native';
-import { RADII, SPACING, TYPOGRAPHY } from '@/constants/theme';
-import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { RADII, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { createThemedStyles } from '@/hooks/use-theme';
 import { AppIcon } from './app-icon';
+import { AppTextInput } from './app-text-input';
 import { IconButton } from './icon-button';
 import { Row } from './stack';
 
@@ -9,23 +10,24 @@ const MAX_SEARCH_LENGTH = 100;
 
 interface SearchBarProps {
   value: string;
+  /** Also the label. It would not fit with large text, where the field shows "Search". */
   placeholder: string;
   onChange(value: string): void;
 }
 
 export function SearchBar({ value, placeholder, onChange }: SearchBarProps) {
-  const [styles, colors] = [useStyles(), useTheme()];
+  const [styles, isLargeText] = [useStyles(), useIsLargeText()];
   return (
     <Row style={styles.bar}>
       <AppIcon name="search" />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={placeholder}
         value={value}
         onChangeText={onChange}
-        placeholder={placeholder}
-        placeholderTextColor={colors.secondaryText}
+        placeholder={isLargeText ? 'Search' : placeholder}
         maxLength={MAX_SEARCH_LENGTH}
+        autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}
@@ -39,13 +41,5 @@ export function SearchBar({ value, placeholder, onChange }: SearchBarProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { paddingLeft: SPACING.md, borderRadius: RADII.field, backgroundColor: colors.cardFill },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { flex: 1, minHeight: 48, paddingVertical: SPACING.sm },
 }));

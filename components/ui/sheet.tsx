@@ -36,14 +36,19 @@ export function Sheet({ title, onClose, children, isFullHeight }: SheetProps) {
   const heightStyle = isFullHeight ? styles.fill : styles.shrink;
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+    <View onAccessibilityEscape={() => onClose()} style={[StyleSheet.absoluteFill, styles.scrim]}>
       <Pressable role="button" aria-label="Close" onPress={() => onClose()} style={StyleSheet.absoluteFill} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { marginTop: insets.top + SPACING.xxl }]}>
+      {/* The keyboard covers the bottom inset, so the offset takes it back. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { marginTop: insets.top + SPACING.xxl }]}
+      >
         <Animated.View style={[styles.sheet, heightStyle, dragStyle, { paddingBottom: insets.bottom + SPACING.lg }]}>
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header}>
               <View style={styles.handle} />
-              <AppText role="heading" variant="cardTitle">
+              <AppText role="heading" variant="cardTitle" numberOfLines={3}>
                 {title}
               </AppText>
             </View>

@@ -8,6 +8,10 @@ const API_URL_KEY = 'preview:api-url';
 
 /** Stand-ins for what a browser lacks. */
 export function createPreviewServices(apiUrl: string): AppServices {
+  // On a phone, a multiline input grows with its text.
+  document.head.append(
+    Object.assign(document.createElement('style'), { textContent: 'textarea { field-sizing: content }' }),
+  );
   return {
     apiUrl: localStorage.getItem(API_URL_KEY) ?? apiUrl,
     tokenStorage: {

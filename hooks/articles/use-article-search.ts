@@ -5,6 +5,9 @@ import { readArticleBody } from '@/stores/article-store';
 import { useDebouncedValue } from '../use-debounced-value';
 import { useLocalSearch } from '../use-local-search';
 
+/** Each file read is a round trip to native code, so reads overlap. The limit bounds the open files. */
+const READ_BATCH_SIZE = 50;
+
 function getSummaryTexts({ title, phone, email }: ArticleSummary) {
   return [title, phone, email];
 }
@@ -14,11 +17,12 @@ export function useArticleSearch(articles: ArticleSummary[] | undefined, searchT
   const query = normalizeText(useDebouncedValue(searchText)).trim();
   const isSearching = query !== '';
   const summaryMatches = new Set(useLocalSearch(articles, getSummaryTexts, searchText));
-  // Bodies can total megabytes, so they are in memory only during a search.
+  // Bodies can total megabytes, so they are in memory only during a search. They load from its first key, not after the debounce.
+  const needsBodies = isSearching || searchText !== '';
   const { data: bodiesById, isLoading } = useQuery({
-    queryKey: ['articles', 'search-texts', isSearching && articles?.map(getBodyName).join()],
+    queryKey: ['articles', 'search-texts', needsBodies && articles?.map(getBodyName).join()],
     queryFn: () => readNormalizedBodies(articles ?? []),
-    enabled: isSearching,
+    enabled: needsBodies,
     staleTime: Infinity,
     gcTime: 0,
   });
@@ -33,7 +37,10 @@ export function useArticleSearch(articles: ArticleSummary[] | undefined, searchT
 
 async function readNormalizedBodies(articles: ArticleSummary[]): Promise<Record<string, string>> {
   const bodiesById: Record<string, string> = {};
-  for (const article of articles)
+  async function readBody(article: ArticleSummary): Promise<void> {
     bodiesById[article.id] = normalizeText(await readArticleBody(article).catch(() => ''));
+  }
+  for (let offset = 0; offset < articles.length; offset += READ_BATCH_SIZE)
+    await Promise.all(articles.slice(offset, offset + READ_BATCH_SIZE).map(readBody));
   return bodiesById;
 }

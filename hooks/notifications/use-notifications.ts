@@ -10,6 +10,7 @@ export function useNotifications() {
   return usePagedQuery({
     queryKey: ['notifications', 'list'],
     fetchPage: (cursor) => api.get('/notifications', { query: { cursor } }),
+    isPersisted: true,
   });
 }
 

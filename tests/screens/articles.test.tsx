@@ -2,7 +2,16 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { buildArticle, FIGURE_URL } from '../factories/articles';
-import { advanceTime, pressButton, renderApp, restartApp, setOffline, testApp, typeText } from '../support/test-app';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  restartApp,
+  setFontScale,
+  setOffline,
+  testApp,
+  typeText,
+} from '../support/test-app';
 
 const MANAGER = { role: 'manager' };
 const UNCONFIRMED = { requiresConfirmation: true, allowedActions: ['confirm'] };
@@ -47,6 +56,14 @@ describe('offline', () => {
     expect(await screen.findByText('Leaving a roof open')).toBeOnTheScreen();
   });
 
+  it('reads the bodies before the search debounce ends', async () => {
+    await openAfterColdStartOffline('/articles');
+    await screen.findByText('No news yet');
+    const readText = jest.spyOn(testApp.services.fileStorage, 'readText');
+    await typeText('Search all sections', 'b');
+    expect(readText).toHaveBeenCalledTimes(1);
+  });
+
   it('drops an unpublished article on reconnect', async () => {
     await openAfterColdStartOffline('/articles/article-1');
     await screen.findByText('Screw a batten.');
@@ -74,6 +91,15 @@ describe('Markdown', () => {
     await openArticle({ body: '![Foreign](https://other.example/a.png)' });
     await screen.findByText('Foreign');
     expect(screen.queryByLabelText('Foreign')).toBeNull();
+  });
+
+  it.each([
+    [1, 1],
+    [2, 2],
+  ])('at a text scale of %d shows the header of a two-row table %d time(s)', async (fontScale, expectedCount) => {
+    setFontScale(fontScale);
+    await openArticle({ body: '| Situation | Call |\n|---|---|\n| Fall | 112 |\n| Damage | Office |' });
+    expect(await screen.findAllByText('Call')).toHaveLength(expectedCount);
   });
 
   it('opens a tel link', async () => {
@@ -113,6 +139,12 @@ describe('editor', () => {
     await typeText('Title', 'Wind limits');
     await pressButton('Publish');
     expect(await screen.findByText('Add the picture of this infographic.')).toBeOnTheScreen();
+  });
+
+  it('replaces a line break that is pasted into the title with a space', async () => {
+    await renderApp('/articles/new', MANAGER);
+    await typeText('Title', 'Wind\r\nlimits');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Wind limits');
   });
 
   it('previews the formatted text', async () => {

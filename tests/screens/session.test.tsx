@@ -220,6 +220,15 @@ describe('notifications', () => {
     expect(await screen.findByText('New job')).toBeOnTheScreen();
   });
 
+  it('shows the stored list after a cold start offline', async () => {
+    testApp.server.addRecords('/notifications', buildNotification());
+    await renderApp('/notifications');
+    await screen.findByText('New job');
+    await setOffline(true);
+    await restartApp('/notifications');
+    expect(await screen.findByText('New job')).toBeOnTheScreen();
+  });
+
   it('loads the list on Retry after an error', async () => {
     testApp.server.setError('get', '/notifications', 500);
     await renderApp('/notifications');

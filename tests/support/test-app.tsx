@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { setAppServices } from '@/services/app-services';
 import { updateClock } from '@/stores/clock-store';
 import { useFeedbackStore } from '@/stores/feedback-store';
@@ -26,6 +26,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(DEFAULT_NOW) });
   jest.clearAllMocks();
   await AsyncStorage.clear();
+  setFontScale(1);
   FakeSocket.instances = [];
   globalThis.WebSocket = FakeSocket;
   testApp.server = new InMemoryServer();
@@ -51,6 +52,11 @@ function clearMemory() {
   sessionEnds.emit();
   queryClient.clear();
   onlineManager.setOnline(true);
+}
+
+/** Sets the phone's text size, on a 390 by 844 screen. Call it before rendering. */
+export function setFontScale(fontScale) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
 }
 
 export function setUpAccount(profileValues = {}) {
