@@ -4,6 +4,7 @@ import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useComposer } from '@/hooks/messages/use-composer';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { FailedPhotosNotice } from '../photos/failed-photos-notice';
 import { CameraDeniedNotice } from '../photos/photo-source-buttons';
 import { ActionMenu } from '../ui/action-menu';
 import { AppTextInput } from '../ui/app-text-input';
@@ -40,6 +41,7 @@ export function Composer({ conversationId, onRetryConnection }: ComposerProps) {
         </Notice>
       )}
       {composer.isCameraDenied && <CameraDeniedNotice />}
+      <FailedPhotosNotice failedPhotos={composer.failedPhotos} />
       <DraftAttachments attachments={attachments} onRemove={composer.removeAttachment} />
       <Row align="flex-end" style={styles.controls}>
         {composer.isAttaching ? (

@@ -81,8 +81,6 @@ export function MessageList({ conversation, messages, pagination }: MessageListP
         data={rows}
         renderItem={renderRow}
         initialNumToRender={20}
-        // Android's default detaches rows that are off screen, after which their text cannot be selected.
-        removeClippedSubviews={false}
         maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: END_DISTANCE }}
         onScroll={({ nativeEvent }) => setIsEndVisible(nativeEvent.contentOffset.y <= END_DISTANCE)}
         scrollEventThrottle={100}

@@ -18,7 +18,7 @@ export function useDraft(conversationId: string) {
 export function useComposer(conversationId: string) {
   const draft = useDraft(conversationId);
   const remainingCount = MAX_ATTACHMENT_COUNT - draft.attachments.length;
-  const { openPicker, activeSource, isCameraDenied } = usePhotoPicker({
+  const { openPicker, activeSource, isCameraDenied, failedPhotos } = usePhotoPicker({
     remainingCount,
     onBeforeOpen: () => outbox.setPickerConversation(conversationId),
     onAfterClose: () => outbox.setPickerConversation(undefined),
@@ -37,6 +37,7 @@ export function useComposer(conversationId: string) {
     canAttach: remainingCount > 0,
     isAttaching: activeSource !== null || documentPicking.isPending,
     isCameraDenied,
+    failedPhotos,
     attachPhotos: openPicker,
     attachDocument: documentPicking.run,
     removeAttachment: (attachmentId: string) => outbox.removeAttachment(conversationId, attachmentId),
