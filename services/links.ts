@@ -19,7 +19,13 @@ export function openMaps(address: string): Promise<boolean> {
 
 export function dialPhoneNumber(phone: string): Promise<boolean> {
   // The `(0)` of `+33 (0)6 …` is not dialled.
-  return openLink(`tel:${phone.replace('(0)', '').replace(/[^\d+]/g, '')}`);
+  const url = `tel:${phone.replace('(0)', '').replace(/[^\d+]/g, '')}`;
+  if (Platform.OS !== 'ios') return openLink(url);
+  // iOS asks before it dials and rejects on Cancel, which is no error to report.
+  return Linking.openURL(url).then(
+    () => true,
+    () => false,
+  );
 }
 
 export function composeEmail(email: string): Promise<boolean> {

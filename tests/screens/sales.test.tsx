@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import * as Print from 'expo-print';
 import { act, screen } from 'expo-router/testing-library';
 import * as Sharing from 'expo-sharing';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { printToPdf, shareFile } from '@/services/device/documents';
 import { deviceFileStorage } from '@/services/device/file-storage';
 import { buildAppointment, buildCallLog, buildSchedule, buildScheduleJob } from '../factories/sales';
@@ -101,8 +101,9 @@ describe('appointment form', () => {
 });
 
 describe('call logs', () => {
+  beforeEach(() => void jest.spyOn(Linking, 'openURL').mockResolvedValue(true));
+
   async function callClientFromAppointment(profileValues) {
-    jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     const client = { clientId: CLIENT.id, clientName: CLIENT.name, clientPhone: '04 65 71 10 01' };
     testApp.server.addRecords('/appointments', buildAppointment({ id: 'appointment-1', ...client }));
     await renderApp('/appointments/appointment-1', profileValues);
@@ -128,6 +129,15 @@ describe('call logs', () => {
     await callClientFromAppointment();
     expect(Linking.openURL).toHaveBeenCalledWith('tel:0465711001');
     expect(screen.queryByText('Log this call?')).toBeNull();
+  });
+
+  it('offers no log for a call that did not start, and reports it only on Android', async () => {
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
+    await callClientFromAppointment(SALES);
+    expect(screen.queryByText('Log this call?')).toBeNull();
+    expect(screen.queryAllByText('No app on this phone can open that.')).toHaveLength(
+      Platform.OS === 'android' ? 1 : 0,
+    );
   });
 
   it('requires a client', async () => {

@@ -1,6 +1,8 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { buildAppointment, buildSchedule, buildScheduleJob } from '../factories/sales';
 import { advanceTime, pressButton, renderApp, restartApp, setOffline, testApp } from '../support/test-app';
 
@@ -54,6 +56,20 @@ describe('own schedule', () => {
       from: '2027-07-12',
       to: '2027-07-18',
     });
+  });
+
+  it.each([
+    [{ translationX: -100 }, /^Thursday,? 3 June$/],
+    [{ translationX: 30, velocityX: 900 }, /^Tuesday,? 1 June$/],
+    [{ translationX: -30 }, /^Wednesday,? 2 June$/],
+  ])('after a swipe of %j on the day, shows %s', async (swipe, expectedDate) => {
+    setSchedule({});
+    await renderApp('/schedule');
+    await screen.findByText('Nothing planned');
+    const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
+    await act(async () => fireGestureHandler(gesture, [{ state: State.ACTIVE }, { state: State.END, ...swipe }]));
+    await advanceTime(0);
+    expect(screen.getByText(expectedDate)).toBeTruthy();
   });
 
   it('returns to today', async () => {
