@@ -7,7 +7,7 @@ export const RESOURCE_DEPENDENTS = {
   callLogs: ['home'],
   callouts: ['home'],
   clients: ['jobs', 'properties', 'legalEntities'],
-  company: ['account', 'weather', 'timesheets', 'planning', 'schedule'],
+  company: ['account', 'weather', 'timesheets', 'leaveRequests', 'approvals', 'planning', 'schedule'],
   conversations: ['notifications'],
   employees: ['account', 'jobs'],
   equipment: ['reservations', 'incidents', 'maintenanceRecords', 'planning'],
@@ -24,7 +24,7 @@ export const RESOURCE_DEPENDENTS = {
   reservations: ['approvals', 'equipment', 'home', 'planning'],
   schedule: [],
   timeEntries: ['home', 'timesheets'],
-  timesheets: ['timeEntries', 'home'],
+  timesheets: ['timeEntries', 'home', 'leaveRequests', 'approvals'],
   weather: [],
 } as const;
 
