@@ -40,7 +40,9 @@ function LeaveApprovalCard({ request }: { request: LeaveRequestDetail }) {
         <Row gap="md">
           <EmployeeAvatar employee={{ name: request.employeeName, photoUrl: request.employeePhotoUrl }} />
           <Column isFlexible>
-            <AppText variant="bodyStrong">{request.employeeName}</AppText>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {request.employeeName}
+            </AppText>
             <AppText variant="secondary">{formatLeaveDates(request, formatters)}</AppText>
             <AppText variant="detail" color="secondaryText">
               {joinDetails(LEAVE_TYPE_LABELS[request.type], formatLeaveLength(request))}

@@ -19,6 +19,7 @@ import { TextField } from '../fields/text-field';
 import { FormScreen } from '../screens/form-screen';
 import { goBack } from '../screens/navigation-header';
 import { RecordLoader } from '../screens/record-loader';
+import { AppText } from '../ui/app-text';
 import { FilterChips } from '../ui/filter-chips';
 import { ListSection } from '../ui/list-section';
 import { toOptions } from '../ui/options';
@@ -93,7 +94,7 @@ function CallLogForm({ existingId, defaultValues }: { existingId?: string; defau
         maxLength={4}
       />
       <TextField control={control} name="notes" label="Notes" kind="multiline" maxLength={5000} />
-      <ListSection footer="The call shows on your Home screen that day.">
+      <ListSection>
         <DatePickerField
           control={control}
           name="followUpDate"
@@ -110,6 +111,9 @@ function CallLogForm({ existingId, defaultValues }: { existingId?: string; defau
           <FilterChips label="Follow-up shortcuts" options={followUpOptions} value={value} onChange={onChange} />
         )}
       />
+      <AppText variant="detail" color="secondaryText">
+        A follow-up shows on your Home screen that day.
+      </AppText>
     </FormScreen>
   );
 }

@@ -41,7 +41,7 @@ export function CallLogItem({ callLog, isTitledByDate }: CallLogItemProps) {
       )}
       {followUpDate !== null && (
         <StatusTag
-          label={`${followUpDate < today ? 'Overdue' : 'Follow up'}: ${formatDay(followUpDate)}`}
+          label={`${followUpDate < today ? 'Overdue' : 'Due'}: ${formatDay(followUpDate)}`}
           tone={followUpDate < today ? 'danger' : 'accent'}
           icon="flag"
         />

@@ -19,6 +19,11 @@ const companyFormSchema = z.object({
   workdayEnd: z.string(),
 });
 
+/** `New York` for `America/New_York` */
+function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
 export function CompanyScreen() {
   return <RecordLoader query={useCompanySettings()}>{(company) => <CompanyForm company={company} />}</RecordLoader>;
 }
@@ -45,7 +50,7 @@ function CompanyForm({ company }: { company: Schemas['Company'] }) {
         maxLength={300}
       />
       <WorkingDaysField control={control} name="workingDays" label="Working days" />
-      <ListSection title="Working hours" footer={`All times in the app are ${timeZone.replaceAll('_', ' ')} time.`}>
+      <ListSection title="Working hours" footer={`All times in the app are ${getTimeZoneCity(timeZone)} time.`}>
         <TimePickerField control={control} name="workdayStart" label="Start" icon="login" />
         <TimePickerField control={control} name="workdayEnd" label="End" icon="logout" isEnd />
       </ListSection>

@@ -1,5 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { RADII, SIZES } from '@/constants/theme';
+import { useWindowDimensions } from 'react-native';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useFormatters, useToday } from '@/hooks/use-calendar';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { getWeekRange, listDates } from '@/lib/dates/calendar';
@@ -8,6 +9,8 @@ import { AppText } from '../ui/app-text';
 import { SectionLabel } from '../ui/list-section';
 import { SelectionTouchable } from '../ui/selection-touchable';
 import { Column, Row } from '../ui/stack';
+
+const ONE_ROW_WIDTH = 7 * SIZES.touchTarget + 6 * SPACING.xs + 2 * SPACING.gutter;
 
 /** The value is an array of ISO weekdays: 1 is Monday. */
 export function WorkingDaysField<Values extends FieldValues, Output extends FieldValues>({
@@ -18,6 +21,8 @@ export function WorkingDaysField<Values extends FieldValues, Output extends Fiel
   const [styles, today, { formatDate }] = [useStyles(), useToday(), useFormatters()];
   const { field, fieldState } = useController({ control, name });
   const weekdays: number[] = field.value;
+  // Where seven touch targets do not fit, the weekend takes a row of its own.
+  const dayWidth = useWindowDimensions().width < ONE_ROW_WIDTH ? '18%' : SIZES.touchTarget;
 
   function renderDay(date: string, index: number) {
     const weekday = index + 1;
@@ -31,7 +36,7 @@ export function WorkingDaysField<Values extends FieldValues, Output extends Fiel
         onPress={() =>
           field.onChange(isSelected ? weekdays.filter((day) => day !== weekday) : [...weekdays, weekday].sort())
         }
-        style={[styles.day, isSelected && styles.selectedDay]}
+        style={[styles.day, { flexBasis: dayWidth }, isSelected && styles.selectedDay]}
       >
         <AppText variant="secondaryStrong" color={isSelected ? 'onAccent' : 'secondaryText'} isCompact>
           {formatDate(date, 'shortWeekday')}
@@ -47,6 +52,9 @@ export function WorkingDaysField<Values extends FieldValues, Output extends Fiel
         {listDates(getWeekRange(today)).map(renderDay)}
       </Row>
       <FieldErrorText message={fieldState.error?.message} />
+      <AppText variant="detail" color="secondaryText">
+        A change leaves past days and approved weeks as they are.
+      </AppText>
     </Column>
   );
 }
@@ -54,8 +62,6 @@ export function WorkingDaysField<Values extends FieldValues, Output extends Fiel
 const useStyles = createThemedStyles((colors) => ({
   day: {
     flexGrow: 1,
-    flexBasis: SIZES.touchTarget,
-    maxWidth: SIZES.floatingButton,
     minHeight: SIZES.control,
     alignItems: 'center',
     justifyContent: 'center',

@@ -34,7 +34,7 @@ export function DayForm({ state, timesheet }: { state: DayFormState; timesheet: 
       <MidnightCorrection state={state} />
       <ShiftFields control={form.control} onChange={changeDraft} />
       {date === today && (
-        <Row>
+        <Row canWrap>
           {!draft?.isClocked && (
             <AppButton
               variant="secondary"

@@ -46,7 +46,7 @@ export function HoursScreen({ requestedDate }: { requestedDate?: string }) {
         title="Hours"
         headerRight={
           <Row isFlexible justify="flex-end">
-            <WeekStepper date={date} onChange={selectDate} />
+            <WeekStepper date={date} omitsYear onChange={selectDate} />
           </Row>
         }
         onRefresh={query.refetch}

@@ -37,7 +37,7 @@ export function SavedEntry({ entry, isEditable }: { entry: TimeEntry; isEditable
       <WorkedCard hours={entry.hours} tag={<StatusTag tone="success" icon="check" label="Saved" />} />
       {isEditable && (
         <>
-          <Row>
+          <Row canWrap>
             <AppButton
               variant="secondary"
               isFlexible
@@ -47,6 +47,7 @@ export function SavedEntry({ entry, isEditable }: { entry: TimeEntry; isEditable
             />
             <AppButton
               variant="danger"
+              isFlexible
               icon="delete-outline"
               label="Delete"
               isLoading={deleteEntry.isPending}

@@ -18,7 +18,7 @@ const BAR_HEIGHTS = { regular: 60, short: 24 };
 /** Below this window height, short bars leave room for the form. */
 const SHORT_WINDOW_HEIGHT = 700;
 const EMPTY_BAR_HEIGHT = 5;
-/** The bar of a day of leave, and the lowest top of the scale. */
+/** The bar of a day of leave or of a working day without hours, and the lowest top of the scale. */
 const FULL_DAY_MINUTES = 8 * 60;
 
 interface WeekCardProps {
@@ -69,6 +69,9 @@ function DayBar({ day, maxMinutes }: { day: TimesheetDay | undefined; maxMinutes
   const getHeight = (minutes: number) => Math.max(EMPTY_BAR_HEIGHT, (minutes / maxMinutes) * trackHeight);
   return (
     <View style={[styles.track, { height: trackHeight }]}>
+      {day?.isWorkingDay && !leave && !day.entry && (
+        <View style={[styles.bar, styles.expectedBar, { height: getHeight(FULL_DAY_MINUTES) }]} />
+      )}
       {leave && <View style={[styles.bar, styles.leaveBar, { height: getHeight(leaveMinutes) }]} />}
       {day?.entry && <View style={[styles.bar, styles.workedBar, { height: getHeight(day.entry.minutes) }]} />}
       {!leave && !day?.entry && <View style={styles.bar} />}
@@ -91,6 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.bar,
     backgroundColor: colors.controlFill,
   },
+  expectedBar: { opacity: 0.4 },
   workedBar: { backgroundColor: colors.accentFill },
   leaveBar: { borderWidth: 1, borderColor: colors.info, backgroundColor: colors.infoTint },
 }));

@@ -34,7 +34,7 @@ export function LeaveActions({ request, isCompact }: { request: LeaveRequestDeta
     <>
       <ApprovedWeeksNotice request={request} />
       {allowedActions.includes('approve') && (
-        <Row>
+        <Row canWrap>
           <AppButton
             variant="secondary"
             isFlexible

@@ -10,7 +10,6 @@ import { SwitchField } from '../fields/switch-field';
 import { TextField } from '../fields/text-field';
 import { FormScreen } from '../screens/form-screen';
 import { goBack } from '../screens/navigation-header';
-import { AppText } from '../ui/app-text';
 import { ListSection } from '../ui/list-section';
 import { toOptions } from '../ui/options';
 import { LeaveRequestItem } from './leave-request-item';
@@ -45,7 +44,7 @@ export function LeaveFormScreen() {
 
   return (
     <FormScreen title="Ask for leave" form={form} submitLabel="Send request">
-      <ListSection>
+      <ListSection footer={startDate === endDate ? undefined : 'A half day needs the same first and last day.'}>
         <PickerField
           control={control}
           name="type"
@@ -69,11 +68,6 @@ export function LeaveFormScreen() {
           isDisabled={startDate !== endDate}
         />
       </ListSection>
-      {startDate !== endDate && (
-        <AppText variant="detail" color="secondaryText">
-          A half day needs the same first and last day.
-        </AppText>
-      )}
       <TextField
         control={control}
         name="comment"

@@ -21,7 +21,9 @@ export function TimesheetCard({ timesheet }: { timesheet: Timesheet }) {
         <EmployeeAvatar employee={employee} />
         <Column gap="xs" isFlexible>
           <Row justify="space-between" gap="xs" canWrap>
-            <AppText variant="bodyStrong">{employee.name}</AppText>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {employee.name}
+            </AppText>
             <AppText variant="bodyStrong">{formatHours(timesheet.hours)}</AppText>
           </Row>
           <TimesheetStatusTags timesheet={timesheet} />

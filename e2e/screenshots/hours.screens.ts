@@ -85,6 +85,11 @@ test('leave', async ({ page, openAs, getSampleEmployee }) => {
   await captureScreen(page, 'leave-rejected');
 
   await pressButton(page, 'Back');
+  await pressButton(page, /Pending/);
+  await waitForText(page, 'Cancel request');
+  await captureScreen(page, 'leave-pending');
+
+  await pressButton(page, 'Back');
   await pressButton(page, 'Ask for leave');
   await pickDateTime(page, 'Last day', getDate(60));
   await pressButton(page, 'Send request');
@@ -181,6 +186,11 @@ test('a long name', async ({ page, openAs, createEmployee }) => {
   await waitForText(page, LONG_NAME);
   await captureScreen(page, 'timesheets-long-name');
 
+  await page.getByRole('radio', { name: /^Complete/ }).click();
+  await waitForText(page, 'No timesheets here');
+  await captureScreen(page, 'timesheets-empty');
+
+  await pressButton(page, 'Show everyone');
   await pressButton(page, LONG_NAME);
   await waitForText(page, 'History');
   await captureScreen(page, 'timesheets-reopened');

@@ -46,6 +46,8 @@ test('schedule with a long title and a multi-day job', async ({ page, openAs, cr
   await openAs(manager, '/schedule');
   await expect(page.getByText('Nothing planned')).toBeVisible();
   await captureScreen(page, 'schedule-empty');
+  await selectOption(page, 'List');
+  await captureScreen(page, 'schedule-list-empty');
 
   await manager.post('/jobs', {
     title: LONG_TITLE,
@@ -91,6 +93,12 @@ test('call logs', async ({ page, openAs, getSampleEmployee }) => {
   await captureScreen(page, 'sales-calls');
   await pressButton(page, /Quay Street Bakery/);
   await captureScreen(page, 'sales-call');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Edit');
+  await expect(page.getByRole('heading', { name: 'Edit call' })).toBeVisible();
+  await captureScreen(page, 'sales-call-edit');
+  await pressButton(page, 'Cancel');
+  // Last, because Chromium's prompt for a tel: link blocks further input.
   await pressButton(page, 'Call back');
   await expect(page.getByText('Log this call?')).toBeVisible();
   await captureScreen(page, 'sales-call-offer');
@@ -112,10 +120,20 @@ test("a client's appointments and calls", async ({ page, openAs, getSampleEmploy
   await captureScreen(page, 'sales-client');
 });
 
-test('empty and forbidden sales screens', async ({ page, openAs, createEmployee }) => {
+test('empty and forbidden sales screens', async ({ system, page, openAs, createEmployee }) => {
   await openAs(await createEmployee({ role: 'sales' }), '/call-logs');
   await expect(page.getByText('No calls logged yet')).toBeVisible();
   await captureScreen(page, 'sales-calls-empty');
+  await selectOption(page, 'Follow-ups');
+  await expect(page.getByText('No follow-ups')).toBeVisible();
+  await captureScreen(page, 'sales-follow-ups-empty');
+  await page.goto(`${system.previewUrl}/appointments`);
+  await expect(page.getByText('Nothing coming up')).toBeVisible();
+  await captureScreen(page, 'sales-appointments-empty');
+  await pressButton(page, 'New appointment');
+  await pressButton(page, 'Save appointment');
+  await expect(page.getByText('Enter a title.')).toBeVisible();
+  await captureScreen(page, 'sales-appointment-new');
   await openAs(await createEmployee(), '/appointments');
   await expect(page.getByText('Not available for your role')).toBeVisible();
   await captureScreen(page, 'sales-forbidden');

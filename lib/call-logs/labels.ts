@@ -17,6 +17,6 @@ export function getCallAppearance({ direction, outcome }: CallLog): Required<Sta
   return {
     label: OUTCOME_LABELS[outcome],
     tone: OUTCOME_TONES[outcome],
-    icon: direction === 'in' ? 'call-received' : 'call-made',
+    icon: direction === 'in' ? 'phone-callback' : 'call',
   };
 }

@@ -81,11 +81,13 @@ export function createFormatters({ locale, uses24HourClock, timeZone, today }: F
     },
 
     /** `11–17 Jan`, `30 Jan – 2 Feb` or `Wed 13 Jan` */
-    formatDateRange({ from, to }: DateRange): string {
+    formatDateRange({ from, to }: DateRange, { omitsYear = false } = {}): string {
       if (from === to) return formatDate(from);
-      const endText = formatDate(to, 'short');
+      const formatShortDate = (date: string) =>
+        omitsYear ? formatUtc(Date.parse(date), DATE_STYLES.short) : formatDate(date, 'short');
+      const endText = formatShortDate(to);
       const canShareMonth = from.slice(0, 7) === to.slice(0, 7) && endText.startsWith(`${Number(to.slice(8))} `);
-      return canShareMonth ? `${Number(from.slice(8))}–${endText}` : `${formatDate(from, 'short')} – ${endText}`;
+      return canShareMonth ? `${Number(from.slice(8))}–${endText}` : `${formatShortDate(from)} – ${endText}`;
     },
 
     formatNumber(value: number, decimalCount = 0): string {

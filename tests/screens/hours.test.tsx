@@ -1,4 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals';
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { updateClock } from '@/stores/clock-store';
 import { signOut } from '@/stores/session-store';
@@ -52,6 +53,11 @@ describe('the Hours tab', () => {
     await act(async () => updateClock());
     await pressButton('Save hours');
     expect(testApp.server.listRequests('post', '/time-entries')).toMatchObject([{ body: { date: '2027-06-03' } }]);
+  });
+
+  it('names a week of another year without the year', async () => {
+    await openHours({}, '/hours?date=2026-12-28');
+    await expectText('28 Dec – 3 Jan');
   });
 
   it('computes the hours as the fields change', async () => {
@@ -246,6 +252,30 @@ describe('timesheets', () => {
     expect(testApp.server.listRequests('post', '/timesheets/approve')).toMatchObject([
       { body: { weekStart: '2027-05-31', timesheets: [{ employeeId: 'employee-1', version: 'version-1' }] } },
     ]);
+  });
+
+  it('updates the warning on a leave request after its week is approved', async () => {
+    const impact = { absences: [], jobs: [], approvedWeekCount: 0 };
+    testApp.server.addRecords('/leave-requests', buildLeaveRequest({ impact, allowedActions: ['approve', 'reject'] }));
+    testApp.server.addRecords('/timesheets', buildTimesheet({ allowedActions: ['approve'], isComplete: true }));
+    testApp.server.setResponse('post', '/timesheets/approve', () => ({ approvedCount: ++impact.approvedWeekCount }));
+    await renderApp('/leave/leave-1', { id: 'manager-1', role: 'manager' });
+    await screen.findByRole('button', { name: 'Approve' });
+    act(() => router.push('/timesheets'));
+    await pressButton('Approve 1 complete week');
+    await pressButton('Approve and lock');
+    act(() => router.back());
+    await expectText(/1 approved week will be reopened/);
+  });
+
+  it('opens the payroll file of the chosen period in the share sheet', async () => {
+    testApp.server.setResponse('get', '/timesheets/export', new ArrayBuffer(8));
+    await renderApp('/timesheets/export', { role: 'manager' });
+    await pressButton('Last month', 'radio');
+    await pressButton('Export CSV');
+    expect(testApp.services.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ fileName: 'payroll-2027-05-01-to-2027-05-31.csv', mimeType: 'text/csv' }),
+    );
   });
 
   it.each(['/approvals', '/timesheets', '/timesheets/export'])('refuses %s to a field employee', async (url) => {
