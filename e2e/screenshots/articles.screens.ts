@@ -42,6 +42,20 @@ test('reading', async ({ system, page, openAs, getSampleEmployee }) => {
   await captureScreen(page, 'articles-search-empty');
 });
 
+test('empty sections', async ({ system, page, openAs, getSampleEmployee }) => {
+  await page.route(`${system.apiUrl}/articles/manifest*`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await openAs(await getSampleEmployee('sam'), '/articles');
+  await expect(page.getByText('No news yet')).toBeVisible();
+  await captureScreen(page, 'articles-empty');
+
+  await openAs(await getSampleEmployee('marc'), '/articles');
+  await selectSection(page, 'Drafts');
+  await expect(page.getByText('No drafts')).toBeVisible();
+  await captureScreen(page, 'articles-manager-drafts-empty');
+});
+
 test('managing', async ({ page, openAs, getSampleEmployee }) => {
   await openAs(await getSampleEmployee('marc'), '/articles');
   await selectSection(page, 'Drafts');
@@ -67,6 +81,10 @@ test('managing', async ({ page, openAs, getSampleEmployee }) => {
   await openAs(await getSampleEmployee('marc'), '/articles/new?section=infographic');
   await pressButton(page, 'Publish');
   await captureScreen(page, 'articles-manager-new-errors');
+  await page.getByRole('combobox', { name: 'Section' }).selectOption('contact');
+  await page.getByLabel('Name', { exact: true }).fill('Rhône Scaffolding');
+  await page.getByLabel('E-mail').fill('planning@rhone-scaffolding.example');
+  await captureScreen(page, 'articles-manager-new-contact');
 
   await openAs(await getSampleEmployee('sam'), '/articles/new');
   await expect(page.getByRole('heading', { name: 'Not available for your role' })).toBeVisible();

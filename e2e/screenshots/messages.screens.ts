@@ -11,6 +11,11 @@ test('conversations and a group thread', async ({ system, page, openAs, getSampl
   await expect(page.getByText('North crew')).toBeVisible();
   await captureScreen(page, 'messages-list');
 
+  await page.getByRole('searchbox').fill('zzzz');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await captureScreen(page, 'messages-list-no-matches');
+
+  await pressButton(page, 'Clear search');
   await pressButton(page, /^North crew/);
   await expect(page.getByText('Thanks, that’s what I needed.')).toBeVisible();
   await captureScreen(page, 'messages-thread');
@@ -24,6 +29,10 @@ test('conversations and a group thread', async ({ system, page, openAs, getSampl
   await getComposer(page).fill('Ridge is closed.');
   await expect(page.getByText('Connection required').last()).toBeVisible();
   await captureScreen(page, 'messages-thread-offline');
+
+  await page.goto(`${system.previewUrl}/messages`);
+  await expect(page.getByText(/^Offline · Last updated/)).toBeVisible();
+  await captureScreen(page, 'messages-list-offline');
 });
 
 test('group details', async ({ page, openAs, getSampleEmployee }) => {
@@ -51,6 +60,10 @@ test('a first conversation', async ({ page, openAs, createEmployee }) => {
 
   await pressButton(page, 'New message');
   await captureScreen(page, 'messages-new');
+
+  await page.getByRole('searchbox').last().fill('zzzz');
+  await expect(page.getByText('No colleague found')).toBeVisible();
+  await captureScreen(page, 'messages-new-no-matches');
 
   await pressButton(page, /^New group/);
   await pressButton(page, 'Create group');
@@ -85,6 +98,16 @@ test('sending', async ({ system, page, openAs, createEmployee }) => {
   await page.goto(`${system.previewUrl}/messages`);
   await expect(page.getByText('3 messages not sent')).toBeVisible();
   await captureScreen(page, 'messages-list-unsent');
+});
+
+test('a deactivated colleague', async ({ page, openAs, createEmployee, getSampleEmployee }) => {
+  const { employee, colleague, path, sendText } = await createDirectConversation(createEmployee);
+  await sendText('The van keys are at the depot.');
+  const admin = await getSampleEmployee('anne');
+  await admin.post(`/employees/${colleague.id}/deactivate`);
+  await openAs(employee, path);
+  await expect(page.getByText('This colleague no longer works here.')).toBeVisible();
+  await captureScreen(page, 'messages-thread-deactivated');
 });
 
 test('a long thread and a missing one', async ({ page, openAs, createEmployee }) => {

@@ -5,6 +5,9 @@ import { createJob } from '../support/jobs';
 
 test('sign-in', async ({ page, openAs }) => {
   await openAs(null);
+  await expect(page.getByLabel('Work e-mail')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+
   await page.getByLabel('Work e-mail').fill('stranger@example.com');
   await pressButton(page, 'Send me a code');
   await expect(page.getByText('Access reserved to company staff')).toBeVisible();
@@ -14,12 +17,18 @@ test('sign-in', async ({ page, openAs }) => {
   await pressButton(page, 'Send me a code');
   await page.getByLabel('6-digit code').fill('481');
   await captureScreen(page, 'sign-in-code');
+
+  await page.getByLabel('6-digit code').fill('000000');
+  await expect(page.getByText('That code is not right.')).toBeVisible();
+  await captureScreen(page, 'sign-in-code-incorrect');
 });
 
 test('more and profile', async ({ page, openAs, getSampleEmployee }) => {
   await openAs(await getSampleEmployee('anne'), '/more');
   await expect(page.getByText('Anne Dubois')).toBeVisible();
   await captureScreen(page, 'more');
+  await page.getByText('Company settings').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'more-end');
 
   await pressButton(page, /Anne Dubois/);
   await captureScreen(page, 'profile');
@@ -34,8 +43,9 @@ test('notifications', async ({ system, page, openAs, getSampleEmployee }) => {
   await captureScreen(page, 'notifications');
 
   await setApiReachable(system, page, false);
+  await page.routeWebSocket(/\/ws\?/, (socket) => socket.close());
   await page.reload();
-  await expect(page.getByText('Connection required').last()).toBeVisible();
+  await expect(page.getByText(/^Offline · Last updated/).last()).toBeVisible();
   await captureScreen(page, 'notifications-offline');
 });
 

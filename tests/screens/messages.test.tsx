@@ -157,6 +157,29 @@ describe('sending', () => {
     expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
   });
 
+  it('links to the settings when the camera is denied', async () => {
+    jest.spyOn(photoService, 'pickPhotos').mockResolvedValueOnce('denied');
+    await openThread();
+    await pressButton('Attach');
+    await pressButton('Camera');
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
+  it('attaches a camera photo on a retry after its resize failed', async () => {
+    const photo = { uri: 'file:///cache/resized.jpg', width: 2000, height: 1500 };
+    testApp.services.fileStorage.files.set(photo.uri, 'JPEG');
+    jest.spyOn(photoService, 'pickPhotos').mockResolvedValueOnce(['file:///cache/original.jpg']);
+    jest
+      .spyOn(photoService, 'resizePhoto')
+      .mockRejectedValueOnce(new Error('Out of memory'))
+      .mockResolvedValueOnce(photo);
+    await openThread();
+    await pressButton('Attach');
+    await pressButton('Camera');
+    await pressButton('Retry');
+    expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+  });
+
   it('has no composer when the conversation does not allow sending', async () => {
     await openThread({ conversation: buildConversation({ allowedActions: [] }) });
     expect(screen.queryByLabelText('Message')).toBeNull();
