@@ -74,7 +74,7 @@ export function MessageList({ conversation, messages, pagination }: MessageListP
 
   return (
     <>
-      {/* FlashList 2.0 has no `inverted`, which keeps the newest message in place as the keyboard opens. */}
+      {/* `inverted` keeps the newest message in place as the keyboard opens. */}
       <FlatList
         ref={listRef}
         inverted

@@ -12,11 +12,25 @@ import { NavigationHeader } from '../screens/navigation-header';
 import { QueryList } from '../screens/query-list';
 import { ScreenBackground, useContentBottomPadding } from '../screens/screen-frame';
 import { EmployeeAvatar } from '../ui/employee-avatar';
+import type { EmptyViewProps } from '../ui/empty-view';
 import { IconTile } from '../ui/icon-tile';
 import { ListItem } from '../ui/list-item';
 import { ListSection } from '../ui/list-section';
 import { SearchBar } from '../ui/search-bar';
 import { Column } from '../ui/stack';
+
+const NO_COLLEAGUES: EmptyViewProps = {
+  icon: 'groups',
+  title: 'No colleagues yet',
+  message: 'They are listed here once an administrator has added them.',
+};
+
+const NO_MATCHES: EmptyViewProps = {
+  icon: 'search-off',
+  tone: 'neutral',
+  title: 'No colleague found',
+  message: 'Try another name or team.',
+};
 
 export function NewConversationScreen() {
   const [searchText, setSearchText] = useState('');
@@ -45,12 +59,7 @@ export function NewConversationScreen() {
             </ListSection>
           }
           getSectionTitle={() => 'Colleagues'}
-          empty={{
-            icon: 'search-off',
-            tone: 'neutral',
-            title: 'No colleague found',
-            message: 'Try another name or team.',
-          }}
+          empty={searchText.trim() === '' ? NO_COLLEAGUES : NO_MATCHES}
           renderItem={(employee) => (
             <ListItem
               leading={<EmployeeAvatar employee={employee} />}

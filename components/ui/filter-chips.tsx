@@ -8,6 +8,7 @@ import { SelectionTouchable } from './selection-touchable';
 
 interface FilterChipsProps<Value extends string> {
   label: string;
+  /** A `count` of 0 is not shown. */
   options: (Option<Value> & { count?: number })[];
   value: Value | null;
   onChange(value: NoInfer<Value>): void;
@@ -50,7 +51,7 @@ export function FilterChips<Value extends string>({ label, options, value, onCha
               variant={isSelected ? 'secondaryStrong' : 'secondary'}
               color={isSelected ? 'accent' : 'secondaryText'}
             >
-              {option.count === undefined ? option.label : `${option.label} ${option.count}`}
+              {option.count ? `${option.label} ${option.count}` : option.label}
             </AppText>
           </SelectionTouchable>
         );

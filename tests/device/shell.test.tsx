@@ -4,7 +4,7 @@ import * as Haptics from 'expo-haptics';
 import * as SplashScreen from 'expo-splash-screen';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { PALETTES } from '@/constants/theme';
 import { FakeSocket } from '../support/fake-socket';
 import { signOutFromProfile } from '../support/sign-in';
@@ -61,8 +61,15 @@ describe('app state', () => {
 });
 
 describe('safe areas', () => {
-  beforeEach(() => void Object.assign(initialWindowMetrics.insets, { top: 59, bottom: 34 }));
-  afterEach(() => void Object.assign(initialWindowMetrics.insets, { top: 0, bottom: 0 }));
+  const INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
+  let providerSpy;
+
+  beforeEach(() => {
+    providerSpy = jest
+      .spyOn(jest.requireMock('react-native-safe-area-context'), 'SafeAreaProvider')
+      .mockImplementation(({ children }) => <SafeAreaInsetsContext value={INSETS}>{children}</SafeAreaInsetsContext>);
+  });
+  afterEach(() => providerSpy.mockRestore());
 
   /** The sum of a style property over the native views that contain `element`. */
   function sumAncestorStyles(element, property) {
@@ -71,7 +78,7 @@ describe('safe areas', () => {
     return (value ?? 0) + sumAncestorStyles(element.parent, property);
   }
 
-  it('keeps the back button under the status bar', async () => {
+  it('keeps the back button clear of the status bar', async () => {
     await renderApp('/profile');
     expect(sumAncestorStyles(await screen.findByRole('button', { name: /^Back/ }), 'paddingTop')).toBe(59);
   });
