@@ -7,6 +7,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import type { AppForm } from '@/hooks/forms/use-app-form';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { requestConfirmation } from '@/stores/feedback-store';
 import { FormError } from '../fields/form-error';
@@ -37,13 +38,20 @@ export function FormScreen<Values extends FieldValues, Output extends FieldValue
 ) {
   const { title, form, submitLabel, isSubmitDisabled, footerNote, errorAction, headerRight, savesDraft, children } =
     props;
-  const [styles, insets] = [useStyles(), useSafeAreaInsets()];
+  const [styles, insets, isOnline] = [useStyles(), useSafeAreaInsets(), useIsOnline()];
   const [footerHeight, setFooterHeight] = useState(0);
   const { isDirty, isSubmitting, isSubmitSuccessful, errors } = useFormState({ control: form.control });
   useDiscardConfirmation(!savesDraft && isDirty && !isSubmitting && !isSubmitSuccessful);
 
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
-  const note = hasFieldErrors ? 'Check the fields marked in red.' : footerNote;
+  const note = getNote();
+
+  function getNote(): string | undefined {
+    if (hasFieldErrors) return 'Check the fields marked in red.';
+    if (!isOnline && !savesDraft && !errors.root) return 'You are offline. Saving needs a connection.';
+    return footerNote;
+  }
+
   return (
     <ScreenBackground>
       <NavigationHeader formTitle={title} right={headerRight} />
