@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Resource } from '@/lib/api/resources';
 import { invalidateResources } from '@/stores/query-client';
 import { OfflineBanner } from '../ui/offline-banner';
-import { getVisibleData, QueryPlaceholder, type ScreenQuery } from './query-content';
+import { getVisibleData, RecordPlaceholder, type ScreenQuery } from './query-content';
 import type { ScreenChrome } from './screen-frame';
 import { ScrollScreen } from './scroll-screen';
 
@@ -22,7 +22,7 @@ export function DetailScreen<Data>({ query, getChrome, relatedResources = [], ch
   return (
     <ScrollScreen {...(data !== undefined && getChrome(data))} onRefresh={refreshData}>
       {data === undefined ? (
-        <QueryPlaceholder query={query} />
+        <RecordPlaceholder query={query} />
       ) : (
         <>
           <OfflineBanner query={query} />

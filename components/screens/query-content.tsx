@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { hasErrorStatus } from '@/lib/api/errors';
 import { ErrorView } from '../ui/error-view';
-import { SkeletonList } from '../ui/skeleton-list';
+import { SkeletonList, SkeletonTitle } from '../ui/skeleton-list';
 
 /** The part of a TanStack Query result that screens read. */
 export interface ScreenQuery<Data> {
@@ -22,6 +22,16 @@ export function QueryPlaceholder({ query, rowCount }: { query: ScreenQuery<unkno
     <ErrorView error={query.error} onRetry={() => void query.refetch()} />
   ) : (
     <SkeletonList rowCount={rowCount} />
+  );
+}
+
+/** The placeholder of a screen whose title comes from the record. */
+export function RecordPlaceholder({ query }: { query: ScreenQuery<unknown> }) {
+  return (
+    <>
+      {!query.error && <SkeletonTitle />}
+      <QueryPlaceholder query={query} />
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { getVisibleData, QueryPlaceholder, type ScreenQuery } from './query-content';
+import { getVisibleData, RecordPlaceholder, type ScreenQuery } from './query-content';
 import { ScrollScreen } from './scroll-screen';
 
 /** Shows a placeholder screen until the record that a form starts from has loaded. */
@@ -8,7 +8,7 @@ export function RecordLoader<Data>({ query, children }: { query: ScreenQuery<Dat
   if (data !== undefined) return children(data);
   return (
     <ScrollScreen>
-      <QueryPlaceholder query={query} />
+      <RecordPlaceholder query={query} />
     </ScrollScreen>
   );
 }

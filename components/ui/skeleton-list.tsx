@@ -29,7 +29,18 @@ export function SkeletonList({ rowCount = 4 }: { rowCount?: number }) {
   );
 }
 
+export function SkeletonTitle() {
+  return <View style={useStyles().title} />;
+}
+
 const useStyles = createThemedStyles((colors) => ({
+  title: {
+    width: '60%',
+    height: 24,
+    marginVertical: SPACING.sm,
+    borderRadius: RADII.bar,
+    backgroundColor: colors.controlFill,
+  },
   rows: { gap: SPACING.xl },
   tile: { width: 44, height: 44, borderRadius: RADII.button, backgroundColor: colors.controlFill },
   line: { height: 12, borderRadius: RADII.bar, backgroundColor: colors.controlFill },
