@@ -15,7 +15,7 @@ export function buildOpenApiDocument() {
   return createDocument(
     {
       openapi: '3.1.0',
-      info: { title: 'Ridgecap API', version: '1.0.0' },
+      info: { title: 'Ridgecap API', version: '1.1.0' },
       paths,
       components: {
         securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
