@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createClient } from '../factories/clients.ts';
 import { createLegalEntity, createProperty } from '../factories/directory.ts';
 import { createEmployee } from '../factories/employees.ts';
-import { requestAs, setUpTestServer, updateRow } from '../support/test-server.ts';
+import { requestAs, setUpTestServer, testServer, updateRow } from '../support/test-server.ts';
 
 setUpTestServer();
 
@@ -64,6 +64,11 @@ describe('phone search', () => {
     expect(await searchNames({ q })).toEqual(['Garnier']);
   });
 
+  it('omits a number that has only the same last digits', async () => {
+    await createClient(employee, { phone: '+33 7 39 98 00 12' });
+    expect(await searchNames({ q: '0639980012' })).toEqual([]);
+  });
+
   it('matches a registration number written without its spaces', async () => {
     await createLegalEntity(employee, { registrationNumber: '900 100 200' });
     expect(await searchNames({ q: '900100200' }, '/legal-entities')).toHaveLength(1);
@@ -100,6 +105,13 @@ describe('order and pagination', () => {
   ])('pages through q=%s as %j', async (q, expectedNames) => {
     for (const name of expectedNames.toReversed()) await createClient(employee, { name });
     expect(await readAllPages(q)).toEqual(expectedNames);
+  });
+
+  it('finds a match that follows the rows of the ordered scan', async () => {
+    const otherClient = { name: 'Anne Blanc', type: 'person', address: '1 Quay', createdById: employee.id };
+    await testServer.context.database.insertInto('clients').values(Array(2000).fill(otherClient)).execute();
+    await createClient(employee, { name: 'Zoé Martin' });
+    expect(await searchNames({ q: 'martin' })).toEqual(['Zoé Martin']);
   });
 
   it('filters properties by clientId', async () => {

@@ -9,8 +9,19 @@ function selectClients({ database }: Context) {
   return database
     .selectFrom('clients')
     .leftJoin('legalEntities', 'legalEntities.id', 'clients.legalEntityId')
-    .selectAll('clients')
-    .select('legalEntities.name as legalEntityName');
+    .select([
+      'clients.id',
+      'clients.name',
+      'type',
+      'clients.address',
+      'clients.city',
+      'clients.fullAddress',
+      'clients.phone',
+      'email',
+      'legalEntityId',
+      'clients.archived',
+      'legalEntities.name as legalEntityName',
+    ]);
 }
 
 export function listClients(context: Context, query: ListClientsQuery) {

@@ -4,8 +4,10 @@ import { buildPage, isAfterCursor, type Page } from '../../http/pagination.ts';
 import { buildTypoCondition, containsQuery, parseSearchTerms, startsWithQuery } from './match-conditions.ts';
 import type { DirectoryQuery, DirectoryTable, MatchTier } from './schemas.ts';
 
-/** How many rows are read in name order before a search turns to the trigram index. */
-const ORDERED_SCAN_ROW_COUNT = 1500;
+/** The least number of rows that are read in name order before a search turns to the trigram index. */
+const MIN_ORDERED_SCAN_ROW_COUNT = 1500;
+/** The share of a table from which the number of matches is estimated. */
+const SAMPLE_PERCENTAGE = 0.25;
 
 type Condition = RawBuilder<SqlBool>;
 
@@ -34,7 +36,8 @@ export async function searchDirectory<Row extends { id: string }>(
   const { items, nextCursor } = buildPage(matches, search.limit, ({ tier, sortName, id }) => [tier, sortName, id]);
   const ids = items.map(({ id }) => id);
   const rows = ids.length > 0 ? await loadRows(ids) : [];
-  return { items: rows.toSorted((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id)), nextCursor };
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return { items: ids.flatMap((id) => rowsById.get(id) ?? []), nextCursor };
 }
 
 async function listMatches(context: Context, search: DirectorySearch): Promise<Match[]> {
@@ -48,7 +51,8 @@ async function listMatches(context: Context, search: DirectorySearch): Promise<M
     matches.push(...(await listTextMatches(context, search, 'substring', condition)));
   }
   const needsTypoTier = search.cursor ? firstTier === 'typo' : matches.length === 0;
-  return needsTypoTier ? listTextMatches(context, search, 'typo', await buildTypoCondition(context, terms)) : matches;
+  const typoCondition = needsTypoTier && (await buildTypoCondition(context, terms));
+  return typoCondition ? listTextMatches(context, search, 'typo', typoCondition) : matches;
 }
 
 function listPrefixMatches(context: Context, search: DirectorySearch, condition: Condition) {
@@ -57,11 +61,15 @@ function listPrefixMatches(context: Context, search: DirectorySearch, condition:
 
 /**
  * Frequent text fills a page within the first rows in name order; rare text is cheap through the trigram index.
- * The planner cannot choose between the two, because matches cluster by name.
+ * The planner cannot choose between the two, because matches cluster by name. So the ordered scan comes first, and
+ * stops after as many rows as the trigram index would return.
  */
 async function listTextMatches(context: Context, search: DirectorySearch, tier: MatchTier, condition: Condition) {
   const candidates = selectCandidates(search, tier);
-  const firstRows = sql`${candidates} order by sort_name, id limit ${ORDERED_SCAN_ROW_COUNT}`;
+  const scanRowCount = sql`
+    select greatest(${MIN_ORDERED_SCAN_ROW_COUNT}, count(*) * ${100 / SAMPLE_PERCENTAGE})
+    from ${sql.table(search.table)} tablesample system (${SAMPLE_PERCENTAGE}) where ${condition}`;
+  const firstRows = sql`${candidates} order by sort_name, id limit (${scanRowCount})`;
   const matches = await readMatches(context, search, tier, sql`select * from (${firstRows}) rows where ${condition}`);
   if (matches.length > search.limit) return matches;
 
