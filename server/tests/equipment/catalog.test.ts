@@ -53,6 +53,23 @@ describe('GET /equipment', () => {
     expect(body.items.map(({ name }) => name)).toEqual(expectedNames);
   });
 
+  it.each([
+    ['available', 'Booked later'],
+    ['reserved', 'In use'],
+    ['in_maintenance', 'In repair'],
+  ])('for status=%s returns only "%s"', async (status, expectedName) => {
+    const requester = await createEmployee();
+    for (const [values, period] of [
+      [{ name: 'Booked later' }, PERIODS.future],
+      [{ name: 'In use' }, PERIODS.starting],
+      [{ name: 'In repair', condition: 'in_maintenance' }, PERIODS.starting],
+    ]) {
+      await createReservation(requester, await createEquipment(requester, values), { status: 'approved', ...period });
+    }
+    const { body } = await requestAs(requester).get('/equipment').query({ status });
+    expect(body.items).toMatchObject([{ name: expectedName, status }]);
+  });
+
   it('continues from nextCursor', async () => {
     const { requester } = await createTeamWithEquipment();
     await createEquipment(requester, { name: 'Ladder' });

@@ -139,6 +139,19 @@ describe('GET /reservations', () => {
     expect((await requestAs(requester).get('/reservations')).body.items).toMatchObject([{ isEquipmentOverdue }]);
   });
 
+  it("pages through a team's reservations by descending start date", async () => {
+    const { requester, manager, equipment } = await createTeamWithEquipment();
+    const expectedDates = ['2027-06-10', '2027-06-09', '2027-06-08', '2027-06-07'];
+    for (const [index, employee] of [requester, manager, requester, requester].entries()) {
+      await createReservation(employee, equipment, { fromDate: expectedDates[index] });
+    }
+    const { body: firstPage } = await requestAs(manager).get('/reservations?limit=2');
+    const { body: lastPage } = await requestAs(manager)
+      .get('/reservations')
+      .query({ limit: 2, cursor: firstPage.nextCursor });
+    expect([...firstPage.items, ...lastPage.items].map(({ from }) => from)).toEqual(expectedDates);
+  });
+
   it('counts a competing request of another team without listing it', async () => {
     const { requester, manager, equipment } = await createTeamWithEquipment();
     await createReservation(requester, equipment);

@@ -8,24 +8,29 @@ import { selectMediaUrl } from '../media/urls.ts';
 import { buildExcerpt, EXCERPT_SOURCE_LENGTH, listMediaIds } from './markdown.ts';
 import type { Article, ArticleManifestQuery, ListArticlesQuery } from './schemas.ts';
 
-/** The articles that the actor may read, each joined to the actor's confirmation of its current round. */
 function selectVisibleArticles({ database, actor }: RequestContext) {
   return database
     .selectFrom('articles')
-    .leftJoin('articleConfirmations', (join) =>
-      join
-        .onRef('articleConfirmations.articleId', '=', 'articles.id')
-        .onRef('articleConfirmations.confirmationRound', '=', 'articles.confirmationRound')
-        .on('articleConfirmations.employeeId', '=', actor.id),
-    )
     .$if(!hasRole(actor, 'manager'), (query) => query.where('publishedAt', 'is not', null));
+}
+
+/** A subquery for the time at which the actor confirmed the current round of the `articles` row. */
+function selectConfirmedAt({ actor }: RequestContext) {
+  return sql<string | null>`(
+    select confirmed_at from article_confirmations
+    where employee_id = ${actor.id} and article_id = articles.id and confirmation_round = articles.confirmation_round
+  )`;
 }
 
 function selectArticles(context: RequestContext) {
   return selectVisibleArticles(context)
     .innerJoin('employees', 'employees.id', 'articles.authorId')
     .selectAll('articles')
-    .select(['employees.name as authorName', 'confirmedAt', selectMediaUrl('imageId').as('imageUrl')]);
+    .select([
+      'employees.name as authorName',
+      selectConfirmedAt(context).as('confirmedAt'),
+      selectMediaUrl('imageId').as('imageUrl'),
+    ]);
 }
 
 type ArticleRow = InferResult<ReturnType<typeof selectArticles>>[number];
@@ -56,7 +61,7 @@ export async function listArticles(context: RequestContext, { section, q, ids, c
   let query = selectArticles(context).where(isAfterCursor(['articles.createdAt', 'articles.id'], 'desc', cursor));
   if (section) query = query.where('section', '=', section);
   if (ids) query = query.where('articles.id', 'in', ids);
-  if (q) query = query.where(containsSearchText(sql`normalize_search_text(title)`, q));
+  if (q) query = query.where(containsSearchText(sql.ref('articles.searchText'), q));
 
   const rows = await query
     .orderBy('articles.createdAt', 'desc')
@@ -77,7 +82,7 @@ export async function getArticle(context: RequestContext, id: string) {
 /** A phone deletes what the manifest lacks. The sort key never changes, so no article moves between two pages. */
 export async function getArticleManifest(context: RequestContext, { cursor, limit }: ArticleManifestQuery) {
   let query = selectVisibleArticles(context)
-    .select(['articles.id', 'articles.createdAt', 'revision', 'confirmedAt'])
+    .select(['articles.id', 'articles.createdAt', 'revision', selectConfirmedAt(context).as('confirmedAt')])
     .where(isAfterCursor(['articles.createdAt', 'articles.id'], 'desc', cursor))
     .orderBy('articles.createdAt', 'desc')
     .orderBy('articles.id', 'desc');
@@ -105,7 +110,7 @@ export async function listProcessesToConfirm(context: RequestContext, limit: num
   const rows = await selectPreviews(context)
     .where('section', '=', 'process')
     .where('requiresConfirmation', '=', true)
-    .where('confirmedAt', 'is', null)
+    .where(sql<boolean>`not exists ${selectConfirmedAt(context)}`)
     .limit(limit)
     .execute();
   return rows.map(addExcerpt);

@@ -12,7 +12,7 @@ import { MAX_UNREAD_COUNT, type Conversation, type ListConversationsQuery } from
 type ConversationRow = InferResult<ReturnType<typeof selectConversations>>[number];
 
 /**
- * A subquery on the `membership` row of `selectMemberships`. The limit bounds its cost in a thread never opened.
+ * A subquery on a member row named `membership`. The limit bounds its cost in a thread never opened.
  * Filtering the sender outside the limit keeps the planner on the index when one thread holds most of the table.
  */
 const unreadCount = sql<number>`(
@@ -100,9 +100,10 @@ function matchesTitleOrMemberName(searchText: string) {
   )`;
 }
 
-export function countUnreadMessages(context: RequestContext) {
-  return selectMemberships(context)
+export function countUnreadMessages({ database, actor }: RequestContext) {
+  return database
+    .selectFrom('conversationMembers as membership')
     .select(sql<number>`coalesce(sum(${unreadCount}), 0)::integer`.as('unreadCount'))
-    .whereRef('conversations.lastSequenceNumber', '>', 'membership.readSequenceNumber')
+    .where('membership.employeeId', '=', actor.id)
     .executeTakeFirstOrThrow();
 }

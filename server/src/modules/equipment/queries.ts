@@ -38,25 +38,39 @@ export function selectEquipmentSummary(equipmentIdColumn: string): RawBuilder<Eq
   ).$castTo<EquipmentSummary>();
 }
 
-// `currentReservation` is the earliest approved reservation that has started, so an overdue one comes first.
+/** The approved reservations that have started, overdue ones included. */
+function selectStartedReservations(context: Context) {
+  return context.database
+    .selectFrom('reservations')
+    .where('status', '=', 'approved')
+    .where('fromDate', '<=', getToday(context));
+}
+
 const statusExpression = sql<EquipmentStatus>`case
   when equipment.condition <> 'in_service' then equipment.condition::text
   when current_reservation.to_date is not null then 'reserved'
   else 'available' end`;
 
+/** Equivalent to `statusExpression = status`, in a form that the planner can answer from an index. */
+function hasStatus(context: Context, status: EquipmentStatus): RawBuilder<boolean> {
+  if (status !== 'reserved' && status !== 'available') return sql`equipment.condition = ${status}`;
+  const reservedIds = selectStartedReservations(context).select('equipmentId');
+  // ARRAY() makes the planner start from the reserved items, where IN would scan the catalog in name order.
+  const idCondition = status === 'reserved' ? sql`= any(array${reservedIds})` : sql`not in ${reservedIds}`;
+  return sql`equipment.condition = 'in_service' and equipment.id ${idCondition}`;
+}
+
 function selectEquipment(context: Context) {
   return context.database
     .selectFrom('equipment')
     .leftJoinLateral(
-      ({ selectFrom }) =>
-        selectFrom('reservations')
-          .select('toDate')
-          .whereRef('equipmentId', '=', 'equipment.id')
-          .where('status', '=', 'approved')
-          .where('fromDate', '<=', getToday(context))
-          .orderBy('fromDate')
-          .limit(1)
-          .as('currentReservation'),
+      // The earliest one, so an overdue reservation comes first.
+      selectStartedReservations(context)
+        .select('toDate')
+        .where('equipmentId', '=', sql.ref<string>('equipment.id'))
+        .orderBy('fromDate')
+        .limit(1)
+        .as('currentReservation'),
       (join) => join.onTrue(),
     )
     .select(SUMMARY_COLUMNS)
@@ -83,9 +97,9 @@ export async function listEquipment(context: Context, filter: ListEquipmentQuery
   let query = selectEquipment(context)
     .where('equipment.archived', '=', archived)
     .where(isAfterCursor(['equipment.sortName', 'equipment.id'], 'asc', cursor));
-  if (q) query = query.where(containsSearchText(sql`sort_name || ' ' || normalize_search_text(reference)`, q));
+  if (q) query = query.where(containsSearchText(sql.ref('equipment.searchText'), q));
   if (category) query = query.where(sql`lower(category)`, '=', sql`lower(${category})`);
-  if (status) query = query.where(statusExpression, '=', status);
+  if (status) query = query.where(hasStatus(context, status));
 
   const rows = await query
     .orderBy('equipment.sortName')

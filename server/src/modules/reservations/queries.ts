@@ -4,7 +4,7 @@ import type { Context, RequestContext } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { buildPage, isAfterCursor } from '../../http/pagination.ts';
 import { getToday } from '../../time/calendar.ts';
-import { isOwnOrManaged, loadReviewPermission } from '../employees/access.ts';
+import { isOwnOrManaged, loadReviewPermission, type Actor } from '../employees/access.ts';
 import { describeBooking, describeUnusableEquipment, isEquipmentOverdue } from '../equipment/availability.ts';
 import { selectEquipmentSummary } from '../equipment/queries.ts';
 import { selectMediaUrl } from '../media/urls.ts';
@@ -13,6 +13,7 @@ import type { ListReservationsQuery, ReservationAction } from './schemas.ts';
 
 const ACTIONS: ReservationAction[] = ['edit', 'approve', 'reject', 'cancel', 'return'];
 
+type ReviewPermission = Awaited<ReturnType<typeof loadReviewPermission>>;
 type ReservationRow = InferResult<ReturnType<typeof selectReservations>>[number];
 
 /** The SQL condition that a row of `reservations` is past its last day and not returned. */
@@ -61,38 +62,67 @@ function selectReservations(context: RequestContext) {
             .limit(1),
         ).as('conflictingBooking'),
       ];
-    })
-    .where(isOwnOrManaged(context.actor, 'reservations.requesterId'));
+    });
 }
 
 export async function listReservations(context: RequestContext, filter: ListReservationsQuery) {
-  const { requesterId, equipmentId, jobId, status, open, reviewable, from, to, cursor, limit } = filter;
-  let query = selectReservations(context).where(
-    isAfterCursor(['reservations.fromDate', 'reservations.id'], 'desc', cursor),
-  );
-  if (requesterId) query = query.where('reservations.requesterId', '=', requesterId);
-  if (equipmentId) query = query.where('reservations.equipmentId', '=', equipmentId);
-  if (jobId) query = query.where('reservations.jobId', '=', jobId);
-  if (status) query = query.where('reservations.status', '=', status);
-  if (open !== undefined) query = query.where('reservations.status', open ? 'in' : 'not in', OPEN_STATUSES);
-  if (reviewable) query = query.where(await buildReviewableCondition(context));
-  if (from) query = query.where('reservations.toDate', '>=', from);
-  if (to) query = query.where('reservations.fromDate', '<=', to);
-
-  const rows = await query
+  const canReview = await loadReviewPermission(context);
+  const rows = await selectReservations(context)
+    .where('reservations.id', '=', sql<string>`any(array${selectPageIds(context, filter, canReview)})`)
     .orderBy('reservations.fromDate', 'desc')
     .orderBy('reservations.id', 'desc')
-    .limit(limit + 1)
     .execute();
-  return buildPage(rows.map(await loadRowMapper(context)), limit, (row) => [row.from, row.id]);
+  const today = getToday(context);
+  const reservations = rows.map((row) => toReservation(row, context.actor, canReview, today));
+  return buildPage(reservations, filter.limit, (row) => [row.from, row.id]);
+}
+
+/**
+ * Below the admin role, the page is merged from the first page of each visible requester. Reading all reservations
+ * by date instead would step over those of every other team.
+ */
+function selectPageIds(context: RequestContext, filter: ListReservationsQuery, canReview: ReviewPermission) {
+  const { database, actor } = context;
+  const matches = selectMatches(context, filter, canReview);
+  if (actor.role === 'admin') return matches;
+
+  const requesterMatches = matches.select('fromDate').where('requesterId', '=', sql.ref<string>('employees.id'));
+  return database
+    .selectFrom('employees')
+    .crossJoinLateral(requesterMatches.as('matches'))
+    .select('matches.id')
+    .where(isOwnOrManaged(actor, 'employees.id'))
+    .orderBy('matches.fromDate', 'desc')
+    .orderBy('matches.id', 'desc')
+    .limit(filter.limit + 1);
+}
+
+function selectMatches(context: RequestContext, filter: ListReservationsQuery, canReview: ReviewPermission) {
+  const { requesterId, equipmentId, jobId, status, open, reviewable, from, to, cursor, limit } = filter;
+  let query = context.database
+    .selectFrom('reservations')
+    .select('id')
+    .where(isAfterCursor(['fromDate', 'id'], 'desc', cursor));
+  if (requesterId) query = query.where('requesterId', '=', requesterId);
+  if (equipmentId) query = query.where('equipmentId', '=', equipmentId);
+  if (jobId) query = query.where('jobId', '=', jobId);
+  if (status) query = query.where('status', '=', status);
+  if (open !== undefined) query = query.where('status', open ? 'in' : 'not in', OPEN_STATUSES);
+  if (reviewable) query = query.where(isReviewable(context.actor, canReview));
+  if (from) query = query.where('toDate', '>=', from);
+  if (to) query = query.where('fromDate', '<=', to);
+  return query
+    .orderBy('fromDate', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
 }
 
 export async function getReservation(context: RequestContext, id: string) {
   const row = await selectReservations(context)
     .where('reservations.id', '=', id)
+    .where(isOwnOrManaged(context.actor, 'reservations.requesterId'))
     .executeTakeFirstOrThrow(() => createNotFoundError('reservation'));
-  const mapRow = await loadRowMapper(context);
-  return mapRow(row);
+  return toReservation(row, context.actor, await loadReviewPermission(context), getToday(context));
 }
 
 /** The number of rows of `GET /reservations?reviewable=true`. It is 0 below the manager role. */
@@ -101,7 +131,7 @@ export async function countReservationsToReview(context: RequestContext): Promis
     .selectFrom('reservations')
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where(isOwnOrManaged(context.actor, 'reservations.requesterId'))
-    .where(await buildReviewableCondition(context))
+    .where(isReviewable(context.actor, await loadReviewPermission(context)))
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -133,30 +163,23 @@ export function selectReservationSummaries(context: RequestContext) {
 }
 
 /** Narrows the reservations that the actor may see to the pending ones that they may review. */
-async function buildReviewableCondition(context: RequestContext) {
-  const { actor } = context;
-  const canReview = await loadReviewPermission(context);
+function isReviewable(actor: Actor, canReview: ReviewPermission) {
   return sql<boolean>`reservations.status = 'pending' and (reservations.requester_id <> ${actor.id} or ${canReview(actor)})`;
 }
 
-async function loadRowMapper(context: RequestContext) {
-  const canReview = await loadReviewPermission(context);
-  const today = getToday(context);
-
-  return (row: ReservationRow) => {
-    const caller = {
-      isRequester: row.requesterId === context.actor.id,
-      canReview: canReview({ id: row.requesterId, teamKey: row.requesterTeamKey }),
-    };
-    const approvalBlockedReason = row.status === 'pending' ? describeBlockedApproval(row, today) : null;
-    return {
-      ...row,
-      requester: { id: row.requesterId, name: row.requesterName, photoUrl: row.requesterPhotoUrl },
-      approvalBlockedReason,
-      allowedActions: ACTIONS.filter(
-        (action) => !findGuardFailure(action, row, caller, today) && !(action === 'approve' && approvalBlockedReason),
-      ),
-    };
+function toReservation(row: ReservationRow, actor: Actor, canReview: ReviewPermission, today: string) {
+  const caller = {
+    isRequester: row.requesterId === actor.id,
+    canReview: canReview({ id: row.requesterId, teamKey: row.requesterTeamKey }),
+  };
+  const approvalBlockedReason = row.status === 'pending' ? describeBlockedApproval(row, today) : null;
+  return {
+    ...row,
+    requester: { id: row.requesterId, name: row.requesterName, photoUrl: row.requesterPhotoUrl },
+    approvalBlockedReason,
+    allowedActions: ACTIONS.filter(
+      (action) => !findGuardFailure(action, row, caller, today) && !(action === 'approve' && approvalBlockedReason),
+    ),
   };
 }
 
