@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { sectionSchema, useArticleForm, type ArticleForm, type ArticleValues } from '@/hooks/articles/use-article-form';
@@ -49,11 +49,13 @@ function ArticleFormScreen({ article, initialSection }: ArticleFormScreenProps) 
     initialSection,
     onSaved: ({ id }) => (article ? goBack() : router.replace(`/articles/${id}`)),
   });
-  const { control } = form;
+  const { control, clearErrors } = form;
   const [section, isPublished, requiresConfirmation] = useWatch({
     control,
     name: ['section', 'isPublished', 'requiresConfirmation'],
   });
+  // Each section has its own fields and rules, so the errors of the previous one no longer apply.
+  useEffect(() => clearErrors(['body', 'cover', 'phone', 'email']), [clearErrors, section]);
   const wasPublished = Boolean(article?.publishedAt);
   const asksConfirmation = section === 'process' && requiresConfirmation;
   const notifiesStaff = isPublished && !wasPublished && (section === 'news' || asksConfirmation);

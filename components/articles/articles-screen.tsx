@@ -5,18 +5,11 @@ import { useArticles } from '@/hooks/articles/use-articles';
 import { useHasRole } from '@/hooks/auth/use-account';
 import { getArticleGroup, GROUP_LABELS, type ArticleGroup } from '@/lib/articles/sections';
 import { ListScreen } from '../screens/list-screen';
-import type { EmptyViewProps } from '../ui/empty-view';
+import { NO_MATCHES, type EmptyViewProps } from '../ui/empty-view';
 import { FilterChips } from '../ui/filter-chips';
 import { toOptions } from '../ui/options';
 import { SearchBar } from '../ui/search-bar';
 import { ArticleCard, ArticleListItem, SECTION_APPEARANCES } from './article-items';
-
-const NO_MATCHES: EmptyViewProps = {
-  icon: 'search-off',
-  tone: 'neutral',
-  title: 'No matches',
-  message: 'Check the spelling or try another word.',
-};
 
 export function ArticlesScreen() {
   const [group, setGroup] = useState<ArticleGroup>('news');

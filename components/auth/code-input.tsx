@@ -7,17 +7,25 @@ import { Row } from '../ui/stack';
 
 interface CodeInputProps {
   value: string;
+  isInvalid: boolean;
   onChange(code: string): void;
 }
 
 /** One transparent input covers the digit boxes, so paste and one-time-code autofill work as in any text field. */
-export function CodeInput({ value, onChange }: CodeInputProps) {
+export function CodeInput({ value, isInvalid, onChange }: CodeInputProps) {
   const styles = useStyles();
   return (
     <View>
       <Row aria-hidden>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
-          <View key={index} style={[styles.box, index === value.length && styles.activeBox]}>
+          <View
+            key={index}
+            style={[
+              styles.box,
+              index === value.length && styles.activeBox,
+              isInvalid && value.length === CODE_LENGTH && styles.invalidBox,
+            ]}
+          >
             <AppText variant="screenTitle" isCompact>
               {value[index]}
             </AppText>
@@ -57,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.cardFill,
   },
   activeBox: { borderColor: colors.accentFill },
+  invalidBox: { borderColor: colors.danger },
   // iOS ignores touches on a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: colors.transparent },
 }));

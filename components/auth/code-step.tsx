@@ -37,7 +37,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
           {email}
         </AppText>
       </Column>
-      <CodeInput value={field.value} onChange={handleCodeChange} />
+      <CodeInput value={field.value} isInvalid={fieldState.invalid} onChange={handleCodeChange} />
       <FieldErrorText message={fieldState.error?.message} />
       <FormError control={form.control} />
       <SubmitButton form={form} label="Sign in" />

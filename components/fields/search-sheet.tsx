@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { QueryList, type ListQuery } from '../screens/query-list';
+import { NO_MATCHES } from '../ui/empty-view';
 import { ModalSheet } from '../ui/modal-sheet';
 import { SearchBar } from '../ui/search-bar';
 
@@ -29,15 +30,7 @@ export function SearchSheet<Item extends { id: string }>({
   return (
     <ModalSheet isVisible isFullHeight title={title} onClose={onClose}>
       <SearchBar value={searchText} placeholder={placeholder} onChange={onSearchTextChange} />
-      <QueryList
-        {...listProps}
-        empty={{
-          icon: 'search-off',
-          tone: 'neutral',
-          title: 'No matches',
-          message: 'Check the spelling or try another word.',
-        }}
-      />
+      <QueryList {...listProps} empty={NO_MATCHES} />
       {footer}
     </ModalSheet>
   );

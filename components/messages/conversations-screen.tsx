@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useConversations } from '@/hooks/messages/use-conversations';
 import { ListScreen } from '../screens/list-screen';
-import type { EmptyViewProps } from '../ui/empty-view';
+import { NO_MATCHES, type EmptyViewProps } from '../ui/empty-view';
 import { SearchBar } from '../ui/search-bar';
 import { ConversationItem } from './conversation-item';
 
@@ -10,13 +10,6 @@ const NO_CONVERSATIONS: EmptyViewProps = {
   icon: 'forum',
   title: 'No conversations yet',
   message: 'Tap New message to write to a colleague or start a group for your crew.',
-};
-
-const NO_MATCHES: EmptyViewProps = {
-  icon: 'search-off',
-  tone: 'neutral',
-  title: 'No matches',
-  message: 'Try the name of a colleague or a group.',
 };
 
 export function ConversationsScreen() {
@@ -29,7 +22,11 @@ export function ConversationsScreen() {
       floatingAction={{ label: 'New message', icon: 'edit', onPress: () => router.push('/conversations/new') }}
       header={<SearchBar value={searchText} placeholder="Colleague or group" onChange={setSearchText} />}
       query={query}
-      empty={searchText.trim() === '' ? NO_CONVERSATIONS : NO_MATCHES}
+      empty={
+        searchText.trim() === ''
+          ? NO_CONVERSATIONS
+          : { ...NO_MATCHES, message: 'Try the name of a colleague or a group.' }
+      }
       renderItem={(conversation) => <ConversationItem conversation={conversation} />}
     />
   );

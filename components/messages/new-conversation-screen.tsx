@@ -12,7 +12,7 @@ import { NavigationHeader } from '../screens/navigation-header';
 import { QueryList } from '../screens/query-list';
 import { ScreenBackground, useContentBottomPadding } from '../screens/screen-frame';
 import { EmployeeAvatar } from '../ui/employee-avatar';
-import type { EmptyViewProps } from '../ui/empty-view';
+import { NO_MATCHES, type EmptyViewProps } from '../ui/empty-view';
 import { IconTile } from '../ui/icon-tile';
 import { ListItem } from '../ui/list-item';
 import { ListSection } from '../ui/list-section';
@@ -23,13 +23,6 @@ const NO_COLLEAGUES: EmptyViewProps = {
   icon: 'groups',
   title: 'No colleagues yet',
   message: 'They are listed here once an administrator has added them.',
-};
-
-const NO_MATCHES: EmptyViewProps = {
-  icon: 'search-off',
-  tone: 'neutral',
-  title: 'No colleague found',
-  message: 'Try another name or team.',
 };
 
 export function NewConversationScreen() {
@@ -59,7 +52,7 @@ export function NewConversationScreen() {
             </ListSection>
           }
           getSectionTitle={() => 'Colleagues'}
-          empty={searchText.trim() === '' ? NO_COLLEAGUES : NO_MATCHES}
+          empty={searchText.trim() === '' ? NO_COLLEAGUES : { ...NO_MATCHES, message: 'Try another name or team.' }}
           renderItem={(employee) => (
             <ListItem
               leading={<EmployeeAvatar employee={employee} />}

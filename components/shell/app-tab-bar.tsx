@@ -50,9 +50,11 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps) {
                 {label}
               </AppText>
               {/* Last, so that the visible text is in the order of aria-label. */}
-              <View style={styles.badge}>
-                <CountBadge count={badgeCount} />
-              </View>
+              {badgeCount > 0 && (
+                <View style={styles.badge}>
+                  <CountBadge count={badgeCount} />
+                </View>
+              )}
             </View>
           </Touchable>
         );
@@ -75,5 +77,14 @@ const useStyles = createThemedStyles((colors) => ({
   content: { alignItems: 'center', gap: SPACING.xs },
   pill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
   selectedPill: { backgroundColor: colors.accentFill },
-  badge: { position: 'absolute', top: -6, left: '50%', marginLeft: SPACING.sm },
+  // The ring separates the badge from the selected pill, which has the same colour.
+  badge: {
+    position: 'absolute',
+    top: -8,
+    left: '50%',
+    marginLeft: 6,
+    padding: 2,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.tabBar,
+  },
 }));

@@ -14,6 +14,14 @@ export interface EmptyViewProps {
   action?: { label: string; onPress(): void; isLoading?: boolean };
 }
 
+/** The empty state of a search. */
+export const NO_MATCHES: EmptyViewProps = {
+  icon: 'search-off',
+  tone: 'neutral',
+  title: 'No matches',
+  message: 'Check the spelling or try another word.',
+};
+
 export function EmptyView({ icon, title, message, tone, action }: EmptyViewProps) {
   return (
     <Card isProminent style={{ alignItems: 'center', paddingVertical: SPACING.xxl }}>

@@ -62,7 +62,7 @@ test('a first conversation', async ({ page, openAs, createEmployee }) => {
   await captureScreen(page, 'messages-new');
 
   await page.getByRole('searchbox').last().fill('zzzz');
-  await expect(page.getByText('No colleague found')).toBeVisible();
+  await expect(page.getByText('Try another name or team.')).toBeVisible();
   await captureScreen(page, 'messages-new-no-matches');
 
   await pressButton(page, /^New group/);

@@ -1,6 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
-import { screen } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Linking, Platform } from 'react-native';
 import { buildArticle, FIGURE_URL } from '../factories/articles';
 import {
   advanceTime,
@@ -26,6 +27,13 @@ function addArticles(...articles) {
 function openArticle(values, profileValues) {
   addArticles(buildArticle(values));
   return renderApp('/articles/article-1', profileValues);
+}
+
+/** Sets a PickerField, whose picker is in a sheet on iOS. */
+async function selectOption(label, value) {
+  if (Platform.OS === 'ios') await pressButton(label);
+  await act(async () => fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', value));
+  if (Platform.OS === 'ios') await pressButton('Done');
 }
 
 describe('offline', () => {
@@ -145,6 +153,15 @@ describe('editor', () => {
     await renderApp('/articles/new', MANAGER);
     await typeText('Title', 'Wind\r\nlimits');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Wind limits');
+  });
+
+  it('drops the error of the picture when the section changes to Contact', async () => {
+    await renderApp('/articles/new?section=infographic', MANAGER);
+    await typeText('Title', 'Office');
+    await pressButton('Publish');
+    await screen.findByText('Check the fields marked in red.');
+    await selectOption('Section', 'contact');
+    expect(screen.queryByText('Check the fields marked in red.')).toBeNull();
   });
 
   it('previews the formatted text', async () => {
