@@ -105,6 +105,31 @@ describe('GET /schedule?scope=team', () => {
     expect([jobs.length, appointments.length]).toEqual([1, 1]);
   });
 
+  it.each([
+    [0, 1],
+    [1, 0],
+  ])("for a job created with %i of another team's employees returns %i jobs", async (crewSize, expectedCount) => {
+    const [employee, manager] = [await createEmployee({ team: 'South' }), await createEmployee({ role: 'manager' })];
+    const period = { start: '2027-06-03T06:00:00Z', end: '2027-06-03T14:00:00Z' };
+    const input = { title: 'Gutter', address: '4 Mill Lane', ...period, assigneeIds: [employee.id].slice(0, crewSize) };
+    await requestAs(manager).post('/jobs').send(input).expect(201);
+    expect((await getSchedule(manager, { scope: 'team' })).jobs).toHaveLength(expectedCount);
+  });
+
+  it('includes a job whose crew was removed', async () => {
+    const [employee, manager] = [await createEmployee({ team: 'South' }), await createEmployee({ role: 'manager' })];
+    const job = await createJob(manager, { assignees: [employee] });
+    await requestAs(manager).patch(`/jobs/${job.id}`).send({ assigneeIds: [] }).expect(200);
+    expect((await getSchedule(manager, { scope: 'team' })).jobs).toHaveLength(1);
+  });
+
+  it("omits another team's job that still has one active assignee", async () => {
+    const manager = await createEmployee({ role: 'manager' });
+    const assignees = [await createEmployee({ team: 'South' }), await createEmployee({ active: false })];
+    await createJob(manager, { assignees });
+    expect((await getSchedule(manager, { scope: 'team' })).jobs).toEqual([]);
+  });
+
   it('includes jobs without an active assignee', async () => {
     const manager = await createEmployee({ role: 'manager' });
     await createJob(manager);

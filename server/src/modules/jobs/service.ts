@@ -35,7 +35,17 @@ async function insertJob(context: RequestContext, id: string, input: CreateJobIn
   const unlistedClientName = callout?.clientId === null && site.clientId === null ? callout.clientName : null;
   await database
     .insertInto('jobs')
-    .values({ ...site, id, title, notes, unlistedClientName, startAt: start, endAt: end, createdById: actor.id })
+    .values({
+      ...site,
+      id,
+      title,
+      notes,
+      unlistedClientName,
+      hasAssignees: assigneeIds.length > 0,
+      startAt: start,
+      endAt: end,
+      createdById: actor.id,
+    })
     .execute();
   await setAssignees(context, { id, assigneeIds: [] }, assigneeIds);
   if (calloutId) await database.updateTable('callouts').set({ jobId: id }).where('id', '=', calloutId).execute();
@@ -67,7 +77,15 @@ function editJob(outerContext: RequestContext, id: string, getChanges: (job: Job
 
     await context.database
       .updateTable('jobs')
-      .set({ ...site, title, notes, startAt: start, endAt: end, ...(hasNewClient && { unlistedClientName: null }) })
+      .set({
+        ...site,
+        title,
+        notes,
+        startAt: start,
+        endAt: end,
+        ...(hasNewClient && { unlistedClientName: null }),
+        ...(assigneeIds && { hasAssignees: assigneeIds.length > 0 }),
+      })
       .where('id', '=', id)
       .execute();
     if (assigneeIds) await setAssignees(context, previousJob, assigneeIds);

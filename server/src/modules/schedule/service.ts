@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import { createForbiddenError } from '../../http/errors.ts';
-import type { DateRange } from '../../time/calendar.ts';
+import { toInstant, type DateRange } from '../../time/calendar.ts';
 import { listEmployeeAppointments } from '../appointments/queries.ts';
 import { getCompany } from '../company/service.ts';
 import { hasRole, isOwnOrManaged } from '../employees/access.ts';
@@ -44,8 +44,18 @@ function listEmployeesInScope({ database, actor }: RequestContext, scope: Schedu
 
 /** A job without an active assignee belongs to no team, so every manager sees it. */
 async function listUnassignedJobs(context: RequestContext, dateRange: DateRange) {
+  const isWithinDates = isJobWithinDates(dateRange, context.timeZone);
+  // Both branches read a partial index, so the cost does not depend on the number of jobs that have a crew.
+  const candidateIds = sql<string>`any(array(
+    select id from jobs where not has_assignees and ${isWithinDates}
+    union all
+    select job_id from job_assignees
+    where employee_id = any(array(select id from employees where not active))
+      and job_end_at > ${toInstant(dateRange.from, '00:00', context.timeZone)}
+  ))`;
   const rows = await selectJobs(context)
-    .where(isJobWithinDates(dateRange, context.timeZone))
+    .where('jobs.id', '=', candidateIds)
+    .where(isWithinDates)
     .where('jobs.status', '!=', 'cancelled')
     .where(
       sql<SqlBool>`not exists (
