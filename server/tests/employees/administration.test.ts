@@ -116,6 +116,12 @@ describe('GET /employees/{id}/handover', () => {
     expect((await getHandover(employee)).jobs).toHaveLength(jobCount);
   });
 
+  it.each(['planned', 'in_progress'])('lists a past job that is still %s', async (status) => {
+    await createJob(admin, { assignees: [employee] });
+    await createJob(admin, { assignees: [employee], status, startAt: '2025-03-03T07:00Z', endAt: '2025-03-03T15:00Z' });
+    expect((await getHandover(employee)).jobs).toHaveLength(2);
+  });
+
   it.each([
     [true, false],
     [false, true],

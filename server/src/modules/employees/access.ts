@@ -33,7 +33,10 @@ export function isManagerOf(actor: Actor, employee: Pick<TeamMember, 'teamKey'>)
 export function isOwnOrManaged(actor: Actor, employeeIdColumn: string): RawBuilder<SqlBool> {
   const column = sql.ref(employeeIdColumn);
   if (actor.role === 'admin') return sql`true`;
-  if (actor.role === 'manager') return sql`${column} in (select id from employees where team_key = ${actor.teamKey})`;
+  if (actor.role === 'manager') {
+    // An array is evaluated first and can drive an index scan. With IN, the planner often joins the whole company's rows.
+    return sql`${column} = any(array(select id from employees where team_key = ${actor.teamKey}))`;
+  }
   return sql`${column} = ${actor.id}`;
 }
 
@@ -43,7 +46,9 @@ export async function listReviewerIds({ database }: Context, employee: TeamMembe
     .selectFrom('employees')
     .select(['id', 'role', 'teamKey'])
     .where('active', '=', true)
-    .where('role', 'in', ['manager', 'admin'])
+    .where((expression) =>
+      expression('role', '=', 'admin').or(expression.and({ role: 'manager', teamKey: employee.teamKey })),
+    )
     .where('id', '!=', employee.id)
     .execute();
   const teamManagers = candidates.filter(({ teamKey }) => teamKey === employee.teamKey);

@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { getToday } from '../../time/calendar.ts';
 import { endSessions } from '../auth/sessions.ts';
+import { isJobAssignedTo } from '../jobs/queries.ts';
 import { assertNotLastAdmin, isLastAdmin } from './last-admin.ts';
 import { getEmployee } from './service.ts';
 
@@ -31,10 +32,12 @@ export async function getHandover(context: Context, employeeId: string) {
   };
 }
 
-function listUnfinishedJobs({ database }: Context, employeeId: string) {
-  return database
+async function listUnfinishedJobs(context: Context, employeeId: string) {
+  // This bound keeps the index scan from reading every job that the employee ever had.
+  const earliestStart = await findEarliestUnfinishedStart(context);
+  if (!earliestStart) return [];
+  return context.database
     .selectFrom('jobs')
-    .innerJoin('jobAssignees', 'jobAssignees.jobId', 'jobs.id')
     .select(['jobs.id', 'title', 'address', 'startAt as start', 'endAt as end'])
     .select(
       sql<boolean>`not exists (
@@ -42,11 +45,24 @@ function listUnfinishedJobs({ database }: Context, employeeId: string) {
         where crew.job_id = jobs.id and employees.active and employees.id <> ${employeeId}
       )`.as('isOnlyAssignee'),
     )
-    .where('employeeId', '=', employeeId)
+    .where(isJobAssignedTo([employeeId], earliestStart))
     .where('status', 'in', ['planned', 'in_progress'])
     .orderBy('startAt')
     .limit(MAX_HANDOVER_ITEM_COUNT)
     .execute();
+}
+
+async function findEarliestUnfinishedStart({ database }: Context) {
+  // PostgreSQL reads one index entry for the minimum of one status, and all of them for `status in (…)`.
+  const { earliestStart } = await database
+    .selectNoFrom(
+      sql<string | null>`least(
+        (select min(start_at) from jobs where status = 'planned'),
+        (select min(start_at) from jobs where status = 'in_progress')
+      )`.as('earliestStart'),
+    )
+    .executeTakeFirstOrThrow();
+  return earliestStart;
 }
 
 function listOpenReservations(context: Context, employeeId: string) {
