@@ -1,13 +1,12 @@
-import { useCrewAvailability } from '@/hooks/planning/use-planning';
-import type { RequestQuery } from '@/lib/api/types';
+import { useCrewAvailability, type AvailabilityPeriod } from '@/hooks/planning/use-planning';
 import { describeUnavailability } from '@/lib/planning/descriptions';
 import { StatusTag } from '../ui/status-tag';
 
-type AvailabilityTagProps = RequestQuery<'listCrewAvailability'> & { employeeId: string };
+type AvailabilityTagProps = AvailabilityPeriod & { employeeId: string };
 
-/** Whether an employee is free from `start` to `end`. The tags of a picker share one request. */
+/** Whether an employee is free from `start` to `end`. It belongs in a row of the employee picker. */
 export function AvailabilityTag({ employeeId, ...period }: AvailabilityTagProps) {
-  const { data, isFetching } = useCrewAvailability(period);
+  const { data, isFetching } = useCrewAvailability(employeeId, period);
   if (!data) return <StatusTag label={isFetching ? 'Checking…' : 'Availability unknown'} tone="neutral" />;
 
   const unavailability = data.get(employeeId);

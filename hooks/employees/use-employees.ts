@@ -19,15 +19,19 @@ function getEmployeeTexts({ name, team, phone, role }: Employee) {
   return [name, team, phone, ROLE_LABELS[role]];
 }
 
-/** The employees that match `searchText`, from a list that is loaded whole and stays readable offline. */
-export function useEmployeeSearch(searchText: string, { enabled, isArchived = false }: SearchOptions = {}) {
+/** The whole list, which stays readable offline. */
+export function useEmployeeList({ enabled, isArchived = false }: SearchOptions = {}) {
   const isActive = !isArchived;
-  const query = useQuery({
+  return useQuery({
     queryKey: getListKey(isActive),
     queryFn: () => fetchAllPages((page) => api.get('/employees', { query: { ...page, active: `${isActive}` } })),
     persister: persistQuery,
     enabled,
   });
+}
+
+export function useEmployeeSearch(searchText: string, options?: SearchOptions) {
+  const query = useEmployeeList(options);
   return { ...query, data: useLocalSearch(query.data, getEmployeeTexts, searchText) };
 }
 

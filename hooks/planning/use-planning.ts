@@ -6,12 +6,16 @@ import { api } from '@/stores/api';
 import { queryClient } from '@/stores/query-client';
 import { useActionMutation } from '../api/use-action-mutation';
 import { useHasRole } from '../auth/use-account';
+import { useEmployeeList } from '../employees/use-employees';
 import { storeJob } from '../jobs/use-job-actions';
 import { useToday } from '../use-calendar';
 
 export const DEFAULT_DAY_COUNT = 7;
 
+const AVAILABILITY_PAGE_SIZE = 50;
 const CONFLICTS_KEY = ['planning', 'conflicts'] as const;
+
+export type AvailabilityPeriod = Omit<RequestQuery<'listCrewAvailability'>, 'employeeIds'>;
 
 export function useConflicts(dayCount: number) {
   const from = useToday();
@@ -37,13 +41,27 @@ export function useConflictPreview(body: RequestBody<'previewConflicts'>) {
   });
 }
 
-export function useCrewAvailability(query: RequestQuery<'listCrewAvailability'>) {
-  return useQuery({
+/** The availability of `employeeId` and of the others on the same page of the employee list, which share the request. */
+export function useCrewAvailability(employeeId: string, period: AvailabilityPeriod) {
+  // The picker loads the list. An enabled query would refetch it for each row that scrolls into view.
+  const listQuery = useEmployeeList({ enabled: false });
+  const isListLoading = listQuery.isPending;
+  const query = { ...period, employeeIds: listPageIds(listQuery.data ?? [], employeeId).join() };
+  const { data, isFetching } = useQuery({
     queryKey: ['planning', 'availability', query],
     queryFn: () => api.get('/planning/availability', { query }),
-    enabled: query.end > query.start,
+    enabled: period.end > period.start && !isListLoading,
     select: indexUnavailability,
   });
+  return { data, isFetching: isFetching || isListLoading };
+}
+
+/** The ids on the page of `employees` that holds `employeeId`, or that id alone if it is not listed. */
+function listPageIds(employees: Schemas['Employee'][], employeeId: string): string[] {
+  const index = employees.findIndex(({ id }) => id === employeeId);
+  if (index === -1) return [employeeId];
+  const pageStart = index - (index % AVAILABILITY_PAGE_SIZE);
+  return employees.slice(pageStart, pageStart + AVAILABILITY_PAGE_SIZE).map(({ id }) => id);
 }
 
 function indexUnavailability({ items }: { items: Schemas['CrewCandidate'][] }) {

@@ -161,6 +161,20 @@ describe('job form', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Valley');
   });
 
+  it('requests availability once for the page of employees that the crew picker shows', async () => {
+    const employees = Array.from({ length: 120 }, (_, index) => buildProfile({ id: `crew-${index}` }));
+    testApp.server.setResponse('get', '/employees', { items: employees, nextCursor: null });
+    const items = employees.map((employee) => ({ ...employee, unavailability: null }));
+    testApp.server.setResponse('get', '/planning/availability', { items });
+    await openForm('/jobs/new');
+    await pressButton('Crew');
+    await screen.findAllByText('Free');
+    const expectedIds = employees.slice(0, 50).map(({ id }) => id);
+    expect(testApp.server.listRequests('get', '/planning/availability')).toMatchObject([
+      { query: { employeeIds: expectedIds.join() } },
+    ]);
+  });
+
   it("marks another team's leave only as unavailable in the crew picker", async () => {
     const employee = buildProfile({ id: 'employee-2', name: 'Karim Haddad', team: 'South' });
     const unavailability = { reason: 'undisclosed', date: '2027-06-02', otherJobTitle: null };

@@ -20,6 +20,15 @@ export function createIdListSchema(maxCount: number) {
     .overwrite((ids) => [...new Set(ids)]);
 }
 
+/** A list of ids in one query parameter. */
+export function createIdListParameterSchema(maxCount: number, missingMessage?: string) {
+  return z
+    .string({ error: missingMessage })
+    .describe(`At most ${maxCount} ids, separated by commas.`)
+    .transform((text) => text.split(','))
+    .pipe(createIdListSchema(maxCount));
+}
+
 /** Trimmed text that may be empty. */
 export function createTextSchema(maxLength: number) {
   return z

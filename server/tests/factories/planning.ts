@@ -1,5 +1,7 @@
-import { buildPlan } from '../../src/modules/planning/plan.ts';
 import { listCalendarDays } from '../../src/modules/jobs/work-periods.ts';
+import { detectConflicts } from '../../src/modules/planning/conflicts.ts';
+import { buildPlan } from '../../src/modules/planning/plan.ts';
+import { addReplacements } from '../../src/modules/planning/replacement.ts';
 import { insertRow } from '../support/test-server.ts';
 import { buildForecast } from './forecasts.ts';
 import { buildJuneTimes } from './jobs.ts';
@@ -55,6 +57,11 @@ export function buildTestPlan({ forecast = buildForecast(), ...records } = {}) {
     getSiteForecast: () => forecast,
     ...records,
   });
+}
+
+export function listPlanConflicts(records) {
+  const plan = buildTestPlan(records);
+  return addReplacements(detectConflicts(plan, PLAN_DATES).items, plan);
 }
 
 export function createApprovedLeave(employee, day) {

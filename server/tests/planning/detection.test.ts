@@ -7,13 +7,14 @@ import {
   buildPlannedJob,
   buildPlannedReservation,
   buildTestPlan,
+  listPlanConflicts,
   PLAN_DATES,
 } from '../factories/planning.ts';
 
 const JOB = buildPlannedJob('slate', 8);
 
 function listConflicts(records) {
-  return detectConflicts(buildTestPlan({ jobs: [JOB], ...records }), PLAN_DATES).items;
+  return listPlanConflicts({ jobs: [JOB], ...records });
 }
 
 describe('weather conflicts', () => {

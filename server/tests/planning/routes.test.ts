@@ -70,6 +70,16 @@ describe('GET /planning/conflicts', () => {
     });
   });
 
+  it('offers a replacement that has no reservation, whatever the case of its category', async () => {
+    const manager = await createEmployee({ role: 'manager' });
+    const job = await createJob(manager, buildJuneTimes(8));
+    const brokenHoist = await createEquipment(manager, { condition: 'out_of_service' });
+    await createReservation(manager, brokenHoist, { jobId: job.id });
+    await createReservation(manager, await createEquipment(manager, { reference: 'HOI-1' }));
+    await createEquipment(manager, { reference: 'HOI-2', category: 'LIFTING' });
+    expect((await getConflicts(manager)).items).toMatchObject([{ replacement: { reference: 'HOI-2' } }]);
+  });
+
   it('suggests a start that rescheduleJob accepts', async () => {
     const manager = await createEmployee({ role: 'manager' });
     setForecast(buildStormForecast([3, 4]));
@@ -123,6 +133,16 @@ describe('GET /planning/availability', () => {
     expect(await getUnavailability(manager, manager)).toMatchObject({ reason: 'other_job', otherJobTitle: 'Gutter' });
   });
 
+  it('returns only the active employees of employeeIds', async () => {
+    const manager = await createEmployee({ role: 'manager' });
+    const [employee, formerEmployee] = [await createEmployee(), await createEmployee({ active: false })];
+    await createJob(manager, { ...buildJuneTimes(8), assignees: [manager, employee] });
+    const { body } = await requestAs(manager)
+      .get('/planning/availability')
+      .query({ ...buildPeriod(8), employeeIds: [employee.id, formerEmployee.id].join() });
+    expect(body.items).toMatchObject([{ id: employee.id, unavailability: { reason: 'other_job' } }]);
+  });
+
   it('does not count the job in jobId', async () => {
     const manager = await createEmployee({ role: 'manager' });
     const job = await createJob(manager, { ...buildJuneTimes(8), assignees: [manager] });
@@ -170,8 +190,9 @@ describe('POST /planning/preview', () => {
       fromDate: '2027-06-07',
       toDate: '2027-06-07',
     });
+    const spareHoist = await createEquipment(manager);
     expect(await previewJob(manager, { jobId: job.id })).toMatchObject({
-      items: [{ problem: 'booked' }],
+      items: [{ problem: 'booked', replacement: { id: spareHoist.id } }],
       blocksSaving: true,
     });
   });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import {
-  createIdListSchema,
+  createIdListParameterSchema,
   createIdSchema,
   createRequiredTextSchema,
   createTextSchema,
@@ -109,12 +109,7 @@ export const listConfirmationsQuerySchema = createPageQuerySchema(z.tuple([z.boo
 export const listArticlesQuerySchema = articlePageQuerySchema.extend({
   section: sectionSchema.optional(),
   q: searchQuerySchema.optional(),
-  ids: z
-    .string()
-    .describe(`At most ${MAX_ID_COUNT} ids, separated by commas.`)
-    .transform((text) => text.split(','))
-    .pipe(createIdListSchema(MAX_ID_COUNT))
-    .optional(),
+  ids: createIdListParameterSchema(MAX_ID_COUNT).optional(),
 });
 
 export type Article = z.output<typeof articleSchema>;

@@ -2,14 +2,16 @@ import type { DateRange } from '../../time/calendar.ts';
 import { summarizeWeather } from '../weather/conditions.ts';
 import type { WorkPeriod } from '../jobs/work-periods.ts';
 import { findCrewConflicts } from './crew.ts';
-import { findEquipmentConflicts } from './equipment.ts';
+import { findEquipmentConflicts, type DetectedEquipmentConflict } from './equipment.ts';
 import { listRemainingWorkPeriods, type Plan, type PlannedJob } from './plan.ts';
-import type { Conflict, WeatherConflict } from './schemas.ts';
+import type { CrewConflict, WeatherConflict } from './schemas.ts';
 import { listMovedReservations, suggestPeriod } from './suggestion.ts';
+
+export type DetectedConflict = WeatherConflict | CrewConflict | DetectedEquipmentConflict;
 
 /** The conflicts in the remaining working hours of the jobs on `dateRange`, in the order of `plan.jobs`. */
 export function detectConflicts(plan: Plan, { from, to }: DateRange) {
-  const items: Conflict[] = [];
+  const items: DetectedConflict[] = [];
   const jobsWithoutForecast: PlannedJob[] = [];
   for (const job of plan.jobs) {
     const periods = listRemainingWorkPeriods(plan, job).filter(({ date }) => from <= date && date <= to);

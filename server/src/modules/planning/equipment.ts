@@ -1,20 +1,25 @@
 import type { DateRange } from '../../time/calendar.ts';
 import { isEquipmentUsable } from '../equipment/availability.ts';
-import { getLaterDate } from '../reservations/rules.ts';
-import { getCategoryKey, type Plan, type PlannedEquipment, type PlannedJob, type PlannedReservation } from './plan.ts';
+import type { Plan, PlannedEquipment, PlannedJob, PlannedReservation } from './plan.ts';
 import type { EquipmentConflict } from './schemas.ts';
+
+/** An equipment conflict before `addReplacements`. */
+export interface DetectedEquipmentConflict extends Omit<EquipmentConflict, 'replacement'> {
+  equipment: PlannedEquipment;
+  reservation: PlannedReservation;
+}
 
 /** `jobReservations` replaces the stored reservations of `job`, so that a move can be checked before it is made. */
 export function findEquipmentConflicts(
   plan: Plan,
   job: PlannedJob,
   jobReservations: PlannedReservation[],
-): EquipmentConflict[] {
+): DetectedEquipmentConflict[] {
   return jobReservations.flatMap((reservation) => {
     const equipment = plan.equipmentById.get(reservation.equipmentId);
     if (!equipment || reservation.to < plan.today) return [];
     const problem = findProblem(
-      plan,
+      plan.today,
       equipment,
       reservation,
       listOtherReservations(plan, reservation, jobReservations),
@@ -28,7 +33,7 @@ export function findEquipmentConflicts(
       reservationId: reservation.id,
       equipment,
       problem,
-      replacement: findReplacement(plan, equipment, reservation),
+      reservation,
     };
   });
 }
@@ -38,7 +43,7 @@ export function isEquipmentFree(plan: Plan, jobReservations: PlannedReservation[
   return jobReservations.every((reservation) => {
     const equipment = plan.equipmentById.get(reservation.equipmentId);
     if (!equipment || reservation.to < plan.today) return true;
-    return isItemFree(plan, equipment, reservation, listOtherReservations(plan, reservation, jobReservations));
+    return isItemFree(plan.today, equipment, reservation, listOtherReservations(plan, reservation, jobReservations));
   });
 }
 
@@ -51,7 +56,7 @@ function listOtherReservations(plan: Plan, reservation: PlannedReservation, jobR
 }
 
 function findProblem(
-  { today }: Plan,
+  today: string,
   equipment: PlannedEquipment,
   reservation: PlannedReservation,
   otherReservations: PlannedReservation[],
@@ -63,24 +68,15 @@ function findProblem(
   return null;
 }
 
-function findReplacement(plan: Plan, equipment: PlannedEquipment, reservation: PlannedReservation) {
-  const remainder = { ...reservation, from: getLaterDate(reservation.from, plan.today) };
-  const isFree = (item: PlannedEquipment) =>
-    item !== equipment && isItemFree(plan, item, remainder, plan.reservationsByEquipmentId.get(item.id) ?? []);
-  const candidates = plan.equipmentByCategory.get(getCategoryKey(equipment)) ?? [];
-  // A category holds different kinds of item, so one with the same name is the better substitute.
-  return candidates.find((item) => item.name === equipment.name && isFree(item)) ?? candidates.find(isFree) ?? null;
-}
-
-function isItemFree(
-  plan: Plan,
+export function isItemFree(
+  today: string,
   equipment: PlannedEquipment,
   reservation: PlannedReservation,
   otherReservations: PlannedReservation[],
 ): boolean {
   return (
     !otherReservations.some((other) => areDatesOverlapping(other, reservation)) &&
-    findProblem(plan, equipment, reservation, otherReservations) === null
+    findProblem(today, equipment, reservation, otherReservations) === null
   );
 }
 

@@ -30,16 +30,20 @@ export interface PlannedReservation extends ReservationState {
   jobId: string | null;
 }
 
-export interface PlanRecords {
-  now: string;
+export interface EquipmentRecords {
   today: string;
+  equipment: PlannedEquipment[];
+  /** Every open reservation of `equipment`. */
+  reservations: PlannedReservation[];
+}
+
+export interface PlanRecords extends EquipmentRecords {
+  now: string;
   /** Consecutive days. Nothing outside them is checked or suggested. */
   days: CalendarDay[];
   jobs: PlannedJob[];
   employees: PlannedEmployee[];
   approvedLeave: { employeeId: string; startDate: string; endDate: string }[];
-  equipment: PlannedEquipment[];
-  reservations: PlannedReservation[];
   getSiteForecast: ForecastLookup;
 }
 
@@ -57,14 +61,9 @@ export function buildPlan(records: PlanRecords) {
     assignmentsByEmployeeId: Map.groupBy(assignments, ({ employeeId }) => employeeId),
     leaveByEmployeeId: Map.groupBy(approvedLeave, ({ employeeId }) => employeeId),
     equipmentById: new Map(equipment.map((item) => [item.id, item])),
-    equipmentByCategory: Map.groupBy(equipment, getCategoryKey),
     reservationsByEquipmentId: Map.groupBy(reservations, ({ equipmentId }) => equipmentId),
     reservationsByJobId: Map.groupBy(reservations, ({ jobId }) => jobId),
   };
-}
-
-export function getCategoryKey({ category }: PlannedEquipment): string {
-  return category.toLowerCase();
 }
 
 /** The working hours of `job` from now on. */

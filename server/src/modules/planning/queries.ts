@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import { getNow, getToday, toInstant, type DateRange } from '../../time/calendar.ts';
 import { getCompany } from '../company/service.ts';
@@ -10,8 +10,10 @@ import { selectMediaUrl } from '../media/urls.ts';
 import { OPEN_STATUSES } from '../reservations/rules.ts';
 import { listCalendarDays } from '../jobs/work-periods.ts';
 
+export const NO_EQUIPMENT = { equipment: [], reservations: [] };
+
 /** For a plan that checks only the crew. */
-export const NO_EQUIPMENT_OR_FORECAST = { equipment: [], reservations: [], getSiteForecast: () => null };
+export const NO_EQUIPMENT_OR_FORECAST = { ...NO_EQUIPMENT, getSiteForecast: () => null };
 
 /** The jobs, employees and leave on `dateRange`. `employeeIds` narrows them to those employees. */
 export async function loadCrewRecords(context: RequestContext, dateRange: DateRange, employeeIds?: string[]) {
@@ -25,17 +27,31 @@ export async function loadCrewRecords(context: RequestContext, dateRange: DateRa
   return { now: getNow(context), today: getToday(context), days, jobs, employees, approvedLeave };
 }
 
-export async function loadEquipmentRecords({ database }: RequestContext) {
+/** The items that are reserved or requested for the job `jobId`, or for any job without it. */
+export function loadReservedEquipment(context: RequestContext, jobId?: string) {
+  const jobReservations = context.database
+    .selectFrom('reservations')
+    .select('equipmentId')
+    .where('status', 'in', OPEN_STATUSES);
+  const itemIds = jobId ? jobReservations.where('jobId', '=', jobId) : jobReservations.where('jobId', 'is not', null);
+  return loadEquipmentRecords(context, sql`equipment.id in ${itemIds}`);
+}
+
+/** The items of `categories`, ignoring case. */
+export function loadCategoryEquipment(context: RequestContext, categories: string[]) {
+  if (categories.length === 0) return NO_EQUIPMENT;
+  return loadEquipmentRecords(context, sql`lower(category) = any(array(select lower(unnest(${categories}::text[]))))`);
+}
+
+async function loadEquipmentRecords({ database }: RequestContext, equipmentCondition: Expression<SqlBool>) {
+  const items = database.selectFrom('equipment').where(equipmentCondition);
   const [equipment, reservations] = await Promise.all([
-    database
-      .selectFrom('equipment')
-      .select(['id', 'name', 'reference', 'category', 'condition', 'archived'])
-      .orderBy('reference')
-      .execute(),
+    items.select(['id', 'name', 'reference', 'category', 'condition', 'archived']).orderBy('reference').execute(),
     database
       .selectFrom('reservations')
       .select(['id', 'equipmentId', 'jobId', 'status', 'fromDate as from', 'toDate as to'])
       .where('status', 'in', OPEN_STATUSES)
+      .where('equipmentId', 'in', items.select('equipment.id'))
       .orderBy('id')
       .execute(),
   ]);

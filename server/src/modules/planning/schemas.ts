@@ -1,8 +1,16 @@
 import { z } from 'zod';
-import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/fields.ts';
+import {
+  createIdListParameterSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+} from '../../http/fields.ts';
 import { employeeSummarySchema } from '../employees/schemas.ts';
 import { assigneeIdsSchema } from '../jobs/schemas.ts';
 import { weatherSummarySchema } from '../weather/schemas.ts';
+
+const MAX_EMPLOYEE_COUNT = 100;
 
 const plannedJobSchema = z
   .object({ id: z.string(), title: z.string(), start: z.string(), end: z.string(), assigneeIds: z.array(z.string()) })
@@ -88,13 +96,17 @@ export const listConflictsQuerySchema = z.object({
   to: dateSchema.optional().describe('Default: 6 days after `from`.'),
 });
 
-export const crewAvailabilityQuerySchema = z.object({
+const jobPeriodSchema = z.object({
   jobId: idSchema.optional().describe('The job being edited, which makes nobody unavailable.'),
   start: instantSchema,
   end: instantSchema,
 });
 
-export const previewConflictsSchema = crewAvailabilityQuerySchema.extend({
+export const crewAvailabilityQuerySchema = jobPeriodSchema.extend({
+  employeeIds: createIdListParameterSchema(MAX_EMPLOYEE_COUNT).optional(),
+});
+
+export const previewConflictsSchema = jobPeriodSchema.extend({
   assigneeIds: assigneeIdsSchema,
   propertyId: idSchema.nullish(),
   address: createTextSchema(300).optional(),

@@ -12,10 +12,17 @@ import { getJob } from '../jobs/queries.ts';
 import { EMPTY_SITE, resolveJobSite, type JobSite } from '../jobs/site.ts';
 import { getLaterDate } from '../reservations/rules.ts';
 import { loadSiteForecasts, type Site } from '../weather/site-forecasts.ts';
-import { detectConflicts, detectDraftConflicts } from './conflicts.ts';
+import { detectConflicts, detectDraftConflicts, type DetectedConflict } from './conflicts.ts';
 import { findCrewConflicts, findLeave, findOtherAssignment } from './crew.ts';
 import { buildPlan, listRemainingWorkPeriods, type PlannedJob } from './plan.ts';
-import { loadCrewRecords, loadEquipmentRecords, NO_EQUIPMENT_OR_FORECAST } from './queries.ts';
+import {
+  loadCategoryEquipment,
+  loadCrewRecords,
+  loadReservedEquipment,
+  NO_EQUIPMENT,
+  NO_EQUIPMENT_OR_FORECAST,
+} from './queries.ts';
+import { addReplacements } from './replacement.ts';
 import type { CrewAvailabilityQuery, CrewConflict, ListConflictsQuery, PreviewConflictsInput } from './schemas.ts';
 
 const DEFAULT_DAY_COUNT = 7;
@@ -27,10 +34,12 @@ export async function listConflicts(context: RequestContext, query: ListConflict
   const dateRange = parseInput(conflictDatesSchema, { from, to });
   const [crewRecords, equipmentRecords] = await Promise.all([
     loadCrewRecords(context, extendToForecastEnd(context, dateRange)),
-    loadEquipmentRecords(context),
+    loadReservedEquipment(context),
   ]);
   const getSiteForecast = await loadSiteForecasts(context, crewRecords.jobs);
-  return detectConflicts(buildPlan({ ...crewRecords, ...equipmentRecords, getSiteForecast }), dateRange);
+  const plan = buildPlan({ ...crewRecords, ...equipmentRecords, getSiteForecast });
+  const { items, jobsWithoutForecast } = detectConflicts(plan, dateRange);
+  return { items: await loadReplacements(context, items), jobsWithoutForecast };
 }
 
 export async function previewConflicts(context: RequestContext, input: PreviewConflictsInput) {
@@ -53,19 +62,20 @@ export async function previewConflicts(context: RequestContext, input: PreviewCo
   const draftDates = toDateRange(draft, context.timeZone);
   const [crewRecords, equipmentRecords, getSiteForecast] = await Promise.all([
     loadCrewRecords(context, extendToForecastEnd(context, draftDates), assigneeIds),
-    storedJob ? loadEquipmentRecords(context) : NO_EQUIPMENT_OR_FORECAST,
+    storedJob ? loadReservedEquipment(context, storedJob.id) : NO_EQUIPMENT,
     loadSiteForecasts(context, [site]),
   ]);
   const plan = buildPlan({ ...crewRecords, ...equipmentRecords, getSiteForecast });
   const storedDates = toDateRange(storedJob ?? draft, context.timeZone);
-  const { blocksMove, ...conflicts } = detectDraftConflicts(plan, draft, storedDates, draftDates);
+  const { items, isForecastUnknown, blocksMove } = detectDraftConflicts(plan, draft, storedDates, draftDates);
   const isMoved = storedJob !== undefined && (storedJob.start !== start || storedJob.end !== end);
-  return { ...conflicts, blocksSaving: isMoved && blocksMove };
+  return { items: await loadReplacements(context, items), isForecastUnknown, blocksSaving: isMoved && blocksMove };
 }
 
-export async function listCrewAvailability(context: RequestContext, { jobId, ...period }: CrewAvailabilityQuery) {
+export async function listCrewAvailability(context: RequestContext, query: CrewAvailabilityQuery) {
+  const { jobId, employeeIds, ...period } = query;
   assertValidPeriod(period);
-  const records = await loadCrewRecords(context, toDateRange(period, context.timeZone));
+  const records = await loadCrewRecords(context, toDateRange(period, context.timeZone), employeeIds);
   const plan = buildPlan({ ...records, ...NO_EQUIPMENT_OR_FORECAST });
   const periods = listRemainingWorkPeriods(plan, period);
   const items = records.employees.map((employee) => ({
@@ -90,6 +100,15 @@ export async function assertCrewAvailable(context: RequestContext, job: PlannedJ
 function describeUnavailability({ name, reason, date, otherJobTitle }: CrewConflict['employees'][number]): string {
   const state = { leave: 'on leave', undisclosed: 'unavailable', other_job: `already on “${otherJobTitle}”` }[reason];
   return `${name} is ${state} on ${formatDate(date)}.`;
+}
+
+/** Completes `conflicts`. Only the categories that need a replacement are read from the catalog. */
+async function loadReplacements(context: RequestContext, conflicts: DetectedConflict[]) {
+  const categories = conflicts.flatMap((conflict) =>
+    conflict.kind === 'equipment' ? conflict.equipment.category : [],
+  );
+  const records = await loadCategoryEquipment(context, [...new Set(categories)]);
+  return addReplacements(conflicts, { ...records, today: getToday(context) });
 }
 
 /** A suggestion may fall on any day that has a forecast, so the plan must hold those days too. */

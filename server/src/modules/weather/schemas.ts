@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createIdListSchema, instantSchema } from '../../http/fields.ts';
+import { createIdListParameterSchema, instantSchema } from '../../http/fields.ts';
 
 const MAX_JOB_COUNT = 100;
 
@@ -49,11 +49,7 @@ function createDegreesSchema(maxDegrees: number) {
 export const coordinatesQuerySchema = z.object({ lat: createDegreesSchema(90), lng: createDegreesSchema(180) });
 
 export const jobForecastsQuerySchema = z.object({
-  jobIds: z
-    .string({ error: 'Choose a job.' })
-    .describe(`At most ${MAX_JOB_COUNT} ids, separated by commas.`)
-    .transform((text) => text.split(','))
-    .pipe(createIdListSchema(MAX_JOB_COUNT)),
+  jobIds: createIdListParameterSchema(MAX_JOB_COUNT, 'Choose a job.'),
 });
 
 export type Sky = z.output<typeof skySchema>;
