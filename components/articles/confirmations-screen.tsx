@@ -10,11 +10,9 @@ import { ListItem } from '../ui/list-item';
 import { ProgressBar } from '../ui/progress-bar';
 
 export function ConfirmationsScreen({ id }: { id: string }) {
-  const query = useArticleConfirmations(id);
+  const { query, summary } = useArticleConfirmations(id);
   const { data: article } = useArticle(id);
   const { formatInstant } = useFormatters();
-  const employeeCount = query.data?.length ?? 0;
-  const confirmedCount = query.data?.filter(({ confirmedAt }) => confirmedAt).length ?? 0;
 
   return (
     <ListScreen
@@ -22,12 +20,12 @@ export function ConfirmationsScreen({ id }: { id: string }) {
       subtitle={article?.title}
       query={query}
       header={
-        employeeCount > 0 && (
+        summary && (
           <Card>
             <AppText variant="cardTitle">
-              {confirmedCount} of {employeeCount} confirmed
+              {summary.confirmedCount} of {summary.employeeCount} confirmed
             </AppText>
-            <ProgressBar fraction={confirmedCount / employeeCount} label="Confirmed" />
+            <ProgressBar fraction={summary.confirmedCount / summary.employeeCount} label="Confirmed" />
           </Card>
         )
       }

@@ -12,6 +12,7 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined): Promise<Page<Item>>;
   enabled?: boolean;
+  staleTime?: number;
   /** Keeps the list readable offline after a restart. */
   isPersisted?: boolean;
   /** Shows the previous results while a new search loads. */
@@ -20,15 +21,13 @@ interface PagedQueryOptions<Item> {
 
 /** A keyset-paginated list whose `data` is the items loaded so far. */
 export function usePagedQuery<Item>({
-  queryKey,
   fetchPage,
-  enabled,
   isPersisted,
   keepsPreviousData,
+  ...queryOptions
 }: PagedQueryOptions<Item>) {
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
-    queryKey,
-    enabled,
+    ...queryOptions,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,

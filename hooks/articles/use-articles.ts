@@ -3,10 +3,12 @@ import type { ArticleSummary } from '@/lib/articles/library-files';
 import { sortArticles } from '@/lib/articles/sections';
 import { api } from '@/stores/api';
 import { readArticleBody, syncArticles, useArticleStore } from '@/stores/article-store';
+import { usePagedQuery } from '../api/use-paged-query';
 import { useAccount } from '../auth/use-account';
 
 const SYNC_INTERVAL_MS = 15 * 60_000;
 const SYNC_RETRY_INTERVAL_MS = 60_000;
+const CONFIRMATION_PAGE_SIZE = 50;
 
 /** Keeps the offline copy current: on start, foreground and reconnect, and whenever `articles` is invalidated. */
 export function useArticleSync() {
@@ -55,15 +57,26 @@ export function useEditableArticle(id: string) {
   return useQuery({ queryKey: ['articles', 'editable', id], queryFn: () => fetchArticle(id), gcTime: 0 });
 }
 
+/** The active employees, those who have not confirmed first, and their counts. Every visit reloads both. */
 export function useArticleConfirmations(id: string) {
-  return useQuery({
+  const list = usePagedQuery({
     queryKey: ['articles', 'confirmations', id],
-    queryFn: async () => {
-      const { items } = await api.get('/articles/{id}/confirmations', { path: { id } });
-      return [...items.filter(({ confirmedAt }) => !confirmedAt), ...items.filter(({ confirmedAt }) => confirmedAt)];
-    },
+    fetchPage: (cursor) =>
+      api.get('/articles/{id}/confirmations', {
+        path: { id },
+        query: { unconfirmedFirst: 'true', limit: CONFIRMATION_PAGE_SIZE, cursor },
+      }),
     staleTime: 0,
   });
+  const summary = useQuery({
+    queryKey: ['articles', 'confirmation-summary', id],
+    queryFn: () => api.get('/articles/{id}/confirmation-summary', { path: { id } }),
+    staleTime: 0,
+  });
+  return {
+    query: { ...list, refetch: () => Promise.all([list.refetch(), summary.refetch()]) },
+    summary: summary.data,
+  };
 }
 
 export function useStoredImageUri(mediaUrl: string | undefined): string | undefined {

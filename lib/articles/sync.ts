@@ -1,5 +1,6 @@
 import type { ApiClient } from '../api/client';
 import { ApiError, hasErrorStatus } from '../api/errors';
+import { fetchAllPages } from '../api/pagination';
 import type { Schemas } from '../api/types';
 import type { FileStorage } from '../storage/types';
 import {
@@ -15,6 +16,7 @@ import {
 
 /** Small enough to arrive within the request timeout on a weak signal. */
 const BATCH_SIZE = 10;
+const MANIFEST_PAGE_SIZE = 500;
 
 export interface SyncOptions {
   api: Pick<ApiClient, 'get' | 'download'>;
@@ -39,7 +41,9 @@ export async function syncLibrary(storedIndex: LibraryIndex, options: SyncOption
 
 async function syncTexts(storedIndex: LibraryIndex, options: SyncOptions): Promise<ArticleSummary[]> {
   const { api, fileStorage, variant, signal, getNow, onIndex } = options;
-  const { items: manifest } = await api.get('/articles/manifest');
+  const manifest = await fetchAllPages(({ cursor }) =>
+    api.get('/articles/manifest', { query: { cursor, limit: MANIFEST_PAGE_SIZE } }),
+  );
   const articlesById = new Map(storedIndex.articles.map((article) => [article.id, article]));
   const bodyNames = new Set(await fileStorage.listFiles(BODY_DIRECTORY));
 

@@ -19,9 +19,15 @@ beforeEach(() => {
   fileStorage = createInMemoryFileStorage();
 });
 
+function buildManifestPage({ cursor = '0', limit }) {
+  const endIndex = Number(cursor) + limit;
+  const nextCursor = endIndex < serverArticles.length ? String(endIndex) : null;
+  return { items: serverArticles.slice(Number(cursor), endIndex), nextCursor };
+}
+
 async function runSync(options = {}) {
   const get = async (path, request) =>
-    path === '/articles/manifest' ? { items: serverArticles } : fetchBatch(request.query.ids.split(','));
+    path === '/articles/manifest' ? buildManifestPage(request.query) : fetchBatch(request.query.ids.split(','));
   await syncLibrary(await readIndex(fileStorage), {
     api: { get, download },
     fileStorage,
@@ -42,6 +48,12 @@ async function readStoredBodies() {
 function buildArticles(articleCount, values) {
   return Array.from({ length: articleCount }, (_, index) => buildArticle({ id: `article-${index}`, ...values }));
 }
+
+it('stores the articles of every page of the manifest', async () => {
+  serverArticles = buildArticles(501);
+  await runSync();
+  expect((await readIndex(fileStorage)).articles).toHaveLength(501);
+});
 
 it('stores 500 articles with 5 MB of text', async () => {
   serverArticles = buildArticles(500, { body: 'x'.repeat(10_000) });

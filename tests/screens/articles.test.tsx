@@ -20,7 +20,7 @@ const UNCONFIRMED = { requiresConfirmation: true, allowedActions: ['confirm'] };
 function addArticles(...articles) {
   const { server } = testApp;
   server.addRecords('/articles', ...articles);
-  server.setResponse('get', '/articles/manifest', () => ({ items: server.getRecords('/articles') }));
+  server.setResponse('get', '/articles/manifest', () => ({ items: server.getRecords('/articles'), nextCursor: null }));
   server.setResponse('get', '/media/{id}', new ArrayBuffer(4));
 }
 
@@ -134,6 +134,15 @@ it('calls a contact from the list', async () => {
   await pressButton('Contacts', 'radio');
   await pressButton('Call Office');
   expect(openUrl).toHaveBeenCalledWith('tel:+33465710010');
+});
+
+it('counts the confirmations of all employees while only a page of them is loaded', async () => {
+  addArticles(buildArticle(UNCONFIRMED));
+  const employee = { id: 'employee-2', name: 'Léa Martin', team: 'North', photoUrl: null, confirmedAt: null };
+  testApp.server.setResponse('get', '/articles/{id}/confirmations', { items: [employee], nextCursor: null });
+  testApp.server.setResponse('get', '/articles/{id}/confirmation-summary', { employeeCount: 80, confirmedCount: 60 });
+  await renderApp('/articles/article-1/confirmations', MANAGER);
+  expect(await screen.findByText('60 of 80 confirmed')).toBeOnTheScreen();
 });
 
 describe('editor', () => {
