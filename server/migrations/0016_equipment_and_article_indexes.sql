@@ -12,5 +12,5 @@ CREATE INDEX ON equipment (id) WHERE archived;
 -- The reservations that have started.
 CREATE INDEX ON reservations (from_date) WHERE status = 'approved';
 -- The requests to review, and the open reservations of one employee, in list order.
-CREATE INDEX ON reservations (from_date DESC, id DESC) WHERE status = 'pending';
+CREATE INDEX ON reservations (from_date DESC, id DESC) INCLUDE (requester_id) WHERE status = 'pending';
 CREATE INDEX ON reservations (requester_id, from_date DESC, id DESC) WHERE status IN ('pending', 'approved');
