@@ -53,7 +53,7 @@ export function WorkingDaysField<Values extends FieldValues, Output extends Fiel
       </Row>
       <FieldErrorText message={fieldState.error?.message} />
       <AppText variant="detail" color="secondaryText">
-        A change leaves past days and approved weeks as they are.
+        Past days and approved weeks are not affected.
       </AppText>
     </Column>
   );
