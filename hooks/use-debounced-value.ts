@@ -2,11 +2,13 @@ import { useEffect, useState } from 'react';
 
 const DEBOUNCE_DELAY_MS = 250;
 
-export function useDebouncedValue<Value>(value: Value): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
+/** `text` once typing pauses. An empty `text` applies at once, so a cleared search never keeps its old results. */
+export function useDebouncedValue(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+  if (text === '' && debouncedText !== '') setDebouncedText('');
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [value]);
-  return debouncedValue;
+  }, [text]);
+  return debouncedText;
 }

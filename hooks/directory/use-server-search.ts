@@ -17,10 +17,13 @@ export function useServerSearch<Item>(
   { enabled, isArchived = false }: SearchOptions,
 ) {
   const q = useDebouncedValue(searchText.trim());
-  return usePagedQuery({
+  const query = usePagedQuery({
     queryKey: [resource, 'search', q, isArchived],
     fetchPage: (cursor) => fetchPage({ q, cursor, archived: `${isArchived}` }),
     enabled,
     keepsPreviousData: true,
   });
+  // Under a cleared search, the previous search's empty result would read as an empty directory.
+  const hasEmptyPlaceholder = q === '' && query.isPlaceholderData && query.data.length === 0;
+  return { ...query, data: hasEmptyPlaceholder ? undefined : query.data };
 }
