@@ -5,8 +5,6 @@ import { ListItem, type ListItemProps } from '../ui/list-item';
 
 type Client = Schemas['Client'];
 
-export const CLIENT_TYPE_LABELS: Record<Client['type'], string> = { person: 'Person', company: 'Company' };
-
 export function ClientTile({ client, size }: { client: Client; size?: number }) {
   return <IconTile icon={client.type === 'company' ? 'business' : 'person'} tone="info" size={size} />;
 }

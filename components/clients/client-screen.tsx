@@ -4,6 +4,7 @@ import { useClientCall } from '@/hooks/call-logs/use-client-call';
 import { useClient } from '@/hooks/clients/use-clients';
 import { useProperties } from '@/hooks/properties/use-properties';
 import type { Schemas } from '@/lib/api/types';
+import { CLIENT_TYPE_LABELS } from '@/lib/directory/client-types';
 import { ClientSalesSections } from '../appointments/client-sales-sections';
 import { ContactButtons } from '../directory/contact-buttons';
 import { AddressItem, EmailItem, PhoneItem } from '../directory/contact-items';
@@ -15,7 +16,7 @@ import { LegalEntityLink } from '../legal-entities/legal-entity-list-item';
 import { PropertyListItem } from '../properties/property-list-item';
 import { DetailScreen } from '../screens/detail-screen';
 import { ListSection } from '../ui/list-section';
-import { CLIENT_TYPE_LABELS, ClientTile } from './client-list-item';
+import { ClientTile } from './client-list-item';
 
 export function ClientScreen({ id }: { id: string }) {
   return (

@@ -1,6 +1,8 @@
 import type { ColorName } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-calendar';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Schemas } from '@/lib/api/types';
+import { describeChange } from '@/lib/imports/changes';
 import { joinDetails } from '@/lib/text';
 import { AppButton } from '../ui/app-button';
 import { AppText } from '../ui/app-text';
@@ -14,11 +16,12 @@ type ImportReport = Schemas['ImportReport'];
 
 interface ImportPreviewProps {
   report: ImportReport;
+  isPending: boolean;
   onChooseFile(): void;
   onSave(): void;
 }
 
-export function ImportPreview({ report, onChooseFile, onSave }: ImportPreviewProps) {
+export function ImportPreview({ report, isPending, onChooseFile, onSave }: ImportPreviewProps) {
   const { formatNumber } = useFormatters();
   const changeCount = report.createdCount + report.updatedCount;
   const hasErrors = report.errorCount > 0;
@@ -41,10 +44,16 @@ export function ImportPreview({ report, onChooseFile, onSave }: ImportPreviewPro
         <AppButton
           label={`Import ${formatNumber(changeCount)} ${changeCount === 1 ? 'row' : 'rows'}`}
           icon="check"
+          isDisabled={isPending}
           onPress={onSave}
         />
       )}
-      <AppButton label="Choose another file" variant={hasErrors ? 'primary' : 'secondary'} onPress={onChooseFile} />
+      <AppButton
+        label="Choose another file"
+        variant={hasErrors ? 'primary' : 'secondary'}
+        isLoading={isPending}
+        onPress={onChooseFile}
+      />
       <ReportRows report={report} />
     </>
   );
@@ -52,6 +61,8 @@ export function ImportPreview({ report, onChooseFile, onSave }: ImportPreviewPro
 
 export function ImportCounts({ report }: { report: ImportReport }) {
   const { formatNumber } = useFormatters();
+  // Large text gets two rows of two counts.
+  const countStyle = useIsLargeText() ? { width: '45%' as const } : undefined;
   const counts: { label: string; count: number; color: ColorName }[] = [
     { label: 'New', count: report.createdCount, color: 'success' },
     { label: 'Updated', count: report.updatedCount, color: 'info' },
@@ -62,7 +73,7 @@ export function ImportCounts({ report }: { report: ImportReport }) {
     <Card>
       <Row justify="space-around" canWrap>
         {counts.map(({ label, count, color }) => (
-          <Column key={label} align="center" accessible>
+          <Column key={label} align="center" style={countStyle} accessible>
             <AppText variant="screenTitle" color={count > 0 ? color : 'secondaryText'} isCompact>
               {formatNumber(count)}
             </AppText>
@@ -94,9 +105,9 @@ function ReportRows({ report }: { report: ImportReport }) {
       <ListSection title="To update" footer={getFooter(report.updated, report.updatedCount)}>
         {report.updated.map(({ row, title, subtitle, changes }) => (
           <ListItem key={row} label={title} description={subtitle} value={`Row ${row}`}>
-            {changes.map(({ column, previousValue, value }) => (
-              <AppText key={column} variant="secondary" color="info">
-                {column}: {previousValue === null ? value : `${previousValue} → ${value}`}
+            {changes.map((change) => (
+              <AppText key={change.column} variant="secondary" color="info">
+                {describeChange(change)}
               </AppText>
             ))}
           </ListItem>

@@ -18,14 +18,19 @@ import { StatusTag } from '../ui/status-tag';
 import { ImportCounts, ImportPreview } from './import-preview';
 
 export function ImportScreen({ collection }: { collection: ImportCollection }) {
-  const { result, uploadFraction, error, chooseFile, savePreviewedFile } = useImport(collection);
+  const { result, uploadFraction, error, isPending, chooseFile, savePreviewedFile } = useImport(collection);
 
   function renderStep() {
     if (uploadFraction !== null) return <UploadProgress fraction={uploadFraction} isSaving={result !== null} />;
-    if (!result) return <FileChoice collection={collection} onChooseFile={chooseFile} />;
+    if (!result) return <FileChoice collection={collection} isPending={isPending} onChooseFile={chooseFile} />;
     if (result.isSaved) return <ImportSummary collection={collection} result={result} />;
     return (
-      <ImportPreview report={result.report} onChooseFile={chooseFile} onSave={() => savePreviewedFile(result.file)} />
+      <ImportPreview
+        report={result.report}
+        isPending={isPending}
+        onChooseFile={chooseFile}
+        onSave={() => savePreviewedFile(result.file)}
+      />
     );
   }
 
@@ -40,11 +45,17 @@ export function ImportScreen({ collection }: { collection: ImportCollection }) {
   );
 }
 
-function FileChoice({ collection, onChooseFile }: { collection: ImportCollection; onChooseFile(): void }) {
+interface FileChoiceProps {
+  collection: ImportCollection;
+  isPending: boolean;
+  onChooseFile(): void;
+}
+
+function FileChoice({ collection, isPending, onChooseFile }: FileChoiceProps) {
   const [formatQuery, shareTemplate] = [useImportFormat(collection), useShareTemplate(collection)];
   return (
     <>
-      <AppButton label="Choose a file" icon="upload-file" onPress={onChooseFile} />
+      <AppButton label="Choose a file" icon="upload-file" isLoading={isPending} onPress={onChooseFile} />
       <AppButton
         label="Get the template"
         icon="download"

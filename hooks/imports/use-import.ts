@@ -70,6 +70,8 @@ export function useImport(collection: ImportCollection) {
     /** Null while no file is being sent. */
     uploadFraction,
     error: mutation.error,
+    /** The document picker rejects a second call while the first is open or still copying its file. */
+    isPending: mutation.isPending,
     chooseFile: () => mutation.mutate(null),
     savePreviewedFile: (file: LocalFile) => mutation.mutate(file),
   };

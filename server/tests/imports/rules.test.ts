@@ -196,6 +196,16 @@ describe('an employee import', () => {
     expect(await listRows('employees', { name: 'Luc' })).toMatchObject([{ active: false }]);
   });
 
+  it.each([
+    ['Field employee', 'field'],
+    ['Sales', 'sales'],
+    ['Manager', 'manager'],
+    ['Administrator', 'admin'],
+  ])('reads the role "%s" as the app displays it', async (label, role) => {
+    await importFile(admin, 'employees', ['Name,E-mail,Role,Team', `Luc,luc@ridgecap.example,${label},North`]);
+    expect(await listRows('employees', { name: 'Luc' })).toMatchObject([{ role }]);
+  });
+
   it('reports a deactivation', async () => {
     const { email } = await createEmployee();
     const { errors } = await previewImport(admin, 'employees', ['E-mail,Active', `${email},no`]);

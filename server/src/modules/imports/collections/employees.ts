@@ -6,7 +6,14 @@ import type { ImportDefinition, ImportRow } from '../definition.ts';
 import { EMAIL_COLUMN, NAME_COLUMN, PHONE_COLUMN } from './shared-columns.ts';
 
 const roleSchema = createChoiceSchema(
-  { field: 'field', sales: 'sales', manager: 'manager', admin: 'admin', administrator: 'admin' },
+  {
+    field: 'field',
+    'field employee': 'field',
+    sales: 'sales',
+    manager: 'manager',
+    admin: 'admin',
+    administrator: 'admin',
+  },
   'Enter Field, Sales, Manager or Administrator.',
 );
 
