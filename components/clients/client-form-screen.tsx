@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { useClient, useSaveClient } from '@/hooks/clients/use-clients';
 import { useAppForm } from '@/hooks/forms/use-app-form';
 import type { Schemas } from '@/lib/api/types';
+import { CLIENT_TYPE_LABELS } from '@/lib/directory/client-types';
 import {
   locationFieldsShape,
   nameFieldSchema,
@@ -10,7 +11,7 @@ import {
   toLocationValues,
   toSelection,
 } from '@/lib/directory/form-fields';
-import { leaveForm } from '../directory/leave-form';
+import { closeRecordForm } from '../directory/close-record-form';
 import { LocationFields } from '../directory/location-fields';
 import { TextField } from '../fields/text-field';
 import { LegalEntityPickerField } from '../legal-entities/legal-entity-picker-field';
@@ -19,7 +20,6 @@ import { RecordLoader } from '../screens/record-loader';
 import { ListSection } from '../ui/list-section';
 import { toOptions } from '../ui/options';
 import { SegmentSelector } from '../ui/segment-selector';
-import { CLIENT_TYPE_LABELS } from './client-list-item';
 
 const clientFormSchema = z.object({
   type: z.enum(['person', 'company']),
@@ -46,7 +46,7 @@ export function ClientFormScreen({ client }: { client?: Schemas['Client'] }) {
     },
     async onSubmit({ email, legalEntity, ...values }) {
       const { id } = await saveClient({ ...values, email: email || null, legalEntityId: legalEntity?.id ?? null });
-      leaveForm({ isEdit: Boolean(client), profileHref: `/clients/${id}` });
+      closeRecordForm({ isEdit: Boolean(client), profileHref: `/clients/${id}` });
     },
   });
   const { control } = form;

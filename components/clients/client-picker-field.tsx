@@ -1,18 +1,13 @@
 import { useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useClientSearch } from '@/hooks/clients/use-clients';
 import type { Schemas } from '@/lib/api/types';
-import { FieldRow, type FieldProps } from '../fields/field';
+import { DIRECTORY_SEARCH_PLACEHOLDER, RecordPickerField, type PickerControls } from '../directory/record-picker-field';
+import type { FieldProps } from '../fields/field';
 import { SearchSheet } from '../fields/search-sheet';
 import { ListItem } from '../ui/list-item';
 import { ListSection } from '../ui/list-section';
 import { ClientListItem } from './client-list-item';
-
-/** The field's value, or null. `id` is null for a typed name. */
-export interface ClientSelection {
-  id: string | null;
-  name: string;
-}
 
 interface ClientPickerOptions {
   isOptional?: boolean;
@@ -28,36 +23,25 @@ export function ClientPickerField<Values extends FieldValues, Output extends Fie
   label,
   ...options
 }: FieldProps<Values, Output> & ClientPickerOptions) {
-  const [isOpen, setIsOpen] = useState(false);
-  const { field, fieldState } = useController({ control, name });
-  const selection: ClientSelection | null = field.value;
-
-  function handleSelect(nextSelection: ClientSelection | null) {
-    field.onChange(nextSelection);
-    setIsOpen(false);
-  }
-
   return (
-    <>
-      <FieldRow
-        icon="person"
-        label={label}
-        value={selection?.name ?? (options.isOptional ? 'None' : 'Choose')}
-        errorMessage={fieldState.error?.message}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <ClientSheet {...options} title={label} onSelect={handleSelect} onClose={() => setIsOpen(false)} />}
-    </>
+    <RecordPickerField
+      control={control}
+      name={name}
+      label={label}
+      icon="person"
+      emptyText={options.isOptional ? 'None' : 'Choose'}
+      renderSheet={(controls) => <ClientSheet {...controls} {...options} />}
+    />
   );
 }
 
-interface ClientSheetProps extends ClientPickerOptions {
-  title: string;
-  onSelect(selection: ClientSelection | null): void;
-  onClose(): void;
-}
-
-function ClientSheet({ isOptional, allowsTypedName, onPick, onSelect, ...sheetProps }: ClientSheetProps) {
+function ClientSheet({
+  isOptional,
+  allowsTypedName,
+  onPick,
+  onSelect,
+  ...sheetProps
+}: PickerControls & ClientPickerOptions) {
   const [searchText, setSearchText] = useState('');
   const query = useClientSearch(searchText);
   const typedName = searchText.trim();
@@ -70,7 +54,7 @@ function ClientSheet({ isOptional, allowsTypedName, onPick, onSelect, ...sheetPr
   return (
     <SearchSheet
       {...sheetProps}
-      placeholder={allowsTypedName ? 'Search or type a name' : 'Name, city or phone'}
+      placeholder={allowsTypedName ? 'Search or type a name' : DIRECTORY_SEARCH_PLACEHOLDER}
       searchText={searchText}
       onSearchTextChange={setSearchText}
       query={query}

@@ -1,11 +1,9 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { composeEmail } from '@/services/links';
 import { AppButton, type AppButtonProps } from '../ui/app-button';
 import { Row } from '../ui/stack';
-
-/** Fits the longest label at the default text size. */
-const MIN_TILE_WIDTH = 88;
 
 interface ContactButtonsProps {
   phone: string | null;
@@ -15,9 +13,9 @@ interface ContactButtonsProps {
 }
 
 export function ContactButtons({ phone, email, onCall, messageAction }: ContactButtonsProps) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   if (!phone && !email && !messageAction) return null;
-  const tileProps = { isCompact: true, style: [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }] };
+  const tileProps = { isCompact: true, style: isLargeText ? styles.fullWidth : styles.tile };
   return (
     <Row align="stretch" canWrap>
       {phone ? <AppButton {...tileProps} label="Call" icon="call" onPress={onCall} /> : null}
@@ -38,5 +36,6 @@ export function ContactButtons({ phone, email, onCall, messageAction }: ContactB
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexDirection: 'column', gap: 2, paddingHorizontal: SPACING.sm },
+  fullWidth: { width: '100%' },
+  tile: { flexGrow: 1, flexBasis: 88, flexDirection: 'column', gap: 2, paddingHorizontal: SPACING.sm },
 });

@@ -29,7 +29,8 @@ export function EmailItem({ email }: { email: string }) {
   return (
     <ListItem
       icon="alternate-email"
-      label={email}
+      // A long address wraps at a zero-width space, not inside a word.
+      label={email.replace(/[@.]/g, '\u200B$&')}
       aria-label={`Write to ${email}`}
       trailingIcon="mail"
       onPress={() => void composeEmail(email)}

@@ -13,18 +13,21 @@ interface ProfileHeaderProps {
   subtitle: string;
 }
 
+/** A long title goes under the tile, where it has the whole width. */
 export function ProfileHeader({ leading, title, subtitle }: ProfileHeaderProps) {
+  const isLong = title.length > LONG_TITLE_LENGTH;
+  const Container = isLong ? Column : Row;
   return (
-    <Row gap="lg" style={{ marginVertical: SPACING.xs }}>
+    <Container gap={isLong ? 'md' : 'lg'} style={{ marginVertical: SPACING.xs }}>
       {leading}
-      <Column isFlexible>
-        <AppText role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'cardTitle' : 'screenTitle'} isCompact>
+      <Column isFlexible={!isLong}>
+        <AppText role="heading" variant={isLong ? 'cardTitle' : 'screenTitle'} isCompact>
           {title}
         </AppText>
-        <AppText variant="secondary" color="secondaryText">
+        <AppText variant="secondary" color="secondaryText" isCompact>
           {subtitle}
         </AppText>
       </Column>
-    </Row>
+    </Container>
   );
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { IconName } from '@/constants/icons';
-import type { RecordSelection } from '@/lib/directory/form-fields';
 import { FieldRow, type FieldProps } from '../fields/field';
 import { SearchSheet } from '../fields/search-sheet';
 import type { ListQuery } from '../screens/query-list';
@@ -10,25 +9,39 @@ import { ListSection } from '../ui/list-section';
 
 export const DIRECTORY_SEARCH_PLACEHOLDER = 'Name, city or phone';
 
+/** The value of a picker, or null. `id` is null for a typed name. */
+interface PickerSelection {
+  id: string | null;
+  name: string;
+}
+
 export interface PickerControls {
   title: string;
-  onSelect(selection: RecordSelection): void;
+  onSelect(selection: PickerSelection | null): void;
   onClose(): void;
 }
 
-/** An optional link to a record. The value is `{ id, name }` or null. The sheet is mounted only while it is open. */
+interface RecordPickerOptions {
+  icon: IconName;
+  /** Shown while the value is null. */
+  emptyText?: string;
+  renderSheet(controls: PickerControls): ReactNode;
+}
+
+/** A link to a record. The sheet is mounted only while it is open. */
 export function RecordPickerField<Values extends FieldValues, Output extends FieldValues>({
   control,
   name,
   label,
   icon,
+  emptyText = 'None',
   renderSheet,
-}: FieldProps<Values, Output> & { icon: IconName; renderSheet(controls: PickerControls): ReactNode }) {
+}: FieldProps<Values, Output> & RecordPickerOptions) {
   const [isOpen, setIsOpen] = useState(false);
   const { field, fieldState } = useController({ control, name });
-  const selection: RecordSelection = field.value;
+  const selection: PickerSelection | null = field.value;
 
-  function handleSelect(nextSelection: RecordSelection) {
+  function handleSelect(nextSelection: PickerSelection | null) {
     field.onChange(nextSelection);
     setIsOpen(false);
   }
@@ -38,7 +51,7 @@ export function RecordPickerField<Values extends FieldValues, Output extends Fie
       <FieldRow
         icon={icon}
         label={label}
-        value={selection?.name ?? 'None'}
+        value={selection?.name ?? emptyText}
         errorMessage={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />

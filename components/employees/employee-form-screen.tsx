@@ -1,13 +1,9 @@
-import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { z } from 'zod';
-import { useEmployee, useSaveEmployee, useTeamNames } from '@/hooks/employees/use-employees';
-import { useAppForm } from '@/hooks/forms/use-app-form';
-import { formPhotosSchema, toFormPhotos, uploadFormPhotos } from '@/hooks/photos/form-photos';
+import { useEmployeeForm, type EmployeeFormValues } from '@/hooks/employees/use-employee-form';
+import { useEmployee, useTeamNames } from '@/hooks/employees/use-employees';
 import type { Schemas } from '@/lib/api/types';
 import { ROLE_LABELS, ROLES, type Role } from '@/lib/auth/roles';
-import { nameFieldSchema } from '@/lib/directory/form-fields';
-import { leaveForm } from '../directory/leave-form';
+import { closeRecordForm } from '../directory/close-record-form';
 import { PhotoField } from '../fields/photo-field';
 import { TextField } from '../fields/text-field';
 import { FormScreen } from '../screens/form-screen';
@@ -24,16 +20,7 @@ const ROLE_DESCRIPTIONS: Record<Role, string> = {
   admin: 'Also accounts, directories and settings',
 };
 
-const employeeFormSchema = z.object({
-  name: nameFieldSchema,
-  email: z.string().trim().min(1, 'Enter their work e-mail.'),
-  phone: z.string(),
-  team: z.string().trim().min(1, 'Enter a team.'),
-  role: z.enum(ROLES),
-  photos: formPhotosSchema,
-});
-
-type EmployeeControl = Control<z.output<typeof employeeFormSchema>>;
+type EmployeeControl = Control<EmployeeFormValues>;
 
 export function EditEmployeeScreen({ id }: { id: string }) {
   return (
@@ -42,25 +29,9 @@ export function EditEmployeeScreen({ id }: { id: string }) {
 }
 
 export function EmployeeFormScreen({ employee }: { employee?: Schemas['Employee'] }) {
-  const saveEmployee = useSaveEmployee(employee?.id);
-  const [progressById, setProgressById] = useState({});
-  const form = useAppForm({
-    schema: employeeFormSchema,
-    defaultValues: {
-      name: employee?.name ?? '',
-      email: employee?.email ?? '',
-      phone: employee?.phone ?? '',
-      team: employee?.team ?? '',
-      role: employee?.role ?? 'field',
-      photos: toFormPhotos(employee?.photoUrl),
-    },
-    async onSubmit({ photos, ...values }) {
-      const upload = uploadFormPhotos(photos, (id, fraction) => setProgressById({ [id]: fraction }));
-      const [photoId] = await upload.finally(() => setProgressById({}));
-      const { id } = await saveEmployee({ ...values, photoId: photoId ?? null });
-      leaveForm({ isEdit: Boolean(employee), profileHref: `/employees/${id}` });
-    },
-  });
+  const { form, progressById } = useEmployeeForm(employee, (id) =>
+    closeRecordForm({ isEdit: Boolean(employee), profileHref: `/employees/${id}` }),
+  );
   const { control } = form;
 
   return (
@@ -93,7 +64,7 @@ function TeamField({ control }: { control: EmployeeControl }) {
         name="team"
         label="Team"
         kind="name"
-        placeholder="Choose one below or name a new one"
+        placeholder="Pick one below or add your own"
         maxLength={100}
       />
       {options.length > 0 && (

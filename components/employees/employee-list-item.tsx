@@ -9,6 +9,8 @@ import { ListItem } from '../ui/list-item';
 
 interface EmployeeListItemProps {
   employee: Schemas['Employee'];
+  /** Replaces the role and team. */
+  description?: string;
   hasCallButton?: boolean;
 }
 
@@ -16,14 +18,14 @@ export function describeEmployee({ role, team }: Schemas['Employee']): string {
   return joinDetails(ROLE_LABELS[role], team);
 }
 
-export function EmployeeListItem({ employee, hasCallButton = true }: EmployeeListItemProps) {
+export function EmployeeListItem({ employee, description, hasCallButton = true }: EmployeeListItemProps) {
   const { id, name, phone, active } = employee;
   const canCall = hasCallButton && active && phone !== '';
   return (
     <ListItem
       leading={<EmployeeAvatar employee={employee} />}
       label={name}
-      description={describeEmployee(employee)}
+      description={description ?? describeEmployee(employee)}
       action={canCall && <IconButton icon="call" label={`Call ${name}`} onPress={() => void dialPhoneNumber(phone)} />}
       onPress={() => router.push(`/employees/${id}`)}
     />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useEmployeeSearch } from '@/hooks/employees/use-employees';
+import { ROLE_LABELS } from '@/lib/auth/roles';
 import { ListScreen } from '../screens/list-screen';
 import { AppButton } from '../ui/app-button';
 import { toOptions } from '../ui/options';
@@ -29,7 +30,9 @@ export function EmployeesScreen() {
       floatingAction={{ label: 'Employee', 'aria-label': 'New employee', onPress: () => router.push('/employees/new') }}
       query={{ ...query, data: employees }}
       getSectionTitle={({ team }) => team.toUpperCase()}
-      renderItem={(employee) => <EmployeeListItem employee={employee} hasCallButton={false} />}
+      renderItem={(employee) => (
+        <EmployeeListItem employee={employee} description={ROLE_LABELS[employee.role]} hasCallButton={false} />
+      )}
       empty={
         searchText.trim()
           ? {

@@ -7,6 +7,7 @@ import { requestConfirmation } from '@/stores/feedback-store';
 import { DetailScreen } from '../screens/detail-screen';
 import { RecordLoader } from '../screens/record-loader';
 import { AppButton } from '../ui/app-button';
+import { AppText } from '../ui/app-text';
 import { EmptyView } from '../ui/empty-view';
 import { ListItem } from '../ui/list-item';
 import { ListSection } from '../ui/list-section';
@@ -54,9 +55,12 @@ function HandoverLists({ handover: { jobs, reservations } }: { handover: Handove
           <ListItem
             key={id}
             label={title}
-            description={joinDetails(formatInstantRange(start, end), address)}
+            description={formatInstantRange(start, end)}
             onPress={() => router.push(`/jobs/${id}`)}
           >
+            <AppText variant="detail" color="secondaryText">
+              {address}
+            </AppText>
             {isOnlyAssignee && <StatusTag label="Nobody else assigned" tone="danger" icon="error" />}
           </ListItem>
         ))}

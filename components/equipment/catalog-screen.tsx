@@ -56,7 +56,10 @@ export function CatalogScreen({ jobId }: { jobId?: string }) {
     : {
         icon: 'handyman',
         title: 'No equipment yet',
-        message: isAdmin ? 'Add your first item, or import a list from More.' : 'Ask an administrator to add it.',
+        message: isAdmin ? 'Add items one by one, or all at once.' : 'It appears here once an administrator adds it.',
+        action: isAdmin
+          ? { label: 'Import a spreadsheet', onPress: () => router.push('/import/equipment') }
+          : undefined,
       };
 
   return (
@@ -64,7 +67,9 @@ export function CatalogScreen({ jobId }: { jobId?: string }) {
       title="Equipment"
       subtitle={job && `For ${job.title}`}
       headerRight={<AppButton variant="text" label="My reservations" onPress={() => router.push('/reservations')} />}
-      floatingAction={isAdmin && { label: 'Add item', onPress: () => router.push('/equipment/new') }}
+      floatingAction={
+        isAdmin && { label: 'Item', 'aria-label': 'New item', onPress: () => router.push('/equipment/new') }
+      }
       header={
         <>
           <Row gap="xs">

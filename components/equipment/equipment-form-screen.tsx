@@ -28,16 +28,22 @@ export function EquipmentFormScreen({ equipment }: { equipment?: Schemas['Equipm
       form={form}
       submitLabel={equipment ? 'Save item' : 'Add to catalog'}
     >
-      <TextField control={control} name="name" label="Name" maxLength={200} />
+      <TextField control={control} name="name" label="Name" placeholder="Such as “Roof ladder, 6 m”" maxLength={200} />
       <TextField
         control={control}
         name="reference"
         label="Reference"
         kind="code"
+        placeholder="The number marked on the item"
         maxLength={50}
-        hint="The number marked on the item."
       />
-      <TextField control={control} name="category" label="Category" maxLength={50} />
+      <TextField
+        control={control}
+        name="category"
+        label="Category"
+        placeholder={categories.length > 0 ? 'Pick one below or add your own' : 'Such as “Ladders”'}
+        maxLength={50}
+      />
       {categories.length > 0 && (
         <FilterChips
           label="Categories in use"

@@ -48,7 +48,14 @@ function IncidentForm({ equipment }: { equipment: Schemas['Equipment'] }) {
       ) : (
         <Notice>Choose High if it is unsafe to use. High severity takes the item out of service.</Notice>
       )}
-      <TextField control={control} name="description" label="What happened?" kind="multiline" maxLength={5000} />
+      <TextField
+        control={control}
+        name="description"
+        label="What happened?"
+        kind="multiline"
+        placeholder="What is damaged or missing, and how it happened"
+        maxLength={5000}
+      />
       <PhotoField form={form} name="photos" label="Photos" maxCount={MAX_PHOTO_COUNT} progressById={progressById} />
     </FormScreen>
   );

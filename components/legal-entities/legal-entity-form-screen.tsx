@@ -3,7 +3,7 @@ import { useAppForm } from '@/hooks/forms/use-app-form';
 import { useLegalEntity, useSaveLegalEntity } from '@/hooks/legal-entities/use-legal-entities';
 import type { Schemas } from '@/lib/api/types';
 import { locationFieldsShape, nameFieldSchema, toLocationValues } from '@/lib/directory/form-fields';
-import { leaveForm } from '../directory/leave-form';
+import { closeRecordForm } from '../directory/close-record-form';
 import { LocationFields } from '../directory/location-fields';
 import { TextField } from '../fields/text-field';
 import { FormScreen } from '../screens/form-screen';
@@ -34,7 +34,7 @@ export function LegalEntityFormScreen({ legalEntity }: { legalEntity?: Schemas['
     },
     async onSubmit(values) {
       const { id } = await saveLegalEntity(values);
-      leaveForm({ isEdit: Boolean(legalEntity), profileHref: `/legal-entities/${id}` });
+      closeRecordForm({ isEdit: Boolean(legalEntity), profileHref: `/legal-entities/${id}` });
     },
   });
 
@@ -44,7 +44,14 @@ export function LegalEntityFormScreen({ legalEntity }: { legalEntity?: Schemas['
       form={form}
       submitLabel="Save legal entity"
     >
-      <TextField control={form.control} name="name" label="Name" kind="name" maxLength={200} />
+      <TextField
+        control={form.control}
+        name="name"
+        label="Name"
+        kind="name"
+        placeholder="As registered"
+        maxLength={200}
+      />
       <TextField
         control={form.control}
         name="registrationNumber"

@@ -86,11 +86,23 @@ function MaintenanceForm({ equipment, incidents, ...options }: MaintenanceFormPr
   }
 
   return (
-    <FormScreen title="Maintenance" form={form} submitLabel="Save record" footerNote={describeOutcome()}>
+    <FormScreen
+      title={options.recordId ? 'Edit record' : 'New record'}
+      form={form}
+      submitLabel="Save record"
+      footerNote={describeOutcome()}
+    >
       <ListSection>
         <EquipmentListItem equipment={equipment} />
       </ListSection>
-      <TextField control={control} name="description" label="Work done" kind="multiline" maxLength={5000} />
+      <TextField
+        control={control}
+        name="description"
+        label="Work done"
+        kind="multiline"
+        placeholder="What was checked, repaired or replaced"
+        maxLength={5000}
+      />
       {incidents && <IncidentChecklist incidents={incidents} selectedIds={resolvedIds} onChange={setResolvedIds} />}
       <TextField control={control} name="doneBy" label="Done by" kind="name" maxLength={200} />
       <ListSection>

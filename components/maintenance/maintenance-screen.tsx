@@ -58,18 +58,16 @@ export function MaintenanceScreen() {
     return (
       <ListScreen
         {...screenProps}
-        key="incidents"
         query={{ ...incidentsQuery, data: incidents }}
-        renderItem={(incident) => <IncidentCard key={incident.id} incident={incident} showsEquipment />}
+        renderItem={(incident) => <IncidentCard incident={incident} showsEquipment />}
       />
     );
   }
   return (
     <ListScreen
       {...screenProps}
-      key="equipment"
       query={{ ...catalogQuery, data: listName === 'due' ? dueEquipment : unusableEquipment }}
-      renderItem={(equipment) => <MaintenanceCard key={equipment.id} equipment={equipment} />}
+      renderItem={(equipment) => <MaintenanceCard equipment={equipment} />}
     />
   );
 }

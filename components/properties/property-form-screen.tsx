@@ -11,7 +11,7 @@ import {
   toSelection,
 } from '@/lib/directory/form-fields';
 import { ClientPickerField } from '../clients/client-picker-field';
-import { leaveForm } from '../directory/leave-form';
+import { closeRecordForm } from '../directory/close-record-form';
 import { LocationFields } from '../directory/location-fields';
 import { TextField } from '../fields/text-field';
 import { LegalEntityPickerField } from '../legal-entities/legal-entity-picker-field';
@@ -64,7 +64,7 @@ export function PropertyFormScreen({ property = {} }: { property?: Partial<Schem
         clientId: client?.id ?? null,
         legalEntityId: legalEntity?.id ?? null,
       });
-      leaveForm({ isEdit, profileHref: `/properties/${id}` });
+      closeRecordForm({ isEdit, profileHref: `/properties/${id}` });
     },
   });
   const { control } = form;

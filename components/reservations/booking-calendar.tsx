@@ -40,5 +40,12 @@ export function BookingCalendar({ bookings, selection, onSelectDate }: BookingCa
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.xs, paddingTop: SPACING.xs, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
   legend: { paddingHorizontal: SPACING.md },
-  swatch: { width: 16, height: 16, borderRadius: RADII.pill, backgroundColor: colors.infoTint },
+  swatch: {
+    width: 16,
+    height: 16,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.info,
+    backgroundColor: colors.infoTint,
+  },
 }));

@@ -18,11 +18,11 @@ interface ReservationListItemProps {
 
 export function ReservationListItem({ reservation, detail, onPress }: ReservationListItemProps) {
   const { formatDateRange } = useFormatters();
-  const summary = joinDetails(formatDateRange(reservation), reservation.equipment.reference);
   return (
     <EquipmentListItem
       equipment={reservation.equipment}
-      description={detail ? `${summary}\n${detail}` : summary}
+      description={joinDetails(formatDateRange(reservation), reservation.equipment.reference)}
+      detail={detail}
       tags={<ReservationTags reservation={reservation} />}
       onPress={onPress ?? (() => router.push(`/reservations/${reservation.id}`))}
     />

@@ -55,12 +55,12 @@ function OpenReservations({ header, requesterId }: { header: ReactNode; requeste
       empty={{
         icon: 'event-available',
         title: 'Nothing reserved',
-        message: 'Choose an item in the catalog to reserve it.',
+        message: requesterId
+          ? 'Choose an item in the catalog to reserve it.'
+          : 'Your team’s reservations show up here.',
         action: RESERVE_ACTION,
       }}
-      renderItem={(reservation) => (
-        <OpenReservationCard key={reservation.id} reservation={reservation} showsRequester={!requesterId} />
-      )}
+      renderItem={(reservation) => <OpenReservationCard reservation={reservation} showsRequester={!requesterId} />}
     />
   );
 }

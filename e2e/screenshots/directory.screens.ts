@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chooseFiles, pressButton, receiveSharedFile, setApiReachable } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
+import { test as emptyCompanyTest } from '../support/empty-company';
 import { expect, test } from '../support/fixtures';
 import { createCsvFile } from '../support/spreadsheets';
 
@@ -45,6 +46,9 @@ test('directory and profiles', async ({ system, page, openAs, getSampleEmployee 
   await page.reload();
   await expect(page.getByText(/Last updated/).last()).toBeVisible();
   await captureScreen(page, 'directory-offline');
+  await selectTab(page, 'Clients');
+  await expect(page.getByRole('button', { name: /^Orchard Residences/ })).toBeVisible();
+  await captureScreen(page, 'directory-clients-offline');
 });
 
 test('record administration', async ({ page, openAs, getSampleEmployee }) => {
@@ -80,6 +84,65 @@ test('record administration', async ({ page, openAs, getSampleEmployee }) => {
   await openAs(await getSampleEmployee('anne'), '/legal-entities/new');
   await waitForHeading(page, 'New legal entity');
   await captureScreen(page, 'records-legal-entity-form');
+});
+
+test('edit forms', async ({ page, openAs, getSampleEmployee }) => {
+  const admin = await getSampleEmployee('anne');
+  for (const collection of ['clients', 'properties', 'legal-entities']) {
+    const { items } = await admin.get(`/${collection}?q=Orchard`);
+    await openAs(admin, `/${collection}/${items[0].id}/edit`);
+    await waitForHeading(page, /^Edit/);
+    await captureScreen(page, `records-${collection}-edit`);
+  }
+});
+
+test('long names', async ({ page, openAs, getSampleEmployee }) => {
+  const admin = await getSampleEmployee('anne');
+  const location = { address: '148 chemin des Coteaux', city: 'Sainte-Foy-lès-Lyon' };
+  const legalEntity = await admin.post('/legal-entities', {
+    name: LONG_NAME,
+    registrationNumber: '900 555 000',
+    ...location,
+  });
+  const property = await admin.post('/properties', { label: LONG_NAME, legalEntityId: legalEntity.id, ...location });
+  const employee = await admin.post('/employees', {
+    name: 'Marie-Christine de la Rochefoucauld-Liancourt Andrianampoinimerina da Conceição',
+    email: 'marie-christine.rochefoucauld@ridgecap.example',
+    role: 'sales',
+    team: 'Heritage roofs, Beaujolais and northern Rhône valley',
+  });
+  for (const [collection, { id, name, label }] of Object.entries({
+    'legal-entities': legalEntity,
+    properties: property,
+    employees: employee,
+  })) {
+    await openAs(admin, `/${collection}/${id}`);
+    await waitForHeading(page, name ?? label);
+    await captureScreen(page, `directory-${collection}-long-name`);
+  }
+  await admin.post(`/properties/${property.id}/archive`);
+  await admin.post(`/legal-entities/${legalEntity.id}/archive`);
+  await admin.post(`/employees/${employee.id}/deactivate`);
+});
+
+emptyCompanyTest('a company without records', async ({ page, openAsOwner }) => {
+  await openAsOwner('/directory');
+  for (const tab of ['Clients', 'Properties', 'Legal entities']) {
+    await selectTab(page, tab);
+    await waitForHeading(page, `No ${tab} yet`);
+    await captureScreen(page, `directory-${tab.toLowerCase().replace(' ', '-')}-empty`);
+  }
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Show archived');
+  await waitForHeading(page, 'No archived');
+  await captureScreen(page, 'records-archived-empty');
+  await openAsOwner('/employees');
+  await selectTab(page, 'Deactivated');
+  await waitForHeading(page, 'Nobody is deactivated');
+  await captureScreen(page, 'staff-deactivated-empty');
+  await pressButton(page, 'New employee');
+  await waitForHeading(page, 'New employee');
+  await captureScreen(page, 'staff-new');
 });
 
 test('employee and company administration', async ({ page, openAs, getSampleEmployee }) => {
@@ -139,7 +202,12 @@ test('import', async ({ page, openAs, getSampleEmployee }) => {
   await chooseFiles(page, 'Choose another file', createCsvFile('Clients 2027.csv', [header, ...validLines]));
   await expect(page.getByRole('button', { name: 'Import 2 rows' })).toBeVisible();
   await captureScreen(page, 'import-preview');
+  const { promise: capturePromise, resolve: releaseRequest } = Promise.withResolvers();
+  await page.route(/dryRun=false/, (route) => capturePromise.then(() => route.continue()));
   await pressButton(page, 'Import 2 rows');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'import-progress');
+  releaseRequest();
   await waitForHeading(page, 'Import complete');
   await captureScreen(page, 'import-complete');
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { chooseFiles, createPhotoFile, pressButton, setApiReachable } from '../support/actions';
+import { chooseFiles, createPhotoFile, getDate, pressButton, setApiReachable } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
+import { test as emptyCompanyTest } from '../support/empty-company';
 import { createEquipment, fillIncidentForm, pickCalendarDays } from '../support/equipment';
 import { expect, test } from '../support/fixtures';
 
@@ -67,12 +68,17 @@ test('reservations', async ({ page, openAs, getSampleEmployee }) => {
   await pressButton(page, /^Return: Échelle/);
   await captureAfter(page, 'Is the item back?', 'reservations-return');
   await pressButton(page, 'Not yet');
+  await pressButton(page, /^Échelle/);
+  await captureAfter(page, 'It was due back', 'reservation-overdue');
+  await pressButton(page, 'Back');
   await selectOption(page, 'History');
   await captureAfter(page, 'Rejected', 'reservations-history');
   await pressButton(page, /Tipper truck/);
   await captureAfter(page, 'Rejected by', 'reservation-rejected');
   await openAs(await getSampleEmployee('noah'), '/reservations');
   await captureAfter(page, 'Nothing reserved', 'reservations-empty');
+  await selectOption(page, 'History');
+  await captureAfter(page, 'No history yet', 'reservations-history-empty');
 });
 
 test('validation', async ({ page, openAs, getSampleEmployee }) => {
@@ -113,13 +119,42 @@ test('administration', async ({ page, openAs, getSampleEmployee }) => {
   await openAs(admin, '/equipment');
   await selectOption(page, 'Lifting');
   await captureAfter(page, LONG_NAME, 'catalog-long-name');
-  await pressButton(page, 'Add item');
+  await pressButton(page, 'New item');
   await captureAfter(page, 'New item', 'new');
   await openAs(admin, `/equipment/${id}`);
   await captureAfter(page, LONG_NAME, 'detail-long-name');
   await openAs(admin, `${await findEquipmentPath(admin, 'HOI-002')}/edit`);
   await captureAfter(page, 'Edit item', 'edit');
   await admin.post(`/equipment/${id}/archive`);
+  await openAs(admin, `/equipment/${id}`);
+  await captureAfter(page, 'no longer in the catalog', 'detail-archived');
+});
+
+test('booked days', async ({ page, openAs, createEmployee, getSampleEmployee }) => {
+  const [requester, manager] = [await createEmployee(), await createEmployee({ role: 'manager' })];
+  const admin = await getSampleEmployee('anne');
+  const { id: equipmentId } = await createEquipment(admin, { name: LONG_NAME });
+  const { id } = await requester.post('/reservations', { equipmentId, from: getDate(3), to: getDate(3) });
+  await manager.post(`/reservations/${id}/approve`);
+  await openAs(requester, `/reservations/new?equipmentId=${equipmentId}`);
+  await pickCalendarDays(page, [2, 4]);
+  await captureAfter(page, 'Already booked', 'reserve-conflict');
+  await openAs(manager, '/approvals');
+  await selectOption(page, /^Equipment/);
+  await captureAfter(page, 'No reservations to review', 'validation-empty');
+  await requester.post(`/reservations/${id}/cancel`, {});
+  await admin.post(`/equipment/${equipmentId}/archive`);
+});
+
+emptyCompanyTest('a company without equipment', async ({ page, openAsOwner }) => {
+  await openAsOwner('/equipment');
+  await captureAfter(page, 'No equipment yet', 'catalog-first-use');
+  await openAsOwner('/maintenance');
+  await captureAfter(page, 'No open incidents', 'maintenance-incidents-empty');
+  await selectOption(page, /^Due/);
+  await captureAfter(page, 'No maintenance due', 'maintenance-due-empty');
+  await selectOption(page, /^Out of use/);
+  await captureAfter(page, 'Everything is in service', 'maintenance-out-of-use-empty');
 });
 
 test('corrections', async ({ page, openAs, getSampleEmployee }) => {

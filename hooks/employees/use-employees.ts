@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchAllPages } from '@/lib/api/pagination';
-import type { RequestBody, Schemas } from '@/lib/api/types';
+import type { Schemas } from '@/lib/api/types';
 import { ROLE_LABELS } from '@/lib/auth/roles';
 import { api } from '@/stores/api';
 import { persistQuery, queryClient } from '@/stores/query-client';
 import { useActionMutation } from '../api/use-action-mutation';
-import { useSaveRecord } from '../api/use-save-record';
 import type { SearchOptions } from '../directory/use-server-search';
 import { useLocalSearch } from '../use-local-search';
 
@@ -50,16 +49,6 @@ export function useEmployee(id: string) {
     initialData: () => listState?.data?.find((employee) => employee.id === id),
     initialDataUpdatedAt: listState?.dataUpdatedAt,
     staleTime: 0,
-  });
-}
-
-export function useSaveEmployee(existingId: string | undefined) {
-  return useSaveRecord({
-    resource: 'employees',
-    existingId,
-    create: (id, body: RequestBody<'createEmployee'>) => api.post('/employees', { body: { ...body, id } }),
-    update: (id, body) => api.patch('/employees/{id}', { path: { id }, body }),
-    successMessage: 'Employee saved',
   });
 }
 

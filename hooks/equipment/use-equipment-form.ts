@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { z } from 'zod';
 import type { RequestBody, Schemas } from '@/lib/api/types';
 import { api } from '@/stores/api';
 import { useSaveRecord } from '../api/use-save-record';
 import { useAppForm } from '../forms/use-app-form';
-import { formPhotosSchema, toFormPhotos, uploadFormPhotos } from '../photos/form-photos';
+import { formPhotosSchema, toFormPhotos } from '../photos/form-photos';
+import { useFormPhotoUpload } from '../photos/use-form-photo-upload';
 
 const equipmentFormSchema = z.object({
   name: z.string().trim().min(1, 'Enter a name.'),
@@ -14,7 +14,7 @@ const equipmentFormSchema = z.object({
 });
 
 export function useEquipmentForm(equipment: Schemas['EquipmentDetail'] | undefined, onSaved: () => void) {
-  const [progressById, setProgressById] = useState<Record<string, number>>({});
+  const { uploadPhotos, progressById } = useFormPhotoUpload();
   const saveEquipment = useSaveRecord({
     resource: 'equipment',
     existingId: equipment?.id,
@@ -31,7 +31,7 @@ export function useEquipmentForm(equipment: Schemas['EquipmentDetail'] | undefin
       photos: toFormPhotos(equipment?.photoUrl),
     },
     async onSubmit({ photos, ...values }) {
-      const [photoId = null] = await uploadFormPhotos(photos, (id, fraction) => setProgressById({ [id]: fraction }));
+      const [photoId = null] = await uploadPhotos(photos);
       await saveEquipment({ ...values, photoId });
       onSaved();
     },

@@ -7,7 +7,8 @@ import { useActionMutation } from '../api/use-action-mutation';
 import { useSaveRecord } from '../api/use-save-record';
 import { markCachedEquipmentOutOfService } from '../equipment/use-equipment';
 import { useAppForm } from '../forms/use-app-form';
-import { formPhotosSchema, uploadFormPhotos, type FormPhoto } from '../photos/form-photos';
+import { formPhotosSchema, type FormPhoto } from '../photos/form-photos';
+import { useFormPhotoUpload } from '../photos/use-form-photo-upload';
 
 const incidentFormSchema = z.object({
   description: z.string().trim().min(1, 'Describe what happened.'),
@@ -18,7 +19,7 @@ const incidentFormSchema = z.object({
 
 /** The report goes before its photos, so that a slow or failed upload never keeps an unsafe item in service. */
 export function useIncidentForm(equipmentId: string, onSaved: () => void) {
-  const [progressById, setProgressById] = useState<Record<string, number>>({});
+  const { uploadPhotos, progressById } = useFormPhotoUpload();
   const [sentIncidentId, setSentIncidentId] = useState<string>();
   const saveIncident = useSaveRecord({
     resource: 'incidents',
@@ -31,7 +32,7 @@ export function useIncidentForm(equipmentId: string, onSaved: () => void) {
   const photoAttachment = useActionMutation({
     resource: 'incidents',
     async mutationFn({ id, photos }: { id: string; photos: FormPhoto[] }) {
-      const photoIds = await uploadFormPhotos(photos, (photoId, fraction) => setProgressById({ [photoId]: fraction }));
+      const photoIds = await uploadPhotos(photos);
       await api.patch('/incidents/{id}', { path: { id }, body: { photoIds } });
     },
   });

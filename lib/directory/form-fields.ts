@@ -10,7 +10,7 @@ export const locationFieldsShape = {
 
 /** The value of a client, property or legal entity picker. */
 export const selectionSchema = z.object({ id: z.string(), name: z.string() }).nullable();
-export type RecordSelection = z.output<typeof selectionSchema>;
+type RecordSelection = z.output<typeof selectionSchema>;
 
 export function toSelection(id: string | null | undefined, name: string | null | undefined): RecordSelection {
   return id && name ? { id, name } : null;

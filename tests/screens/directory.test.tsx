@@ -49,6 +49,32 @@ describe('directory', () => {
     expect(testApp.server.listRequests('get', '/properties').at(-1).query).toMatchObject({ q: 'Écully' });
   });
 
+  it('does not report an empty directory while a cleared search loads', async () => {
+    testApp.server.setResponse('get', '/properties', ({ query }) =>
+      query.q ? { items: [], nextCursor: null } : new Promise(() => {}),
+    );
+    await renderApp('/directory');
+    await typeText('Name, team or phone', 'wxyz');
+    await advanceTime(300);
+    await pressButton('Properties', 'radio');
+    await screen.findByText('No matches');
+    await typeText('Name, city or phone', '');
+    await advanceTime(300);
+    expect(screen.queryByText('No properties yet')).toBeNull();
+  });
+
+  it.each([
+    ['4 Mill Lane, Lyon, open in maps', /[?]q=4%20Mill%20Lane%2C%20Lyon$/],
+    ['Call 04 65 71 10 02', /^tel:0465711002$/],
+    ['Write to helene@garnier.example', /^mailto:helene@garnier.example$/],
+  ])('opens the link of "%s" on a client', async (buttonName, expectedUrl) => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const { id } = addRecord('/clients', buildClient({ phone: '04 65 71 10 02', email: 'helene@garnier.example' }));
+    await renderApp(`/clients/${id}`);
+    await pressButton(buttonName);
+    expect(openUrl).toHaveBeenLastCalledWith(expect.stringMatching(expectedUrl));
+  });
+
   it('calls a colleague from their profile after a restart without a connection', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     addRecord('/employees', buildEmployee());
@@ -144,6 +170,22 @@ describe('import', () => {
     await screen.findByText('Import complete');
     const requests = testApp.server.listRequests('post', '/imports/{collection}');
     expect(requests.map(({ query }) => query.dryRun)).toEqual([true, false]);
+  });
+
+  it('names a changed type in the users’ words', async () => {
+    const changes = [{ column: 'Type', previousValue: 'person', value: 'company' }];
+    await previewFile({ updatedCount: 1, updated: [{ row: 2, title: 'Roux', subtitle: '1 Quay Street', changes }] });
+    expect(await screen.findByText('Type: Person → Company')).toBeOnTheScreen();
+  });
+
+  it('opens one document picker for two presses', async () => {
+    DocumentPicker.getDocumentAsync.mockClear().mockReturnValue(new Promise(() => {}));
+    testApp.server.setResponse('get', '/imports/{collection}', { columns: [] });
+    await renderApp('/import/clients', ADMIN);
+    await pressButton('Choose a file');
+    await advanceTime(0);
+    await pressButton('Choose a file');
+    expect(DocumentPicker.getDocumentAsync).toHaveBeenCalledTimes(1);
   });
 
   it('offers no import while a row has an error', async () => {

@@ -1,11 +1,12 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { pickPhotos } from '@/services/photos';
 import { buildEquipment, buildIncident, buildReservation } from '../factories/equipment';
 import { buildJob } from '../factories/jobs';
 import { advanceTime, pressButton, renderApp, setOffline, testApp, typeText } from '../support/test-app';
 
 jest.mock('@/services/photos', () => ({
-  pickPhotos: async () => ['file:///cache/camera.jpg'],
+  pickPhotos: jest.fn(async () => ['file:///cache/camera.jpg']),
   getPendingPhotos: async () => [],
   resizePhoto: async (uri) => ({ uri, width: 2000, height: 1500 }),
 }));
@@ -35,6 +36,15 @@ describe('catalog', () => {
     expect(screen.getByText('Tile hoist')).toBeOnTheScreen();
     await advanceTime(250);
     expect(screen.queryByText('Tile hoist')).toBeNull();
+  });
+
+  it('lists every item as soon as a search without matches is cleared', async () => {
+    await openWithEquipment('/equipment');
+    await typeText('Name or reference', 'xylophone');
+    await advanceTime(250);
+    await screen.findByText('No matching equipment');
+    await typeText('Name or reference', '');
+    expect(screen.getByText('Tile hoist')).toBeOnTheScreen();
   });
 
   it('loads every page', async () => {
@@ -180,6 +190,11 @@ describe('incident report', () => {
     expect(getSentBodies('/incidents')).toMatchObject([{ severity: 'high' }]);
   });
 
+  it('removes the progress bar of a photo that failed to upload', async () => {
+    await sendReportWithFailingPhoto();
+    expect(screen.queryByLabelText('Uploading photo 1')).toBeNull();
+  });
+
   it('attaches the photos to the same report on a retry', async () => {
     await sendReportWithFailingPhoto();
     testApp.server.setResponse('post', '/media', ({ body }) => ({ id: body.id }));
@@ -187,6 +202,13 @@ describe('incident report', () => {
     await advanceTime(0);
     expect(getSentBodies('/incidents')).toHaveLength(1);
     expect(testApp.server.getRecords('/incidents')[0].photoIds).toHaveLength(1);
+  });
+
+  it('offers the settings when the camera is denied', async () => {
+    pickPhotos.mockResolvedValueOnce('denied');
+    await fillReport();
+    await pressButton('Camera');
+    expect(await screen.findByRole('button', { name: /settings/i })).toBeOnTheScreen();
   });
 
   it('keeps the description without a connection', async () => {

@@ -73,6 +73,7 @@ export class InMemoryServer {
     if (this.isOffline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const request = parseRequest(config);
     this.requests.push(request);
+    config.onUploadProgress?.({ progress: 1 });
     try {
       return { status: 200, data: await this.buildResponseBody(request), headers: {}, config };
     } catch (error) {
