@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useAccount } from '@/hooks/auth/use-account';
 import { primeCallout } from '@/hooks/callouts/use-callouts';
 import { useFormatters } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
@@ -24,6 +25,7 @@ interface CalloutCardProps {
 
 export function CalloutCard({ callout, hidesSite, updatedAt }: CalloutCardProps) {
   const { formatInstant } = useFormatters();
+  const isOwn = useAccount().profile.id === callout.authorId;
   const title = getCalloutTitle(callout);
 
   function openCallout() {
@@ -47,7 +49,7 @@ export function CalloutCard({ callout, hidesSite, updatedAt }: CalloutCardProps)
         )}
         <Row canWrap style={{ rowGap: SPACING.xs }}>
           {callout.urgent && <StatusTag status="urgent" />}
-          <StatusTag status="synced" />
+          {isOwn && <StatusTag status="synced" />}
           <AppText variant="detail" color="secondaryText">
             {joinDetails(formatInstant(callout.createdAt), callout.authorName)}
           </AppText>

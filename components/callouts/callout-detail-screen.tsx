@@ -13,7 +13,6 @@ import { Row } from '../ui/stack';
 import { CalloutSkeletonScreen } from './callout-skeleton-screen';
 import { CalloutSummary } from './callout-summary';
 import { CreateJobButton } from './create-job-button';
-import { PhotoLabelOverlay } from './photo-label-overlay';
 import { PhotoLabelSheet } from './photo-label-sheet';
 import { UnsentCalloutDetail } from './unsent-callout-detail';
 
@@ -74,11 +73,7 @@ function CalloutPhotos({ callout: { photos, allowedActions } }: { callout: Schem
           Tap a photo to change its caption or tag.
         </Notice>
       )}
-      <PhotoGrid
-        photos={photos}
-        onPress={isLabelling ? (photo) => setSelectedPhoto(photo) : undefined}
-        renderOverlay={(photo) => <PhotoLabelOverlay label={photo} />}
-      />
+      <PhotoGrid photos={photos} onPress={isLabelling ? (photo) => setSelectedPhoto(photo) : undefined} />
       {selectedPhoto && (
         <PhotoLabelSheet
           photo={selectedPhoto}

@@ -53,7 +53,14 @@ export function CalloutForm({ id, title, initialFields }: CalloutFormProps) {
         <JobPickerField control={control} name="job" label="Job" onPick={actions.fillFromJob} />
         <SwitchField control={control} name="urgent" label="Urgent" icon="priority-high" />
       </ListSection>
-      <TextField control={control} name="address" label="Address" kind="name" maxLength={300} />
+      <TextField
+        control={control}
+        name="address"
+        label="Address"
+        kind="name"
+        placeholder="Street and town"
+        maxLength={300}
+      />
       <TextField
         control={control}
         name="comments"

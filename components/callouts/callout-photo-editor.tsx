@@ -6,7 +6,6 @@ import { PhotoGrid } from '../photos/photo-grid';
 import { PhotoSourceButtons } from '../photos/photo-source-buttons';
 import { AppText } from '../ui/app-text';
 import { SectionLabel } from '../ui/list-section';
-import { PhotoLabelOverlay } from './photo-label-overlay';
 import { PhotoLabelSheet } from './photo-label-sheet';
 
 /** The photo section of the callout form. */
@@ -21,12 +20,7 @@ export function CalloutPhotoEditor({ calloutId, ...options }: { calloutId: strin
       {/* Above the grid, so that the buttons do not move as photos are added. */}
       <PhotoSourceButtons source={source} isDisabled={!canAddPhotos} />
       <FailedPhotosNotice failedPhotos={failedPhotos} />
-      <PhotoGrid
-        photos={photos}
-        onPress={(photo) => setSelectedPhotoId(photo.id)}
-        onRemove={removePhoto}
-        renderOverlay={(photo) => <PhotoLabelOverlay label={photo} />}
-      />
+      <PhotoGrid photos={photos} onPress={(photo) => setSelectedPhotoId(photo.id)} onRemove={removePhoto} />
       {photos.length > 0 && (
         <AppText variant="detail" color="secondaryText">
           Tap a photo to add a caption, or to tag it before or after.

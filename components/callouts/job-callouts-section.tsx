@@ -21,7 +21,7 @@ export function JobCalloutsSection({ job }: { job: Schemas['Job'] }) {
   return (
     <>
       <SectionLabel>Callouts</SectionLabel>
-      <UnsentCalloutList callouts={unsentCallouts} />
+      <UnsentCalloutList callouts={unsentCallouts} hidesSite />
       {!callouts && <CalloutsPlaceholder error={query.error} onRetry={() => void query.refetch()} />}
       {callouts?.length === 0 && unsentCallouts.length === 0 && (
         <AppText variant="secondary" color="secondaryText">

@@ -1,6 +1,7 @@
 import { useController, useFormState } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { RADII } from '@/constants/theme';
 import { usePhotoLabelForm, type PhotoLabelFormOptions } from '@/hooks/callouts/use-photo-label-form';
+import { createThemedStyles } from '@/hooks/use-theme';
 import { PHOTO_TAG_LABELS, type PhotoLabel } from '@/lib/callouts/local-callout';
 import { FormError } from '../fields/form-error';
 import { SubmitButton } from '../fields/submit-button';
@@ -18,6 +19,7 @@ interface PhotoLabelSheetProps extends PhotoLabelFormOptions {
 
 /** Open while it is mounted. Closing it saves, unless saving has just failed. */
 export function PhotoLabelSheet(props: PhotoLabelSheetProps) {
+  const styles = useStyles();
   const form = usePhotoLabelForm(props);
   const { field: tagField } = useController({ control: form.control, name: 'tag' });
   const hasFailed = Object.keys(useFormState({ control: form.control }).errors).length > 0;
@@ -46,4 +48,6 @@ export function PhotoLabelSheet(props: PhotoLabelSheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: '100%', aspectRatio: 16 / 9 } });
+const useStyles = createThemedStyles((colors) => ({
+  photo: { width: '100%', aspectRatio: 16 / 9, borderRadius: RADII.card, backgroundColor: colors.controlFill },
+}));

@@ -10,7 +10,6 @@ import { SectionLabel } from '../ui/list-section';
 import { Notice } from '../ui/notice';
 import { Row } from '../ui/stack';
 import { CalloutSummary } from './callout-summary';
-import { PhotoLabelOverlay } from './photo-label-overlay';
 import { StorageFullNotice } from './storage-full-notice';
 
 export function UnsentCalloutDetail({ callout }: { callout: LocalCallout }) {
@@ -48,11 +47,7 @@ export function UnsentCalloutDetail({ callout }: { callout: LocalCallout }) {
         )}
       </CalloutSummary>
       {photos.length > 0 && <SectionLabel>{`Photos · ${photos.length}`}</SectionLabel>}
-      <PhotoGrid
-        photos={photos}
-        progressById={progress?.fractionById}
-        renderOverlay={(photo) => <PhotoLabelOverlay label={photo} />}
-      />
+      <PhotoGrid photos={photos} progressById={progress?.fractionById} />
     </ScrollScreen>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from '@/hooks/callouts/use-unsent-callouts';
 import { useFormatters } from '@/hooks/use-calendar';
 import { countPhotos, type LocalCallout } from '@/lib/callouts/local-callout';
+import { getCalloutTitle } from '@/lib/callouts/title';
 import { formatCount, joinDetails } from '@/lib/text';
 import { PhotoImage } from '../photos/photo-image';
 import { AppButton } from '../ui/app-button';
@@ -41,23 +42,31 @@ export function UnsentCalloutsSection() {
   );
 }
 
-export function UnsentCalloutList({ title, callouts }: { title?: string; callouts: LocalCallout[] }) {
+interface UnsentCalloutListProps {
+  title?: string;
+  callouts: LocalCallout[];
+  /** For a screen that already names the client and address. */
+  hidesSite?: boolean;
+}
+
+export function UnsentCalloutList({ title, callouts, hidesSite }: UnsentCalloutListProps) {
   return (
     <ListSection title={title}>
       {callouts.map((callout) => (
-        <UnsentCalloutItem key={callout.id} callout={callout} />
+        <UnsentCalloutItem key={callout.id} callout={callout} hidesSite={hidesSite} />
       ))}
     </ListSection>
   );
 }
 
-function UnsentCalloutItem({ callout }: { callout: LocalCallout }) {
+function UnsentCalloutItem({ callout, hidesSite }: { callout: LocalCallout; hidesSite?: boolean }) {
   const { id, syncState, fields, photos, createdAt, failure } = callout;
   const [{ queue }, progress, { formatInstant }] = [useCalloutOutbox(), useUploadProgress(callout), useFormatters()];
   const isUnsaved = useIsCalloutUnsaved(id);
   const [firstPhoto] = usePhotosWithUris(photos.slice(0, 1));
   const photoCount = countPhotos(callout);
   const summary = joinDetails(formatInstant(createdAt), photoCount > 0 && formatCount(photoCount, 'photo'));
+  const clientName = fields.client?.name ?? 'New callout';
   const hasFailed = failure !== null && !progress;
 
   return (
@@ -69,7 +78,9 @@ function UnsentCalloutItem({ callout }: { callout: LocalCallout }) {
           <IconTile icon="assignment" tone="neutral" size={THUMBNAIL_SIZE} />
         )
       }
-      label={fields.address.trim() || (fields.client?.name ?? 'New callout')}
+      label={
+        hidesSite ? getCalloutTitle({ comments: fields.comments, clientName }) : fields.address.trim() || clientName
+      }
       description={progress?.label ?? summary}
       onPress={() => router.push(syncState === 'draft' ? `/callouts/${id}/edit` : `/callouts/${id}`)}
       action={hasFailed && <AppButton variant="text" label="Retry" onPress={() => void queue.submitCallout(id)} />}

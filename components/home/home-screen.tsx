@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { refreshHome, useHome } from '@/hooks/home/use-home';
-import { useFormatters, useNow, useToday } from '@/hooks/use-calendar';
-import { listDueRoofChecks } from '@/lib/home/day-plan';
+import { useFormatters, useToday } from '@/hooks/use-calendar';
 import { UnsentCalloutsSection } from '../callouts/unsent-callouts-section';
 import { HomeHoursCard } from '../hours/home-hours-card';
 import { NotificationBell } from '../notifications/notification-bell';
-import { RoofQuestionCard } from '../open-roofs/roof-question-card';
+import { RoofQuestions } from '../open-roofs/roof-questions';
 import { QueryPlaceholder } from '../screens/query-content';
 import { ScrollScreen } from '../screens/scroll-screen';
 import { OfflineBanner } from '../ui/offline-banner';
@@ -15,10 +14,9 @@ import { NewsSection } from './news-section';
 import { WaitingSection } from './waiting-section';
 
 export function HomeScreen() {
-  const [{ formatDate }, today, now] = [useFormatters(), useToday(), useNow()];
+  const [{ formatDate }, today] = [useFormatters(), useToday()];
   const { query, dayPlan } = useHome();
   const home = query.data;
-  const roofCheckJobs = home && !dayPlan?.isOutdated ? listDueRoofChecks(home, now) : [];
 
   return (
     <ScrollScreen
@@ -30,9 +28,7 @@ export function HomeScreen() {
       onRefresh={refreshHome}
     >
       <OfflineBanner query={query} />
-      {roofCheckJobs.map((job) => (
-        <RoofQuestionCard key={job.id} job={job} />
-      ))}
+      {home && !dayPlan?.isOutdated && <RoofQuestions home={home} />}
       <WeatherCard jobs={dayPlan?.jobs ?? (query.isError ? [] : undefined)} />
       {dayPlan ? <AgendaCard dayPlan={dayPlan} /> : <QueryPlaceholder query={query} rowCount={3} />}
       <UnsentCalloutsSection />

@@ -16,17 +16,18 @@ export function JobDetailScreen({ id }: { id: string }) {
     <DetailScreen
       query={useJob(id)}
       getChrome={(job) => ({ title: job.title, headerRight: <JobMenu job={job} /> })}
-      relatedResources={['callouts', 'reservations', 'weather']}
+      relatedResources={['callouts', 'reservations', 'jobForecasts']}
     >
       {(job) => (
         <>
           <JobStatusSection job={job} />
           <JobEquipmentWarning jobId={job.id} />
           {job.hazards !== '' && <Notice tone="warning">Hazards: {job.hazards}</Notice>}
+          {job.roofOpenedAt !== null && <RoofStateSection job={job} />}
           <JobSiteSection job={job} />
           {job.accessNotes !== '' && <TextCard label="Access" text={job.accessNotes} />}
           {job.notes !== '' && <TextCard label="Notes" text={job.notes} />}
-          <RoofStateSection job={job} />
+          {job.roofOpenedAt === null && <RoofStateSection job={job} />}
           <JobCalloutsSection job={job} />
           <JobForecastSection job={job} />
           <JobEquipmentSection job={job} />

@@ -75,12 +75,21 @@ export function JobFormScreen({ introduction, ...options }: JobFormOptions & { i
         <PropertyPickerField control={control} name="property" label="Property" onPick={fillFromProperty} />
         <ClientPickerField control={control} name="client" label="Client" isOptional onPick={fillFromClient} />
       </ListSection>
-      <TextField control={control} name="address" label="Address" kind="name" maxLength={300} />
+      <TextField
+        control={control}
+        name="address"
+        label="Address"
+        kind="name"
+        placeholder="Street and town"
+        maxLength={300}
+      />
       <ListSection>
         <DatePickerField control={control} name="startDate" label="Start date" onPick={keepDayCount} />
         <TimePickerField control={control} name="startTime" label="Start time" />
         <DatePickerField control={control} name="endDate" label="End date" minimumDate={startDate} />
         <TimePickerField control={control} name="endTime" label="End time" isEnd />
+      </ListSection>
+      <ListSection>
         <EmployeePickerField
           control={control}
           name="assignees"
@@ -95,7 +104,14 @@ export function JobFormScreen({ introduction, ...options }: JobFormOptions & { i
           onAcceptSuggestion={(suggestion) => fillFields(toPeriodValues(suggestion, timeZone))}
         />
       )}
-      <TextField control={control} name="notes" label="Notes" kind="multiline" maxLength={5000} />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        kind="multiline"
+        placeholder="What the crew should know"
+        maxLength={5000}
+      />
     </FormScreen>
   );
 }

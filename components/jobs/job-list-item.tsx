@@ -25,12 +25,12 @@ export function JobListItem({ job, isUnderDayLabel, ...props }: JobListItemProps
       onPress={() => router.push(`/jobs/${job.id}`)}
       {...props}
     >
-      <Row canWrap style={{ marginTop: SPACING.xs }}>
+      <Row canWrap style={{ marginTop: SPACING.xs, rowGap: SPACING.xs }}>
         <StatusTag status={job.status} />
+        {job.status === 'planned' && job.assignees.length === 0 && <StatusTag label="No crew" tone="warning" />}
         <AppText variant="detail" color="secondaryText">
           {isUnderDayLabel ? period.replace(formatInstant(job.start), formatInstantTime(job.start)) : period}
         </AppText>
-        {job.status === 'planned' && job.assignees.length === 0 && <StatusTag label="No crew" tone="warning" />}
       </Row>
     </ListItem>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useJobs, type JobFilter } from '@/hooks/jobs/use-jobs';
 import { useFormatters, useTimeZone, useToday } from '@/hooks/use-calendar';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import type { Schemas } from '@/lib/api/types';
 import { addDaysToDate } from '@/lib/dates/calendar';
 import { toLocalDate } from '@/lib/dates/time-zone';
 import { ListScreen } from '../screens/list-screen';
@@ -44,6 +45,17 @@ export function JobsScreen() {
   const q = useDebouncedValue(searchText.trim());
   const query = useJobs(q ? { q } : getViewFilter(view, today), { keepsPreviousData: q !== '' });
 
+  /** Null for a job that is listed as upcoming because it runs on from an earlier day. */
+  function getSectionDate({ start }: Schemas['Job']): string | null {
+    const date = toLocalDate(start, timeZone);
+    return !q && view === 'upcoming' && date < today ? null : date;
+  }
+
+  function getSectionTitle(job: Schemas['Job']): string {
+    const date = getSectionDate(job);
+    return date ? formatDay(date) : 'From earlier days';
+  }
+
   function selectView(nextView: JobView) {
     setView(nextView);
     setSearchText('');
@@ -61,9 +73,9 @@ export function JobsScreen() {
         </>
       }
       query={query}
-      getSectionTitle={({ start }) => formatDay(toLocalDate(start, timeZone))}
+      getSectionTitle={getSectionTitle}
       empty={q ? NO_MATCHES : { icon: 'roofing', ...EMPTY_TEXTS[view] }}
-      renderItem={(job) => <JobListItem job={job} isUnderDayLabel />}
+      renderItem={(job) => <JobListItem job={job} isUnderDayLabel={getSectionDate(job) !== null} />}
     />
   );
 }

@@ -15,7 +15,7 @@ export function RoofStateSection({ job }: { job: Schemas['Job'] }) {
       <RoofCard
         tone="warning"
         title="Roof is open"
-        description={`Opened: ${formatInstant(job.roofOpenedAt)}. The crew and their managers are warned of rain or high wind.`}
+        description={`${formatInstant(job.roofOpenedAt)}\nThe crew and their managers are warned of rain or high wind.`}
       >
         {job.allowedActions.includes('cover_roof') && (
           <AppButton {...buttonProps} label="Mark roof as covered" onPress={() => markRoof('covered')} />

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { AppIcon } from '../ui/app-icon';
-import { ProgressBar } from '../ui/progress-bar';
+import { AppText } from '../ui/app-text';
 import { Touchable } from '../ui/touchable';
+import { PhotoTagBadge, PhotoUploadBadge } from './photo-badge';
 import { PhotoImage, type DisplayPhoto } from './photo-image';
 import { PhotoViewer } from './photo-viewer';
 
@@ -15,8 +16,6 @@ interface PhotoGridProps<Photo extends DisplayPhoto> {
   onRemove?(photo: Photo): void;
   /** Replaces opening the full-screen viewer. */
   onPress?(photo: Photo): void;
-  /** Drawn over the bottom edge of a photo. */
-  renderOverlay?(photo: Photo): ReactNode;
 }
 
 export function PhotoGrid<Photo extends DisplayPhoto>({
@@ -24,7 +23,6 @@ export function PhotoGrid<Photo extends DisplayPhoto>({
   progressById = {},
   onRemove,
   onPress,
-  renderOverlay,
 }: PhotoGridProps<Photo>) {
   const styles = useStyles();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
@@ -36,17 +34,24 @@ export function PhotoGrid<Photo extends DisplayPhoto>({
         const progress = progressById[photo.id];
         return (
           <View key={photo.id} style={styles.cell}>
-            <Touchable
-              aria-label={`Photo ${index + 1}`}
-              onPress={() => (onPress ? onPress(photo) : setViewerIndex(index))}
-              style={styles.photo}
-            >
-              <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
-            </Touchable>
-            <View style={styles.overlay}>
-              {renderOverlay?.(photo)}
-              {progress !== undefined && <ProgressBar fraction={progress} label={`Uploading photo ${index + 1}`} />}
+            <View>
+              <Touchable
+                aria-label={`Photo ${index + 1}`}
+                onPress={() => (onPress ? onPress(photo) : setViewerIndex(index))}
+                style={styles.photo}
+              >
+                <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+              </Touchable>
+              <View style={styles.overlay}>
+                <PhotoTagBadge tag={photo.tag} />
+                {progress !== undefined && <PhotoUploadBadge fraction={progress} photoNumber={index + 1} />}
+              </View>
             </View>
+            {Boolean(photo.caption) && (
+              <AppText variant="detail" color="secondaryText" numberOfLines={2} isCompact>
+                {photo.caption}
+              </AppText>
+            )}
             {onRemove && (
               <Touchable
                 aria-label={`Remove photo ${index + 1}`}
@@ -70,13 +75,13 @@ export function PhotoGrid<Photo extends DisplayPhoto>({
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  cell: { width: '33.33%', padding: SPACING.xs },
+  cell: { width: '33.33%', gap: SPACING.xs, padding: SPACING.xs },
   photo: { aspectRatio: 1, borderRadius: RADII.field, overflow: 'hidden', backgroundColor: colors.controlFill },
   overlay: {
     position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
-    bottom: SPACING.md,
+    left: SPACING.sm,
+    right: SPACING.sm,
+    bottom: SPACING.sm,
     gap: SPACING.xs,
     pointerEvents: 'none',
   },

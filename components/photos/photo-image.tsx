@@ -1,6 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import type { MediaSize } from '@/hooks/photos/use-media-source';
+import type { PhotoLabel } from '@/lib/callouts/local-callout';
 import { MediaImage } from './media-image';
 
 /** A photo on the phone (`localUri`) or on the server (`url`). */
@@ -9,6 +10,7 @@ export interface DisplayPhoto {
   url?: string;
   localUri?: string;
   caption?: string;
+  tag?: PhotoLabel['tag'];
 }
 
 interface PhotoImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {

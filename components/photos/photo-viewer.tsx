@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { PHOTO_TAG_LABELS } from '@/lib/callouts/local-callout';
+import { joinDetails } from '@/lib/text';
+import { AppIcon } from '../ui/app-icon';
 import { AppModal } from '../ui/app-modal';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
-import { Row } from '../ui/stack';
+import { Column, Row } from '../ui/stack';
 import { PhotoImage, type DisplayPhoto } from './photo-image';
 import { ZoomableView } from './zoomable-view';
 
@@ -24,6 +27,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
   const photo = photos[index];
   if (!photo) return null;
 
+  const caption = joinDetails(photo.tag && PHOTO_TAG_LABELS[photo.tag], photo.caption);
   const showNeighbour = (direction: 1 | -1) => setIndex(photos[index + direction] ? index + direction : index);
   return (
     <AppModal label="Photo viewer" onClose={onClose}>
@@ -41,7 +45,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
         </Row>
         <ZoomableView key={photo.id} onSwipe={showNeighbour}>
           {/* The cached thumbnail shows while the original loads. */}
-          <PhotoImage photo={photo} contentFit="contain" style={StyleSheet.absoluteFill} fallback={<></>} />
+          <PhotoImage photo={photo} contentFit="contain" style={StyleSheet.absoluteFill} fallback={<MissingPhoto />} />
           {!photo.localUri && (
             <PhotoImage
               photo={photo}
@@ -52,9 +56,9 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
             />
           )}
         </ZoomableView>
-        {Boolean(photo.caption) && (
+        {caption !== '' && (
           <AppText color="onAccent" isCentered style={styles.bar}>
-            {photo.caption}
+            {caption}
           </AppText>
         )}
         {photos.length > 1 && (
@@ -80,6 +84,17 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
         )}
       </View>
     </AppModal>
+  );
+}
+
+function MissingPhoto() {
+  return (
+    <Column gap="sm" align="center" justify="center" style={[StyleSheet.absoluteFill, styles.bar]}>
+      <AppIcon name="cloud-off" size={32} color="onAccent" />
+      <AppText color="onAccent" isCentered>
+        This photo did not load. Check your signal.
+      </AppText>
+    </Column>
   );
 }
 

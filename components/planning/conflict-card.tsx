@@ -14,8 +14,6 @@ import {
 import { joinDetails } from '@/lib/text';
 import { AppButton } from '../ui/app-button';
 import { Notice } from '../ui/notice';
-import { Row } from '../ui/stack';
-import { WeatherAttribution } from '../weather/weather-attribution';
 import { PlanningCard } from './planning-card';
 
 interface ConflictCardProps<Conflict> {
@@ -24,12 +22,12 @@ interface ConflictCardProps<Conflict> {
 }
 
 export function ConflictCard({ conflict, onChangeCrew }: ConflictCardProps<Schemas['Conflict']>) {
-  if (conflict.kind === 'weather') return <WeatherCard conflict={conflict} />;
-  if (conflict.kind === 'equipment') return <EquipmentCard conflict={conflict} />;
-  return <CrewCard conflict={conflict} onChangeCrew={onChangeCrew} />;
+  if (conflict.kind === 'weather') return <WeatherConflictCard conflict={conflict} />;
+  if (conflict.kind === 'equipment') return <EquipmentConflictCard conflict={conflict} />;
+  return <CrewConflictCard conflict={conflict} onChangeCrew={onChangeCrew} />;
 }
 
-function WeatherCard({ conflict }: { conflict: Schemas['WeatherConflict'] }) {
+function WeatherConflictCard({ conflict }: { conflict: Schemas['WeatherConflict'] }) {
   const { job, date, weather, suggestion } = conflict;
   const [formatters, timeZone, today] = [useFormatters(), useTimeZone(), useToday()];
   const reschedule = useReschedule(conflict);
@@ -42,10 +40,8 @@ function WeatherCard({ conflict }: { conflict: Schemas['WeatherConflict'] }) {
       icon={weather.hasHighWind ? 'air' : 'water-drop'}
       tone="warning"
       title={job.title}
-      details={[
-        formatters.formatInstantRange(job.start, job.end),
-        joinDetails(isAfterFirstDay && formatters.formatDay(date), describeWeather(weather)),
-      ]}
+      details={[formatters.formatInstantRange(job.start, job.end)]}
+      warning={joinDetails(isAfterFirstDay && formatters.formatDay(date), describeWeather(weather))}
     >
       {suggestion && dayName ? (
         <>
@@ -64,14 +60,11 @@ function WeatherCard({ conflict }: { conflict: Schemas['WeatherConflict'] }) {
           <AppButton variant="secondary" label="Change dates" onPress={() => router.push(`/jobs/${job.id}/edit`)} />
         </>
       )}
-      <Row justify="flex-end">
-        <WeatherAttribution />
-      </Row>
     </PlanningCard>
   );
 }
 
-function EquipmentCard({ conflict }: { conflict: Schemas['EquipmentConflict'] }) {
+function EquipmentConflictCard({ conflict }: { conflict: Schemas['EquipmentConflict'] }) {
   const { job, equipment, replacement } = conflict;
   const { formatInstantRange } = useFormatters();
   const swap = useEquipmentSwap(conflict);
@@ -106,7 +99,7 @@ function EquipmentCard({ conflict }: { conflict: Schemas['EquipmentConflict'] })
   );
 }
 
-function CrewCard({ conflict, onChangeCrew }: ConflictCardProps<Schemas['CrewConflict']>) {
+function CrewConflictCard({ conflict, onChangeCrew }: ConflictCardProps<Schemas['CrewConflict']>) {
   const { job, kind, employees } = conflict;
   const { formatInstantRange } = useFormatters();
   const jobLoader = useJobLoader(onChangeCrew);

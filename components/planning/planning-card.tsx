@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
+import { AppIcon } from '../ui/app-icon';
 import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { IconTile } from '../ui/icon-tile';
@@ -14,11 +15,13 @@ interface PlanningCardProps {
   tone: Tone;
   title: string;
   details: string[];
+  /** A last line in the warning colour. */
+  warning?: string;
   children?: ReactNode;
 }
 
 /** A card whose heading opens the job, above the actions that resolve its problem. */
-export function PlanningCard({ jobId, icon, tone, title, details, children }: PlanningCardProps) {
+export function PlanningCard({ jobId, icon, tone, title, details, warning, children }: PlanningCardProps) {
   return (
     <Card>
       <Touchable accessibilityHint="Opens the job" onPress={() => router.push(`/jobs/${jobId}`)}>
@@ -31,7 +34,13 @@ export function PlanningCard({ jobId, icon, tone, title, details, children }: Pl
                 {detail}
               </AppText>
             ))}
+            {warning !== undefined && (
+              <AppText variant="detailStrong" color="warning">
+                {warning}
+              </AppText>
+            )}
           </Column>
+          <AppIcon name="chevron-right" />
         </Row>
       </Touchable>
       {children}

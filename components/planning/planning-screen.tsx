@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { SPACING } from '@/constants/theme';
 import { DEFAULT_DAY_COUNT, useConflicts } from '@/hooks/planning/use-planning';
 import { useFormatters } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
@@ -9,6 +10,8 @@ import { AppButton } from '../ui/app-button';
 import { FilterChips } from '../ui/filter-chips';
 import { Notice } from '../ui/notice';
 import { toOptions } from '../ui/options';
+import { Row } from '../ui/stack';
+import { WeatherAttribution } from '../weather/weather-attribution';
 import { ChangeCrewSheet } from './change-crew-sheet';
 import { ConflictCard } from './conflict-card';
 import { PlanningCard } from './planning-card';
@@ -42,6 +45,7 @@ export function PlanningScreen() {
     .map((option) => ({ ...option, count: data ? listItems(data, option.value).length : 0 }))
     .filter(({ value, count }) => value === 'all' || count > 0);
   const filter = options.some(({ value }) => value === selectedFilter) ? selectedFilter : 'all';
+  const items = data && listItems(data, filter);
   const unknownCount = data?.jobsWithoutForecast.length ?? 0;
   const otherDayCount = dayCount === DEFAULT_DAY_COUNT ? EXTENDED_DAY_COUNT : DEFAULT_DAY_COUNT;
 
@@ -65,8 +69,15 @@ export function PlanningScreen() {
             )}
           </>
         }
+        footer={
+          items?.some((item) => 'kind' in item && item.kind === 'weather') && (
+            <Row justify="flex-end" style={{ paddingVertical: SPACING.md }}>
+              <WeatherAttribution />
+            </Row>
+          )
+        }
         layout="cards"
-        query={{ ...query, data: data && listItems(data, filter) }}
+        query={{ ...query, data: items }}
         empty={{
           icon: 'event-available',
           tone: unknownCount > 0 ? 'neutral' : 'success',

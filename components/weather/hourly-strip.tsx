@@ -13,21 +13,23 @@ import { getSkyIcon } from './appearance';
 const MIN_CELL_WIDTH = 58;
 const CARD_INSET = SPACING.gutter + SPACING.lg;
 
-/** As many of `hours` as fit side by side. */
+/** As many of `hours` as fit side by side. Gusts are listed only if one of them is windy. */
 export function HourlyStrip({ hours }: { hours: Schemas['WeatherReading'][] }) {
   const { width, fontScale } = useWindowDimensions();
   const cellCount = Math.floor((width - 2 * CARD_INSET) / (MIN_CELL_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE)));
+  const visibleHours = hours.slice(0, cellCount);
+  const showsGusts = visibleHours.some(hasHighWindOrGusts);
   if (hours.length === 0) return null;
   return (
     <Row align="flex-start" style={{ gap: 0 }}>
-      {hours.slice(0, cellCount).map((hour) => (
-        <HourCell key={hour.time} hour={hour} />
+      {visibleHours.map((hour) => (
+        <HourCell key={hour.time} hour={hour} showsGusts={showsGusts} />
       ))}
     </Row>
   );
 }
 
-function HourCell({ hour }: { hour: Schemas['WeatherReading'] }) {
+function HourCell({ hour, showsGusts }: { hour: Schemas['WeatherReading']; showsGusts: boolean }) {
   const localTime = toLocalTime(hour.time, useTimeZone());
   const timeText = useFormatters().formatTime(localTime);
   const isWindy = hasHighWindOrGusts(hour);
@@ -51,9 +53,16 @@ function HourCell({ hour }: { hour: Schemas['WeatherReading'] }) {
             {' km/h'}
           </AppText>
         </AppText>
-        <AppText variant="caption" color={isHighWind(hour.gustKmh) ? 'warning' : 'secondaryText'} isCompact isCentered>
-          gusts {formatMeasurement(hour.gustKmh, 'plain')}
-        </AppText>
+        {showsGusts && (
+          <AppText
+            variant="caption"
+            color={isHighWind(hour.gustKmh) ? 'warning' : 'secondaryText'}
+            isCompact
+            isCentered
+          >
+            gusts {formatMeasurement(hour.gustKmh, 'plain')}
+          </AppText>
+        )}
       </Column>
     </Column>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFormatters } from '@/hooks/use-calendar';
 import { useJobForecasts } from '@/hooks/weather/use-job-forecasts';
 import type { Schemas } from '@/lib/api/types';
@@ -7,13 +8,16 @@ import { ListItem } from '../ui/list-item';
 import { ListSection } from '../ui/list-section';
 import { SkeletonList } from '../ui/skeleton-list';
 import { Column, Row } from '../ui/stack';
+import { StatusTag } from '../ui/status-tag';
 import { getOutlookAppearance } from './appearance';
 import { WeatherAttribution } from './weather-attribution';
+
+const COLLAPSED_DAY_COUNT = 4;
 
 /** The site forecast for each remaining day. It renders nothing for a job that is over or beyond the forecast. */
 export function JobForecastSection({ job }: { job: Schemas['Job'] }) {
   const { forecasts, isLoading } = useJobForecasts([job]);
-  const { formatDay } = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
   if (isLoading) return <SkeletonList rowCount={1} />;
   if (forecasts?.length === 0) return null;
 
@@ -27,19 +31,36 @@ export function JobForecastSection({ job }: { job: Schemas['Job'] }) {
   return (
     <Column gap="sm">
       <ListSection title="Site forecast">
-        {forecasts.map((forecast) => (
-          <ListItem
-            key={forecast.date}
-            leading={<IconTile {...getOutlookAppearance(forecast)} />}
-            label={formatDay(forecast.date)}
-            value={describeOutlook(forecast)}
-            description={describeMeasurements(forecast)}
-          />
+        {(isExpanded ? forecasts : forecasts.slice(0, COLLAPSED_DAY_COUNT)).map((forecast) => (
+          <DayForecastItem key={forecast.date} forecast={forecast} />
         ))}
+        {!isExpanded && forecasts.length > COLLAPSED_DAY_COUNT && (
+          <ListItem
+            label={`Show all ${forecasts.length} days`}
+            color="accent"
+            trailing={null}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </ListSection>
       <Row justify="flex-end">
         <WeatherAttribution />
       </Row>
     </Column>
+  );
+}
+
+function DayForecastItem({ forecast }: { forecast: Schemas['WeatherSummary'] & { date: string } }) {
+  const { formatDay } = useFormatters();
+  const isBad = forecast.outlook === 'bad';
+  return (
+    <ListItem
+      leading={<IconTile {...getOutlookAppearance(forecast)} />}
+      label={formatDay(forecast.date)}
+      value={isBad ? undefined : describeOutlook(forecast)}
+      description={describeMeasurements(forecast)}
+    >
+      {isBad && <StatusTag label={describeOutlook(forecast)} tone="warning" />}
+    </ListItem>
   );
 }

@@ -50,7 +50,12 @@ function ForecastUnavailableCard() {
     <Card isProminent>
       <Row gap="md">
         <IconTile icon="cloud-off" tone="neutral" size={48} />
-        <AppText variant="bodyStrong">Forecast unavailable</AppText>
+        <Column isFlexible>
+          <AppText variant="bodyStrong">Forecast unavailable</AppText>
+          <AppText variant="detail" color="secondaryText">
+            Pull down to try again.
+          </AppText>
+        </Column>
       </Row>
     </Card>
   );

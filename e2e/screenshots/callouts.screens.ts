@@ -1,7 +1,8 @@
-import { chooseFiles, pressButton, setApiReachable } from '../support/actions';
+import { chooseFiles, createPhotoFile, pressButton, setApiReachable } from '../support/actions';
 import { createCallout, fillCallout } from '../support/callouts';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
+import { waitForStoredKey } from '../support/stored-keys';
 
 const LONG_NAME = 'Syndicat des copropriétaires de la résidence Les Terrasses du Parc de la Tête d’Or';
 
@@ -30,14 +31,58 @@ test('callout list and detail', async ({ page, openAs, getSampleEmployee }) => {
 
   await pressButton(page, /Slates sliding/);
   await captureScreen(page, 'callouts-detail-urgent');
+  await pressButton(page, 'Create job');
+  await expect(page.getByText(/will be attached to this job/)).toBeVisible();
+  await captureScreen(page, 'callouts-create-job');
 
   await openAs(manager, `/callouts/${(await findSampleCallout(manager)).id}`);
+  await page.getByRole('button', { name: 'Photo 1', exact: true }).click();
+  await captureScreen(page, 'callouts-photo-viewer');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Edit captions');
   await captureScreen(page, 'callouts-detail');
 
   await openAs(manager, '/callouts/00000000-0000-4000-8000-000000000000');
   await expect(page.getByText('Not found')).toBeVisible();
   await captureScreen(page, 'callouts-detail-missing');
+});
+
+test('callouts offline', async ({ system, page, openAs, getSampleEmployee }) => {
+  await openAs(await getSampleEmployee('sam'), '/callouts');
+  await waitForStoredKey(page, '"callouts","list"');
+  await setApiReachable(system, page, false);
+  await page.reload();
+  await expect(page.getByText(/Offline · Last updated/)).toBeVisible();
+  await captureScreen(page, 'callouts-list-offline');
+
+  await page.getByRole('button', { name: 'Photo 1 of' }).first().click();
+  await expect(page.getByText('This photo did not load')).toBeVisible();
+  await captureScreen(page, 'callouts-photo-viewer-offline');
+});
+
+test('camera denied', async ({ page, openAs, getSampleEmployee }) => {
+  await openAs(await getSampleEmployee('sam'), '/callouts/new');
+  // The browser's picker always reports the permission as granted, so its file input throws Android's refusal.
+  await page.evaluate(() => {
+    HTMLInputElement.prototype.dispatchEvent = () => {
+      throw Object.assign(new Error('User rejected permissions'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    };
+  });
+  await pressButton(page, 'Camera');
+  await page.getByRole('button', { name: 'Open settings' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'callouts-form-camera-denied');
+});
+
+test('a draft with a photo that cannot be resized', async ({ page, openAs, createEmployee }) => {
+  await openAs(await createEmployee(), '/callouts');
+  await fillCallout(page, [await createPhotoFile()]);
+  await page.evaluate(() => (HTMLCanvasElement.prototype.toBlob = (callback) => callback(null)));
+  await chooseFiles(page, 'Gallery', [await createPhotoFile()]);
+  await expect(page.getByText(/^1 photo is not added yet/)).toBeVisible();
+  await pressButton(page, 'Cancel');
+  await pressButton(page, /Draft/);
+  await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'callouts-draft-failed-photo');
 });
 
 test('callout list, empty and with long texts', async ({ page, openAs, createEmployee }) => {

@@ -27,6 +27,14 @@ test('a foreman', async ({ page, openAs, getSampleEmployee }) => {
   await captureScreen(page, 'home-sources');
 });
 
+test('a foreman who allows location', async ({ context, page, openAs, getSampleEmployee }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 45.76, longitude: 4.84 });
+  await openAs(await getSampleEmployee('sam'));
+  await expect(page.getByText('Near you')).toBeVisible();
+  await captureScreen(page, 'home-location-allowed');
+});
+
 test('a foreman offline on the next day', async ({ system, page, openAs, getSampleEmployee }) => {
   await openAs(await getSampleEmployee('sam'));
   await waitForStoredKey(page, HOME_KEY_PART);

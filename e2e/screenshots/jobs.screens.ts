@@ -43,6 +43,10 @@ test('job list and manager actions', async ({ page, openAs, getSampleEmployee })
   await page.getByRole('radio', { name: 'Cancelled' }).click();
   await captureScreen(page, 'jobs-list-empty');
 
+  await page.getByRole('searchbox').fill('xylophone');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await captureScreen(page, 'jobs-list-no-matches');
+
   await page.getByRole('radio', { name: 'Upcoming' }).click();
   await pressButton(page, LONG_TITLE);
   await pressButton(page, 'More actions');

@@ -45,7 +45,8 @@ export async function primeJobs(jobs: readonly Job[], updatedAt = Date.now()): P
   const newerJobs = jobs.filter(
     ({ id }) => (queryClient.getQueryState(getJobKey(id))?.dataUpdatedAt ?? 0) <= updatedAt,
   );
-  await Promise.all(newerJobs.map((job) => primePersistedQuery(getJobKey(job.id), job, updatedAt)));
+  // A full storage costs only the offline copy.
+  await Promise.allSettled(newerJobs.map((job) => primePersistedQuery(getJobKey(job.id), job, updatedAt)));
 }
 
 /** The jobs from yesterday on: the employee's own, or everyone's for a manager. */

@@ -1,5 +1,6 @@
 import { api } from '@/stores/api';
 import { useActionMutation } from '../api/use-action-mutation';
+import { storeJob } from '../jobs/use-job-actions';
 
 export type RoofState = 'open' | 'covered';
 
@@ -12,7 +13,7 @@ export function useMarkRoof(jobId: string) {
   const { run, isPending, variables } = useActionMutation({
     resource: 'jobs',
     mutationFn: (state: RoofState) =>
-      api.post(state === 'open' ? '/jobs/{id}/open-roof' : '/jobs/{id}/cover-roof', { path: { id: jobId } }),
+      storeJob(api.post(state === 'open' ? '/jobs/{id}/open-roof' : '/jobs/{id}/cover-roof', { path: { id: jobId } })),
     successMessage: (_job, state) => SUCCESS_MESSAGES[state],
   });
   return { markRoof: run, pendingState: isPending ? variables : undefined };

@@ -16,7 +16,7 @@ export function useJobForecasts(jobs: ForecastJob[]) {
   );
   const jobIds = [...new Set(unfinishedJobs.map(({ id }) => id))].slice(0, MAX_JOB_COUNT).join();
   const { data, dataUpdatedAt, isLoading } = useQuery({
-    queryKey: ['weather', 'jobs', jobIds],
+    queryKey: ['jobForecasts', jobIds],
     queryFn: () => api.get('/weather/job-forecasts', { query: { jobIds } }),
     enabled: jobIds !== '',
   });

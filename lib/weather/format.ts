@@ -1,5 +1,6 @@
 import type { Schemas } from '../api/types';
 import { joinDetails } from '../text';
+import { isHighWind } from './outlook';
 
 const UNIT_SUFFIXES = { temperature: '°', percent: '%', speed: ' km/h', plain: '' };
 
@@ -9,10 +10,11 @@ export function formatMeasurement(value: number | null, unit: keyof typeof UNIT_
 }
 
 /** `No alert`, `Rain and high wind` */
-export function describeOutlook({ outlook, hasRain, hasHighWind }: Schemas['WeatherSummary']): string {
+export function describeOutlook({ outlook, hasRain, hasHighWind, gustKmh }: Schemas['WeatherSummary']): string {
   if (hasRain) return hasHighWind ? 'Rain and high wind' : 'Rain likely';
   if (hasHighWind) return 'High wind';
-  return outlook === 'good' ? 'No alert' : 'No forecast';
+  if (outlook !== 'good') return 'No forecast';
+  return isHighWind(gustKmh) ? 'Gusty' : 'No alert';
 }
 
 /** `12° · Rain 20% · Wind 31 km/h, gusts 47`, without the values that were not reported. */

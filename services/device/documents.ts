@@ -11,7 +11,8 @@ const A4_POINTS = { width: 595, height: 842 };
 const IOS_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 
 export async function printToPdf(html: string): Promise<string> {
-  const { uri } = await Print.printToFileAsync({ html, ...A4_POINTS, margins: IOS_MARGIN_POINTS });
+  // Without `textZoom`, Android scales the text by the phone's font size.
+  const { uri } = await Print.printToFileAsync({ html, ...A4_POINTS, margins: IOS_MARGIN_POINTS, textZoom: 100 });
   return uri;
 }
 

@@ -130,6 +130,11 @@ describe('documents', () => {
     expect(Print.printToFileAsync.mock.calls[0][0]).toMatchObject({ width: 595, height: 842, margins: { top: 40 } });
   });
 
+  it("prints at a text size that ignores Android's font scale", async () => {
+    await printToPdf('<p>Text</p>');
+    expect(Print.printToFileAsync.mock.calls[0][0].textZoom).toBe(100);
+  });
+
   it.each([
     ['Devis façade n°2.pdf', 'Devis façade n°2.pdf'],
     ['Plan [v2].pdf', 'Plan -v2-.pdf'],

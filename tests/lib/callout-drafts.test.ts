@@ -129,6 +129,7 @@ describe('getCalloutTitle', () => {
     ['Six cracked tiles. Tarp fitted.', 'Six cracked tiles'],
     ['Gap of 2.5 cm\nSealed', 'Gap of 2.5 cm'],
     ['', 'Paul Mercier'],
+    ['a'.repeat(81), `${'a'.repeat(80)}…`],
   ])('for comments %j returns %j', (comments, expectedTitle) => {
     expect(getCalloutTitle({ comments, clientName: 'Paul Mercier' })).toBe(expectedTitle);
   });

@@ -247,6 +247,13 @@ describe('the detail', () => {
     expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Valley');
   });
 
+  it('says so in the viewer when a photo cannot be loaded', async () => {
+    await openCallout();
+    await pressButton('Photo 1');
+    for (const image of screen.UNSAFE_getAllByType('ExpoImage')) await act(async () => image.props.onError());
+    expect(screen.getByText('This photo did not load. Check your signal.')).toBeOnTheScreen();
+  });
+
   it('prints no report when a photo fails to download', async () => {
     testApp.server.setError('get', '/media/{id}', 503, {
       code: 'storage_unavailable',

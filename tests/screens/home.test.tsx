@@ -74,6 +74,15 @@ describe('weather card', () => {
     expect(screen.queryAllByText('High wind now')).toHaveLength(expectedCount);
   });
 
+  it('requests neither the position nor the forecast again when a job changes', async () => {
+    await openHome();
+    await screen.findByText('11°');
+    await receiveEvent({ type: 'notification.new', notification: buildNotification({ category: 'schedule' }) });
+    await advanceTime(100);
+    expect(Location.getForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+    expect(testApp.server.listRequests('get', '/weather/forecast')).toHaveLength(1);
+  });
+
   it('shows "Forecast unavailable" beside the jobs when the forecast fails', async () => {
     testApp.server.setError('get', '/weather/forecast', 503);
     await openHome({ jobs: [buildJob()] });
@@ -157,10 +166,30 @@ describe('open roof', () => {
   });
 });
 
-it("shows the day's site forecast on Job detail", async () => {
-  const forecast = buildJobForecast({ outlook: 'bad', hasHighWind: true, windKmh: 58, gustKmh: null });
-  testApp.server.setResponse('get', '/weather/job-forecasts', { items: [forecast] });
-  testApp.server.addRecords('/jobs', buildJob());
-  await renderApp('/jobs/job-1');
-  expect(await screen.findByText('11° · Rain 20% · Wind 58 km/h')).toBeOnTheScreen();
+describe('site forecast on Job detail', () => {
+  function openJob(forecasts) {
+    testApp.server.setResponse('get', '/weather/job-forecasts', { items: forecasts });
+    testApp.server.addRecords('/jobs', buildJob());
+    return renderApp('/jobs/job-1');
+  }
+
+  it('omits a value that was not reported', async () => {
+    await openJob([buildJobForecast({ outlook: 'bad', hasHighWind: true, windKmh: 58, gustKmh: null })]);
+    expect(await screen.findByText('11° · Rain 20% · Wind 58 km/h')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [39, 'No alert'],
+    [40, 'Gusty'],
+  ])('labels a good day with gusts of %i km/h "%s"', async (gustKmh, expectedLabel) => {
+    await openJob([buildJobForecast({ gustKmh })]);
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('lists the days after the fourth on request', async () => {
+    await openJob([2, 3, 4, 5, 6].map((day) => buildJobForecast({ date: `2027-06-0${day}` })));
+    expect(await screen.findAllByText('No alert')).toHaveLength(4);
+    await pressButton('Show all 5 days');
+    expect(screen.getAllByText('No alert')).toHaveLength(5);
+  });
 });

@@ -105,6 +105,15 @@ describe('Job detail', () => {
     expect(testApp.server.listRequests('post', '/conversations')[0].body.memberIds).toEqual(['active-true']);
   });
 
+  it('shows a roof as covered although the refetch fails', async () => {
+    await openJob({ roofOpenedAt: '2027-06-02T07:00:00.000Z', allowedActions: ['cover_roof'] });
+    await screen.findByText('Roof is open');
+    testApp.server.setResponse('post', '/jobs/{id}/cover-roof', buildJob());
+    testApp.server.setError('get', '/jobs/{id}', 503);
+    await pressButton('Mark roof as covered');
+    expect(await screen.findByText('Roof is covered')).toBeOnTheScreen();
+  });
+
   it('asks before completing a job whose roof is open', async () => {
     await openJob({ status: 'in_progress', roofOpenedAt: '2027-06-02T07:00:00.000Z', allowedActions: ['complete'] });
     await pressButton('Mark as done');
@@ -203,5 +212,14 @@ describe('Planning', () => {
     testApp.server.setError('post', '/jobs/{id}/reschedule', 409, CREW_ERROR);
     await pressButton('Move to Friday');
     expect(await screen.findByText(CREW_ERROR.message)).toBeOnTheScreen();
+  });
+});
+
+describe('the job list', () => {
+  it('lists an upcoming job that started before today under "From earlier days"', async () => {
+    testApp.server.addRecords('/jobs', buildJob({ start: '2027-06-01T06:00:00.000Z' }));
+    await renderApp('/jobs', MANAGER);
+    expect(await screen.findByText('From earlier days')).toBeOnTheScreen();
+    expect(screen.getByText('Yesterday, 08:00 – Today, 16:00')).toBeOnTheScreen();
   });
 });
