@@ -53,7 +53,8 @@ test('an assignee starts and completes a job', async ({ page, openAs, createEmpl
   await pressButton(page, 'Start job');
   await pressButton(page, 'Mark as done');
 
-  await expect(page.getByText('Done', { exact: true })).toBeVisible();
+  // Home stays mounted behind the job, and lists it too.
+  await expect(page.getByText('Done', { exact: true }).filter({ visible: true })).toBeVisible();
 });
 
 test('a manager turns a callout into an assigned job', async ({ page, openAs, createEmployee }) => {

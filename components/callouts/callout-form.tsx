@@ -77,5 +77,5 @@ export function CalloutForm({ id, title, initialFields }: CalloutFormProps) {
 /** Why the callout cannot be submitted yet. */
 function describeSubmitBlocker(callout: LocalCallout | undefined): string | undefined {
   if (callout?.isPickerOpen) return 'Adding photos…';
-  return callout?.pickedPhotos.length ? 'Retry or discard the photos that are not added yet.' : undefined;
+  return callout?.pickedPhotos.length ? 'A photo is waiting for Retry or Discard.' : undefined;
 }

@@ -5,7 +5,7 @@ import { useCallouts, type CalloutFilter } from '@/hooks/callouts/use-callouts';
 import { useUnsentCalloutCount } from '@/hooks/callouts/use-unsent-callouts';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { ListScreen } from '../screens/list-screen';
-import type { EmptyViewProps } from '../ui/empty-view';
+import { NO_MATCHES, type EmptyViewProps } from '../ui/empty-view';
 import { FilterChips } from '../ui/filter-chips';
 import { toOptions } from '../ui/options';
 import { SearchBar } from '../ui/search-bar';
@@ -34,12 +34,7 @@ const EMPTY_STATES: Record<CalloutView | 'search', EmptyViewProps> = {
     title: 'Nothing urgent',
     message: 'Callouts marked as urgent will show up here.',
   },
-  search: {
-    icon: 'search-off',
-    tone: 'neutral',
-    title: 'No matches',
-    message: 'Check the spelling or try another word.',
-  },
+  search: NO_MATCHES,
 };
 
 export function CalloutsScreen() {

@@ -10,6 +10,7 @@ import {
   useUploadProgress,
 } from '@/hooks/callouts/use-unsent-callouts';
 import { useFormatters } from '@/hooks/use-calendar';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { countPhotos, type LocalCallout } from '@/lib/callouts/local-callout';
 import { getCalloutTitle } from '@/lib/callouts/title';
 import { formatCount, joinDetails } from '@/lib/text';
@@ -62,8 +63,7 @@ export function UnsentCalloutList({ title, callouts, hidesSite }: UnsentCalloutL
 function UnsentCalloutItem({ callout, hidesSite }: { callout: LocalCallout; hidesSite?: boolean }) {
   const { id, syncState, fields, photos, createdAt, failure } = callout;
   const [{ queue }, progress, { formatInstant }] = [useCalloutOutbox(), useUploadProgress(callout), useFormatters()];
-  const isUnsaved = useIsCalloutUnsaved(id);
-  const [firstPhoto] = usePhotosWithUris(photos.slice(0, 1));
+  const [isUnsaved, isLargeText] = [useIsCalloutUnsaved(id), useIsLargeText()];
   const photoCount = countPhotos(callout);
   const summary = joinDetails(formatInstant(createdAt), photoCount > 0 && formatCount(photoCount, 'photo'));
   const clientName = fields.client?.name ?? 'New callout';
@@ -71,13 +71,7 @@ function UnsentCalloutItem({ callout, hidesSite }: { callout: LocalCallout; hide
 
   return (
     <ListItem
-      leading={
-        firstPhoto ? (
-          <PhotoImage photo={firstPhoto} style={styles.thumbnail} />
-        ) : (
-          <IconTile icon="assignment" tone="neutral" size={THUMBNAIL_SIZE} />
-        )
-      }
+      leading={isLargeText ? undefined : <CalloutThumbnail photos={photos} />}
       label={
         hidesSite ? getCalloutTitle({ comments: fields.comments, clientName }) : fields.address.trim() || clientName
       }
@@ -98,6 +92,12 @@ function UnsentCalloutItem({ callout, hidesSite }: { callout: LocalCallout; hide
       {progress && <ProgressBar fraction={progress.fraction} label={progress.label} />}
     </ListItem>
   );
+}
+
+function CalloutThumbnail({ photos }: Pick<LocalCallout, 'photos'>) {
+  const [firstPhoto] = usePhotosWithUris(photos.slice(0, 1));
+  if (!firstPhoto) return <IconTile icon="assignment" tone="neutral" size={THUMBNAIL_SIZE} />;
+  return <PhotoImage photo={firstPhoto} style={styles.thumbnail} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import { addDaysToDate } from '@/lib/dates/calendar';
 import { toLocalDate } from '@/lib/dates/time-zone';
 import { ListScreen } from '../screens/list-screen';
 import { AppButton } from '../ui/app-button';
-import type { EmptyViewProps } from '../ui/empty-view';
+import { NO_MATCHES, type EmptyViewProps } from '../ui/empty-view';
 import { FilterChips } from '../ui/filter-chips';
 import { toOptions } from '../ui/options';
 import { SearchBar } from '../ui/search-bar';
@@ -23,13 +23,6 @@ const EMPTY_TEXTS: Record<JobView, Pick<EmptyViewProps, 'title' | 'message'>> = 
   in_progress: { title: 'No jobs in progress', message: 'A job shows here once its crew starts it.' },
   past: { title: 'No past jobs', message: 'Jobs from before today will show here.' },
   cancelled: { title: 'No cancelled jobs', message: 'A cancelled job stays here, and can be reopened.' },
-};
-
-const NO_MATCHES: EmptyViewProps = {
-  icon: 'search-off',
-  tone: 'neutral',
-  title: 'No matches',
-  message: 'Try another title, client or address.',
 };
 
 function getViewFilter(view: JobView, today: string): JobFilter {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { IconTile } from '../ui/icon-tile';
@@ -14,10 +15,11 @@ interface RoofCardProps {
 }
 
 export function RoofCard({ title, description, tone, isProminent, children }: RoofCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card isProminent={isProminent}>
       <Row gap="md">
-        <IconTile icon="roofing" tone={tone} size={isProminent ? 48 : undefined} />
+        {!isLargeText && <IconTile icon="roofing" tone={tone} size={isProminent ? 48 : undefined} />}
         <Column isFlexible>
           <AppText role="heading" variant="bodyStrong">
             {title}

@@ -11,7 +11,7 @@ export function CameraDeniedNotice() {
       icon="no-photography"
       action={{ label: 'Open settings', onPress: () => void Linking.openSettings() }}
     >
-      Camera access is off. Choose from the gallery, or allow the camera in settings.
+      Camera access is off. You can still use the gallery.
     </Notice>
   );
 }

@@ -57,7 +57,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
           )}
         </ZoomableView>
         {caption !== '' && (
-          <AppText color="onAccent" isCentered style={styles.bar}>
+          <AppText color="onAccent" isCentered isCompact style={styles.bar}>
             {caption}
           </AppText>
         )}

@@ -76,7 +76,7 @@ function EquipmentConflictCard({ conflict }: { conflict: Schemas['EquipmentConfl
       icon="block"
       tone="danger"
       title={describeEquipmentConflict(conflict)}
-      details={[`Reserved for ${job.title}`, formatInstantRange(job.start, job.end)]}
+      details={[`Reserved for “${job.title}”`, formatInstantRange(job.start, job.end)]}
     >
       {replacement ? (
         <AppButton
@@ -104,7 +104,7 @@ function CrewConflictCard({ conflict, onChangeCrew }: ConflictCardProps<Schemas[
   const { formatInstantRange } = useFormatters();
   const jobLoader = useJobLoader(onChangeCrew);
   const isDoubleAssignment = kind === 'double_assignment';
-  const otherJobTitles = [...new Set(employees.map(({ otherJobTitle }) => otherJobTitle))].join(', ');
+  const otherJobTitles = [...new Set(employees.map(({ otherJobTitle }) => `“${otherJobTitle}”`))].join(', ');
 
   return (
     <PlanningCard
@@ -113,7 +113,7 @@ function CrewConflictCard({ conflict, onChangeCrew }: ConflictCardProps<Schemas[
       tone="info"
       title={describeCrewConflict(conflict)}
       details={[
-        isDoubleAssignment ? `${job.title} overlaps ${otherJobTitles}` : `Assigned to ${job.title}`,
+        isDoubleAssignment ? `“${job.title}” overlaps ${otherJobTitles}` : `Assigned to “${job.title}”`,
         formatInstantRange(job.start, job.end),
       ]}
     >

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { AppIcon } from '../ui/app-icon';
 import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
@@ -22,11 +23,12 @@ interface PlanningCardProps {
 
 /** A card whose heading opens the job, above the actions that resolve its problem. */
 export function PlanningCard({ jobId, icon, tone, title, details, warning, children }: PlanningCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Touchable accessibilityHint="Opens the job" onPress={() => router.push(`/jobs/${jobId}`)}>
         <Row gap="md" align="flex-start">
-          <IconTile icon={icon} tone={tone} />
+          {!isLargeText && <IconTile icon={icon} tone={tone} />}
           <Column isFlexible>
             <AppText variant="bodyStrong">{title}</AppText>
             {details.map((detail) => (

@@ -52,7 +52,7 @@ test('callouts offline', async ({ system, page, openAs, getSampleEmployee }) => 
   await waitForStoredKey(page, '"callouts","list"');
   await setApiReachable(system, page, false);
   await page.reload();
-  await expect(page.getByText(/Offline · Last updated/)).toBeVisible();
+  await expect(page.getByText(/Offline · Last updated/).filter({ visible: true })).toBeVisible();
   await captureScreen(page, 'callouts-list-offline');
 
   await page.getByRole('button', { name: 'Photo 1 of' }).first().click();
