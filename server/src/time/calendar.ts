@@ -79,7 +79,7 @@ export function getIsoWeekday(date: string): number {
 }
 
 /** The timestamp whose UTC date and time equal those of `instant` in `timeZone`. */
-function toWallClockMs(instant: string, timeZone: string): number {
+export function toWallClockMs(instant: string, timeZone: string): number {
   const date = new Date(instant);
   return date.getTime() + tzOffset(timeZone, date) * millisecondsInMinute;
 }

@@ -60,6 +60,14 @@ describe('GET /planning/conflicts', () => {
     expect(getForecast).toHaveBeenCalledTimes(2);
   });
 
+  it('requests no forecast for a job after the dates', async () => {
+    const manager = await createEmployee({ role: 'manager' });
+    const getForecast = setForecast(buildForecast());
+    await createJob(manager, { ...SITE, ...buildJuneTimes(9) });
+    await getConflicts(manager);
+    expect(getForecast).not.toHaveBeenCalled();
+  });
+
   it('lists crew conflicts and unknown weather while the provider is down', async () => {
     const manager = await createEmployee({ role: 'manager' });
     const { id } = await createJob(manager, { ...SITE, assignees: [manager] });

@@ -13,7 +13,6 @@ import {
   buildTestPlan,
   COMPANY,
   listPlanConflicts,
-  PLAN_DATES,
 } from '../factories/planning.ts';
 
 const THURSDAY_JOB = buildPlannedJob('slate', 3);

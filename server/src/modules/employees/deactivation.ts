@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { getToday } from '../../time/calendar.ts';
 import { endSessions } from '../auth/sessions.ts';
+import { ACTIVE_JOB_STATUSES } from '../jobs/actions.ts';
 import { isJobAssignedTo } from '../jobs/queries.ts';
 import { assertNotLastAdmin, isLastAdmin } from './last-admin.ts';
 import { getEmployee } from './service.ts';
@@ -46,7 +47,7 @@ async function listUnfinishedJobs(context: Context, employeeId: string) {
       )`.as('isOnlyAssignee'),
     )
     .where(isJobAssignedTo([employeeId], earliestStart))
-    .where('status', 'in', ['planned', 'in_progress'])
+    .where('status', 'in', ACTIVE_JOB_STATUSES)
     .orderBy('startAt')
     .limit(MAX_HANDOVER_ITEM_COUNT)
     .execute();

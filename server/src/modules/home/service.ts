@@ -5,6 +5,7 @@ import { getApprovalCounts } from '../approvals/service.ts';
 import { listLatestNews, listProcessesToConfirm } from '../articles/queries.ts';
 import { listFollowUps } from '../call-logs/queries.ts';
 import { listHomeCallouts } from '../callouts/queries.ts';
+import { ACTIVE_JOB_STATUSES } from '../jobs/actions.ts';
 import { isJobAssignedTo, listAssignedJobs, selectJobs, toJob } from '../jobs/queries.ts';
 import { listRoofChecks } from '../open-roofs/service.ts';
 import { getHoursSummary } from '../time-entries/queries.ts';
@@ -60,7 +61,7 @@ async function listUpcomingJobs(context: RequestContext, date: string) {
   const dayEnd = toInstant(date, '24:00', context.timeZone);
   const rows = await selectJobs(context)
     .where('jobs.startAt', '>=', dayEnd)
-    .where('jobs.status', 'in', ['planned', 'in_progress'])
+    .where('jobs.status', 'in', ACTIVE_JOB_STATUSES)
     .where(isJobAssignedTo([context.actor.id], dayEnd))
     .orderBy('jobs.startAt')
     .orderBy('jobs.id')

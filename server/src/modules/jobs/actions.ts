@@ -10,8 +10,10 @@ interface ActionRule {
   isApplicable(job: JobState): boolean;
 }
 
+export const ACTIVE_JOB_STATUSES: Job['status'][] = ['planned', 'in_progress'];
+
 export function isJobActive({ status }: Pick<Job, 'status'>): boolean {
-  return status === 'planned' || status === 'in_progress';
+  return ACTIVE_JOB_STATUSES.includes(status);
 }
 
 const ACTION_RULES: Record<JobAction, ActionRule> = {

@@ -1,11 +1,17 @@
-import { tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { createFieldError } from '../../http/errors.ts';
 import { instantSchema } from '../../http/fields.ts';
-import { toInstant, toInstantRange, toLocalDate, type DateRange, type Period } from '../../time/calendar.ts';
+import {
+  toInstant,
+  toInstantRange,
+  toLocalDate,
+  toWallClockMs,
+  type DateRange,
+  type Period,
+} from '../../time/calendar.ts';
 
-const MINUTE_MS = 60_000;
-const MAX_DURATION_MS = 366 * 24 * 60 * MINUTE_MS;
+const MAX_DURATION_MS = 366 * millisecondsInDay;
 
 export function assertValidPeriod({ start, end }: Period): void {
   if (end <= start) throw createFieldError('end', 'The end must be after the start.');
@@ -24,10 +30,10 @@ export function toDateRange({ start, end }: Period, timeZone: string): DateRange
 
 /** The end of `period` once it begins at `newStart`. It keeps the wall-clock duration across a daylight-saving change. */
 export function getMovedEnd(period: Period, newStart: string, timeZone: string): string {
-  const toWallClockMs = (instant: string) => Date.parse(instant) + tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
-  const wallClockEnd = new Date(toWallClockMs(newStart) + toWallClockMs(period.end) - toWallClockMs(period.start));
+  const wallClockDurationMs = toWallClockMs(period.end, timeZone) - toWallClockMs(period.start, timeZone);
+  const wallClockEnd = new Date(toWallClockMs(newStart, timeZone) + wallClockDurationMs);
   const [date = '', time = ''] = wallClockEnd.toISOString().split('T');
-  const subMinuteMs = wallClockEnd.getTime() % MINUTE_MS;
+  const subMinuteMs = wallClockEnd.getTime() % millisecondsInMinute;
   return new Date(Date.parse(toInstant(date, time, timeZone)) + subMinuteMs).toISOString();
 }
 

@@ -37,8 +37,8 @@ export function listCalendarDays(
 /** When the crew is on site on each of `days`. A job of several days pauses outside the company's working hours. */
 export function listWorkPeriods(job: Period, days: CalendarDay[]): WorkPeriod[] {
   const isOneShift = Date.parse(job.end) - Date.parse(job.start) <= MAX_SHIFT_MS;
-  return days.flatMap(({ date, isWorkingDay, wholeDay, workingHours }) => {
-    if (job.end <= wholeDay.start || job.start >= wholeDay.end) return [];
+  const jobDays = days.filter(({ wholeDay }) => job.start < wholeDay.end && wholeDay.start < job.end);
+  return jobDays.flatMap(({ date, isWorkingDay, wholeDay, workingHours }) => {
     const isFirstDay = job.start >= wholeDay.start;
     const isLastDay = job.end <= wholeDay.end;
     if (!isWorkingDay && !isFirstDay && !isLastDay) return [];

@@ -3,6 +3,7 @@ import type { RequestContext } from '../../context.ts';
 import { getNow, getToday, toInstant, type DateRange } from '../../time/calendar.ts';
 import { getCompany } from '../company/service.ts';
 import { isOwnOrManaged } from '../employees/access.ts';
+import { ACTIVE_JOB_STATUSES } from '../jobs/actions.ts';
 import { isJobWithinDates } from '../jobs/periods.ts';
 import { isJobAssignedTo } from '../jobs/queries.ts';
 import { listApprovedLeave } from '../leave-requests/periods.ts';
@@ -62,8 +63,11 @@ function listPlannedJobs({ database, timeZone }: RequestContext, dateRange: Date
   let query = database
     .selectFrom('jobs')
     .select(['id', 'title', 'status', 'startAt as start', 'endAt as end', 'lat', 'lng'])
-    .select(sql<string[]>`array(select employee_id from job_assignees where job_id = jobs.id)`.as('assigneeIds'))
-    .where('status', 'in', ['planned', 'in_progress'])
+    // pg parses JSON natively, and an array in JavaScript.
+    .select(
+      sql<string[]>`to_json(array(select employee_id from job_assignees where job_id = jobs.id))`.as('assigneeIds'),
+    )
+    .where('status', 'in', ACTIVE_JOB_STATUSES)
     .where(isJobWithinDates(dateRange, timeZone));
   if (employeeIds) query = query.where(isJobAssignedTo(employeeIds, toInstant(dateRange.from, '00:00', timeZone)));
   return query.orderBy('startAt').orderBy('id').execute();

@@ -4,7 +4,7 @@ import { createConflictError } from '../../http/errors.ts';
 import { createDateRangeSchema } from '../../http/fields.ts';
 import { parseInput } from '../../http/validation.ts';
 import { FORECAST_DAY_COUNT } from '../../integrations/weather-provider.ts';
-import { addDaysToDate, getToday, type DateRange } from '../../time/calendar.ts';
+import { addDaysToDate, getToday, toInstantRange, type DateRange } from '../../time/calendar.ts';
 import { formatDate } from '../../time/format.ts';
 import { isJobActive } from '../jobs/actions.ts';
 import { assertValidPeriod, toDateRange } from '../jobs/periods.ts';
@@ -36,7 +36,10 @@ export async function listConflicts(context: RequestContext, query: ListConflict
     loadCrewRecords(context, extendToForecastEnd(context, dateRange)),
     loadReservedEquipment(context),
   ]);
-  const getSiteForecast = await loadSiteForecasts(context, crewRecords.jobs);
+  // The jobs outside `dateRange` only occupy their crews, so they need no forecast.
+  const { start, end } = toInstantRange(dateRange, context.timeZone);
+  const checkedJobs = crewRecords.jobs.filter((job) => job.start < end && start < job.end);
+  const getSiteForecast = await loadSiteForecasts(context, checkedJobs);
   const plan = buildPlan({ ...crewRecords, ...equipmentRecords, getSiteForecast });
   const { items, jobsWithoutForecast } = detectConflicts(plan, dateRange);
   return { items: await loadReplacements(context, items), jobsWithoutForecast };

@@ -1,10 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Forecast, HourlyReading } from '../../integrations/weather-provider.ts';
 import type { Period } from '../../time/calendar.ts';
 import type { Sky, WeatherSummary } from './schemas.ts';
 
 const HIGH_WIND_KMH = 40;
 const RAIN_CHANCE_PERCENT = 60;
-export const HOUR_MS = 3_600_000;
 
 /** The highest WMO weather interpretation code of each sky. Codes rise with severity. */
 const SKIES_BY_MAX_CODE: [number, Sky][] = [
@@ -33,7 +33,7 @@ export function isRainLikely(rainChance: number | null): boolean {
 
 /** The readings whose hour overlaps `period`. */
 export function listHoursWithin(forecast: Forecast | null, { start, end }: Period): HourlyReading[] {
-  const firstHourAfter = new Date(Date.parse(start) - HOUR_MS).toISOString();
+  const firstHourAfter = new Date(Date.parse(start) - millisecondsInHour).toISOString();
   return forecast?.hours.filter(({ time }) => time > firstHourAfter && time < end) ?? [];
 }
 
@@ -62,7 +62,7 @@ function isPeriodReported(hours: HourlyReading[], { start, end }: Period): boole
   return (
     firstHour !== undefined &&
     firstHour.time <= start &&
-    Date.parse(firstHour.time) + hours.length * HOUR_MS >= Date.parse(end) &&
+    Date.parse(firstHour.time) + hours.length * millisecondsInHour >= Date.parse(end) &&
     hours.every(({ windKmh, rainChance }) => windKmh !== null && rainChance !== null)
   );
 }

@@ -5,6 +5,7 @@ import type { Coordinates } from '../../integrations/geocoder.ts';
 import { FORECAST_DAY_COUNT } from '../../integrations/weather-provider.ts';
 import { addDaysToDate, getNow, getToday } from '../../time/calendar.ts';
 import { getCompany } from '../company/service.ts';
+import { ACTIVE_JOB_STATUSES } from '../jobs/actions.ts';
 import { isJobWithinDates } from '../jobs/periods.ts';
 import { getSky, listHoursWithin, summarizeWeather } from './conditions.ts';
 import { findForecast, loadSiteForecasts } from './site-forecasts.ts';
@@ -38,7 +39,7 @@ export async function listJobForecasts(context: Context, jobIds: string[]) {
       .selectFrom('jobs')
       .select(['id', 'lat', 'lng', 'startAt as start', 'endAt as end'])
       .where('id', 'in', jobIds)
-      .where('status', 'in', ['planned', 'in_progress'])
+      .where('status', 'in', ACTIVE_JOB_STATUSES)
       .where(isJobWithinDates(dateRange, context.timeZone))
       .orderBy('startAt')
       .execute(),
