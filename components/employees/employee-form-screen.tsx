@@ -64,7 +64,7 @@ function TeamField({ control }: { control: EmployeeControl }) {
         name="team"
         label="Team"
         kind="name"
-        placeholder="Pick one below or add your own"
+        placeholder={options.length > 0 ? 'Pick one below or add your own' : 'Such as “North”'}
         maxLength={100}
       />
       {options.length > 0 && (
