@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { chooseFiles, createPhotoFile, pressButton, setApiReachable } from '../support/actions';
+import { chooseFiles, createPhotoFile, denyCamera, pressButton, setApiReachable } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
 import { createDirectConversation, createDocumentFile, getComposer } from '../support/conversations';
 import { expect, test } from '../support/fixtures';
@@ -98,6 +98,16 @@ test('sending', async ({ system, page, openAs, createEmployee }) => {
   await page.goto(`${system.previewUrl}/messages`);
   await expect(page.getByText('3 messages not sent')).toBeVisible();
   await captureScreen(page, 'messages-list-unsent');
+});
+
+test('camera denied', async ({ page, openAs, createEmployee }) => {
+  const { employee, path } = await createDirectConversation(createEmployee);
+  await openAs(employee, path);
+  await denyCamera(page);
+  await pressButton(page, 'Attach');
+  await pressButton(page, 'Camera');
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await captureScreen(page, 'messages-thread-camera-denied');
 });
 
 test('a deactivated colleague', async ({ page, openAs, createEmployee, getSampleEmployee }) => {

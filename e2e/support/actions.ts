@@ -46,3 +46,12 @@ export async function setApiReachable(system, page, isReachable) {
   const pattern = `${system.apiUrl}/**`;
   await (isReachable ? page.unroute(pattern) : page.route(pattern, (route) => route.abort('internetdisconnected')));
 }
+
+/** The browser's picker always reports the permission as granted, so its file input throws Android's refusal. */
+export function denyCamera(page) {
+  return page.evaluate(() => {
+    HTMLInputElement.prototype.dispatchEvent = () => {
+      throw Object.assign(new Error('User rejected permissions'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    };
+  });
+}

@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { z } from 'zod';
 import type { Schemas } from '@/lib/api/types';
 import { toMediaUrl } from '@/lib/articles/markdown';
@@ -9,6 +8,7 @@ import { useActionMutation } from '../api/use-action-mutation';
 import { useSaveRecord } from '../api/use-save-record';
 import { useAppForm, type AppForm } from '../forms/use-app-form';
 import { formPhotosSchema, toFormPhotos, uploadFormPhotos } from '../photos/form-photos';
+import { useFormPhotoUpload } from '../photos/use-form-photo-upload';
 import { setArticlePublished } from './use-article-actions';
 
 export const sectionSchema = z.enum(['news', 'infographic', 'process', 'contact']);
@@ -40,14 +40,12 @@ interface ArticleFormOptions {
 }
 
 export function useArticleForm({ article, initialSection = 'news', onSaved }: ArticleFormOptions) {
-  const [progressById, setProgressById] = useState<Record<string, number>>({});
+  const { uploadPhotos, progressById } = useFormPhotoUpload();
 
   /** Leaves out what the section's form hides, so that no hidden field can be refused. */
   async function uploadContent({ section, title, body, cover, phone, email, requiresConfirmation }: ArticleValues) {
     if (section === 'contact') return { section, title, body, phone, email, imageId: null };
-    const [imageId = null] = await uploadFormPhotos(cover, (id, fraction) =>
-      setProgressById({ [id]: fraction }),
-    ).finally(() => setProgressById({}));
+    const [imageId = null] = await uploadPhotos(cover);
     return { section, title, body, imageId, requiresConfirmation };
   }
 

@@ -18,7 +18,7 @@ export function useArticleSearch(articles: ArticleSummary[] | undefined, searchT
   const isSearching = query !== '';
   const summaryMatches = new Set(useLocalSearch(articles, getSummaryTexts, searchText));
   // Bodies can total megabytes, so they are in memory only during a search. They load from its first key, not after the debounce.
-  const needsBodies = isSearching || searchText !== '';
+  const needsBodies = searchText !== '';
   const { data: bodiesById, isLoading } = useQuery({
     queryKey: ['articles', 'search-texts', needsBodies && articles?.map(getBodyName).join()],
     queryFn: () => readNormalizedBodies(articles ?? []),
