@@ -57,7 +57,13 @@ export function HoursScreen({ requestedDate }: { requestedDate?: string }) {
             Hours for {formatDate(unsavedDate)} are not saved yet.
           </Notice>
         )}
-        <WeekCard date={date} timesheet={timesheet} drafts={drafts} onSelectDate={selectDate} />
+        <WeekCard
+          date={date}
+          timesheet={timesheet}
+          isLoading={query.isPending}
+          drafts={drafts}
+          onSelectDate={selectDate}
+        />
         {isLoading && <SkeletonList rowCount={3} />}
         {hasForm && <DayForm state={formState} timesheet={timesheet} />}
         {!isLoading && !hasForm && <DaySummary date={date} timesheet={timesheet} />}

@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useHoursFormatters } from '@/hooks/hours/use-hours-formatters';
 import { useToday } from '@/hooks/use-calendar';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -24,11 +24,12 @@ const FULL_DAY_MINUTES = 8 * 60;
 interface WeekCardProps {
   date: string;
   timesheet: Timesheet | undefined;
+  isLoading: boolean;
   drafts: HoursDrafts;
   onSelectDate(date: string): void;
 }
 
-export function WeekCard({ date, timesheet, drafts, onSelectDate }: WeekCardProps) {
+export function WeekCard({ date, timesheet, isLoading, drafts, onSelectDate }: WeekCardProps) {
   const [styles, today, { formatHours, describeDay }] = [useStyles(), useToday(), useHoursFormatters()];
   const isCurrentWeek = isDateInRange(today, getWeekRange(date));
   const maxMinutes = Math.max(FULL_DAY_MINUTES, ...(timesheet?.days ?? []).map(({ entry }) => entry?.minutes ?? 0));
@@ -36,8 +37,12 @@ export function WeekCard({ date, timesheet, drafts, onSelectDate }: WeekCardProp
   return (
     <Card isProminent style={styles.card}>
       <Row justify="space-between" canWrap style={styles.summary}>
-        <Row align={timesheet?.status === 'approved' ? 'center' : 'baseline'} canWrap style={styles.total}>
-          <AppText variant="screenTitle">{timesheet ? formatHours(timesheet.hours) : '– h'}</AppText>
+        <Row align={isLoading || timesheet?.status === 'approved' ? 'center' : 'baseline'} canWrap style={styles.total}>
+          {isLoading ? (
+            <View accessible role="progressbar" aria-label="Loading" style={styles.totalSkeleton} />
+          ) : (
+            <AppText variant="screenTitle">{timesheet ? formatHours(timesheet.hours) : '– h'}</AppText>
+          )}
           {timesheet?.status === 'approved' ? (
             <StatusTag status="approved" icon="lock" />
           ) : (
@@ -82,6 +87,12 @@ function DayBar({ day, maxMinutes }: { day: TimesheetDay | undefined; maxMinutes
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
   total: { flexShrink: 1, rowGap: 0 },
+  totalSkeleton: {
+    width: 88,
+    height: TYPOGRAPHY.screenTitle.lineHeight,
+    borderRadius: RADII.bar,
+    backgroundColor: colors.controlFill,
+  },
   summary: { paddingHorizontal: SPACING.sm },
   // The 44-point button must not make the row taller than the total beside it.
   todayButton: { marginVertical: -SPACING.sm },

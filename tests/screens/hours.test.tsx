@@ -60,6 +60,22 @@ describe('the Hours tab', () => {
     await expectText('28 Dec – 3 Jan');
   });
 
+  it('offers "Start now" while the week loads', async () => {
+    testApp.server.setResponse('get', '/timesheets/own', () => new Promise(() => undefined));
+    await renderApp('/hours');
+    expect(await screen.findByRole('button', { name: 'Start now' })).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('loads the week on Retry after a server error', async () => {
+    testApp.server.setError('get', '/timesheets/own', 500);
+    await renderApp('/hours');
+    await expectText('This week did not load.');
+    setWeek({ hours: 16.5 });
+    await pressButton('Retry');
+    await expectText('16.50 h');
+  });
+
   it('computes the hours as the fields change', async () => {
     await openHours();
     await pickDateTime('End', '15:30');
