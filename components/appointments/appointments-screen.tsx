@@ -7,7 +7,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { addDaysToDate } from '@/lib/dates/calendar';
 import { ListScreen } from '../screens/list-screen';
 import { AppButton } from '../ui/app-button';
-import type { EmptyViewProps } from '../ui/empty-view';
+import { NO_MATCHES, type EmptyViewProps } from '../ui/empty-view';
 import { SearchBar } from '../ui/search-bar';
 import { AppointmentItem } from './appointment-item';
 import { SalesFilterChips } from './sales-filter-chips';
@@ -20,7 +20,7 @@ const EMPTY_STATES: Record<Filter | 'search', EmptyViewProps> = {
   upcoming: { icon: 'handshake', title: 'Nothing coming up', message: 'Add an appointment, with or without a client.' },
   past: { icon: 'history', title: 'No past appointments', message: 'Appointments move here the day after.' },
   team: { icon: 'groups', title: 'Nothing coming up', message: 'Your team’s next appointments will show up here.' },
-  search: { icon: 'search-off', tone: 'neutral', title: 'No matches', message: 'Try another word or another filter.' },
+  search: { ...NO_MATCHES, message: 'Try another word or another filter.' },
 };
 
 export function AppointmentsScreen() {

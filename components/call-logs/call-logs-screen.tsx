@@ -7,7 +7,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { toLocalDate } from '@/lib/dates/time-zone';
 import { SalesFilterChips } from '../appointments/sales-filter-chips';
 import { ListScreen } from '../screens/list-screen';
-import type { EmptyViewProps } from '../ui/empty-view';
+import { NO_MATCHES, type EmptyViewProps } from '../ui/empty-view';
 import { SearchBar } from '../ui/search-bar';
 import { CallLogItem } from './call-log-item';
 
@@ -27,7 +27,7 @@ const EMPTY_STATES: Record<Filter | 'search', EmptyViewProps> = {
     message: 'Give a call a follow-up date to see it on Home that day.',
   },
   team: { icon: 'groups', title: 'No calls in your team', message: 'The calls your team logs will show up here.' },
-  search: { icon: 'search-off', tone: 'neutral', title: 'No matching calls', message: 'Try another client or word.' },
+  search: { ...NO_MATCHES, message: 'Try another client or word.' },
 };
 
 export function CallLogsScreen() {
