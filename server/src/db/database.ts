@@ -13,6 +13,9 @@ export const CONNECTION_OPTIONS = {
   keepAliveInitialDelayMillis: 10_000,
 };
 
+/** JIT compilation and starting parallel workers each cost more than a query here takes to run. */
+export const SESSION_OPTIONS = '-c TimeZone=UTC -c jit=off -c max_parallel_workers_per_gather=0';
+
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
 
@@ -28,8 +31,7 @@ export function createPool(databaseUrl: string, onConnectionError: (error: Error
     connectionString: databaseUrl,
     types: typeParsers,
     ...CONNECTION_OPTIONS,
-    // JIT compilation costs more than any query here takes to run.
-    options: '-c TimeZone=UTC -c jit=off',
+    options: SESSION_OPTIONS,
   });
   // An 'error' event without a listener ends the process. The pool emits it for idle clients only.
   pool.on('error', onConnectionError);
