@@ -31,7 +31,7 @@ export function NavigationHeader({ formTitle, cancelLabel = 'Cancel', right }: N
   const backTitle = previousTitle.length <= MAX_BACK_TITLE_LENGTH ? previousTitle : '';
   return (
     <Row style={styles.header}>
-      <Row style={isForm ? styles.formSide : styles.side}>
+      <Row style={isForm ? [styles.formSide, styles.sideWithButton] : styles.side}>
         <Touchable
           aria-label={!isForm && backTitle ? `Back to ${backTitle}` : undefined}
           onPress={goBack}
@@ -48,7 +48,7 @@ export function NavigationHeader({ formTitle, cancelLabel = 'Cancel', right }: N
           {formTitle}
         </AppText>
       )}
-      <Row justify="flex-end" style={isForm ? styles.formSide : styles.side}>
+      <Row justify="flex-end" style={isForm ? [styles.formSide, Boolean(right) && styles.sideWithButton] : styles.side}>
         {right}
       </Row>
     </Row>
@@ -58,7 +58,8 @@ export function NavigationHeader({ formTitle, cancelLabel = 'Cancel', right }: N
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.gutter },
   side: { flexGrow: 1, flexShrink: 1 },
-  formSide: { flex: 1, minWidth: 68 },
+  formSide: { flex: 1 },
+  sideWithButton: { minWidth: 68 },
   backButton: {
     flexShrink: 1,
     minHeight: SIZES.touchTarget,
