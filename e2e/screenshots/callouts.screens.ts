@@ -1,4 +1,4 @@
-import { chooseFiles, createPhotoFile, pressButton, setApiReachable } from '../support/actions';
+import { chooseFiles, createPhotoFile, denyCamera, pressButton, setApiReachable } from '../support/actions';
 import { createCallout, fillCallout } from '../support/callouts';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
@@ -62,12 +62,7 @@ test('callouts offline', async ({ system, page, openAs, getSampleEmployee }) => 
 
 test('camera denied', async ({ page, openAs, getSampleEmployee }) => {
   await openAs(await getSampleEmployee('sam'), '/callouts/new');
-  // The browser's picker always reports the permission as granted, so its file input throws Android's refusal.
-  await page.evaluate(() => {
-    HTMLInputElement.prototype.dispatchEvent = () => {
-      throw Object.assign(new Error('User rejected permissions'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
-    };
-  });
+  await denyCamera(page);
   await pressButton(page, 'Camera');
   await page.getByRole('button', { name: 'Open settings' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'callouts-form-camera-denied');
