@@ -10,7 +10,7 @@ import { LegalEntityListItem } from '../legal-entities/legal-entity-list-item';
 import { PropertyListItem } from '../properties/property-list-item';
 import { ListScreen } from '../screens/list-screen';
 import { ActionMenu } from '../ui/action-menu';
-import type { EmptyViewProps } from '../ui/empty-view';
+import { NO_MATCHES, type EmptyViewProps } from '../ui/empty-view';
 import { FilterChips } from '../ui/filter-chips';
 import { Notice } from '../ui/notice';
 import { SearchBar } from '../ui/search-bar';
@@ -51,8 +51,7 @@ export function DirectoryScreen() {
   const importAction = { label: 'Import a spreadsheet', onPress: () => router.push(`/import/${tab}`) };
 
   function getEmptyState(): EmptyViewProps {
-    if (searchText.trim())
-      return { icon: 'search-off', tone: 'neutral', title: 'No matches', message: 'Try another word, or another tab.' };
+    if (searchText.trim()) return { ...NO_MATCHES, message: 'Try another word, or another tab.' };
     if (isArchived)
       return {
         icon: 'archive',

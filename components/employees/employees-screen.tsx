@@ -4,6 +4,7 @@ import { useEmployeeSearch } from '@/hooks/employees/use-employees';
 import { ROLE_LABELS } from '@/lib/auth/roles';
 import { ListScreen } from '../screens/list-screen';
 import { AppButton } from '../ui/app-button';
+import { NO_MATCHES } from '../ui/empty-view';
 import { toOptions } from '../ui/options';
 import { SearchBar } from '../ui/search-bar';
 import { SegmentSelector } from '../ui/segment-selector';
@@ -35,12 +36,7 @@ export function EmployeesScreen() {
       )}
       empty={
         searchText.trim()
-          ? {
-              icon: 'search-off',
-              tone: 'neutral',
-              title: 'No matches',
-              message: 'Check the spelling or try another word.',
-            }
+          ? NO_MATCHES
           : {
               icon: 'person-off',
               tone: 'neutral',
