@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { PALETTES } from '../../constants/theme';
 import { scaleText } from './scale-text';
 
 const VIEWPORTS = { large: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
@@ -16,7 +17,7 @@ export async function captureScreen(page, name, { isLoading = false } = {}) {
     // A component that renders for the resize can miss a theme change in the same frame.
     await waitForRendering(page);
     for (const colorScheme of ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
+      await setColorScheme(page, colorScheme);
       await waitForRendering(page);
       await page.screenshot({ path: `screenshots/${name}.${colorScheme}-${sizeName}.png` });
     }
@@ -34,6 +35,14 @@ export async function captureScreen(page, name, { isLoading = false } = {}) {
   await page.screenshot({ path: `screenshots/${name}.light-text200.png` });
   await scaleText(page, 1);
   await waitForRendering(page);
+}
+
+async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForFunction((color) => {
+    const { backgroundColor } = Object.assign(document.createElement('div').style, { backgroundColor: color });
+    return [...document.querySelectorAll('div')].some((div) => div.style.backgroundColor === backgroundColor);
+  }, PALETTES[colorScheme].background);
 }
 
 function waitForRendering(page) {
