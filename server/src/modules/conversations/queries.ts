@@ -101,9 +101,14 @@ function matchesTitleOrMemberName(searchText: string) {
 }
 
 export function countUnreadMessages({ database, actor }: RequestContext) {
+  // A subquery reads only the actor's conversations, where the planner would scan the whole table for a join.
+  const lastSequenceNumber = sql<number>`(
+    select last_sequence_number from conversations where id = membership.conversation_id
+  )`;
   return database
     .selectFrom('conversationMembers as membership')
     .select(sql<number>`coalesce(sum(${unreadCount}), 0)::integer`.as('unreadCount'))
     .where('membership.employeeId', '=', actor.id)
+    .where('membership.readSequenceNumber', '<', lastSequenceNumber)
     .executeTakeFirstOrThrow();
 }

@@ -29,10 +29,6 @@ export async function parseSearchTerms({ database }: Context, query: string): Pr
   return { text, words, phoneDigits: INTERNATIONAL_PHONE_PATTERN.test(phone) ? nationalPhone : phone.replace('+', '') };
 }
 
-export function startsWithQuery({ text }: SearchTerms): RawBuilder<SqlBool> {
-  return sql`sort_name like ${`${escapeLikePattern(text)}%`}`;
-}
-
 export function containsQuery({ text, words, phoneDigits }: SearchTerms): RawBuilder<SqlBool> {
   if (phoneDigits === null) return containsEachWord(words.map((word) => [word]));
   // Pairs of digits occur in most addresses, so a number matches only as a whole.

@@ -1,7 +1,8 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
+import { startsWithSearchText } from '../../db/search.ts';
 import { buildPage, isAfterCursor, type Page } from '../../http/pagination.ts';
-import { buildTypoCondition, containsQuery, parseSearchTerms, startsWithQuery } from './match-conditions.ts';
+import { buildTypoCondition, containsQuery, parseSearchTerms } from './match-conditions.ts';
 import type { DirectoryQuery, DirectoryTable, MatchTier } from './schemas.ts';
 
 /** The least number of rows that are read in name order before a search turns to the trigram index. */
@@ -43,11 +44,14 @@ export async function searchDirectory<Row extends { id: string }>(
 async function listMatches(context: Context, search: DirectorySearch): Promise<Match[]> {
   if (!search.q) return listPrefixMatches(context, search, sql`true`);
 
-  const terms = await parseSearchTerms(context, search.q);
+  const startsWithQuery = startsWithSearchText(sql`sort_name`, search.q);
   const firstTier = search.cursor?.[0] ?? 'prefix';
-  const matches = firstTier === 'prefix' ? await listPrefixMatches(context, search, startsWithQuery(terms)) : [];
-  if (firstTier !== 'typo' && matches.length <= search.limit) {
-    const condition: Condition = sql`${containsQuery(terms)} and not ${startsWithQuery(terms)}`;
+  const matches = firstTier === 'prefix' ? await listPrefixMatches(context, search, startsWithQuery) : [];
+  if (matches.length > search.limit) return matches;
+
+  const terms = await parseSearchTerms(context, search.q);
+  if (firstTier !== 'typo') {
+    const condition: Condition = sql`${containsQuery(terms)} and not ${startsWithQuery}`;
     matches.push(...(await listTextMatches(context, search, 'substring', condition)));
   }
   const needsTypoTier = search.cursor ? firstTier === 'typo' : matches.length === 0;
