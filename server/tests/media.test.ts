@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { ServerResponse } from 'node:http';
+import { PassThrough } from 'node:stream';
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 import { createEmployee } from './factories/employees.ts';
@@ -95,5 +98,21 @@ describe('GET /media/{id}', () => {
     const { url } = await uploadFile(employee, Buffer.from('%PDF-1.7'), 'Devis façade n°2.pdf');
     const { headers } = await requestAs(employee).get(url);
     expect(decodeURIComponent(headers['content-disposition'])).toMatch(/^attachment;.*Devis façade n°2\.pdf/);
+  });
+
+  it('closes the file when the phone disconnects before the response starts', async () => {
+    const employee = await createEmployee();
+    const { url } = await uploadPhoto(employee);
+    const fileStream = new PassThrough();
+    const setHeader = vi.spyOn(ServerResponse.prototype, 'setHeader');
+    vi.spyOn(testServer.context.fileStorage, 'getStream').mockImplementation(async () => {
+      const [response] = setHeader.mock.contexts;
+      await once(response.destroy(), 'close');
+      return fileStream;
+    });
+
+    await expect(requestAs(employee).get(url)).rejects.toThrow('socket hang up');
+
+    await vi.waitFor(() => expect(fileStream.destroyed).toBe(true));
   });
 });

@@ -115,6 +115,11 @@ async function sendResult(contract: RouteContract, result: unknown, response: Re
 }
 
 async function sendFile({ stream, contentType, downloadName, isImmutable }: FileResponse, response: Response) {
+  // With a destroyed destination, pipeline() throws and leaves its source open.
+  if (response.destroyed) {
+    stream.destroy();
+    return;
+  }
   if (downloadName !== undefined) response.attachment(downloadName);
   if (isImmutable) response.set('Cache-Control', 'private, max-age=31536000, immutable').vary('Authorization');
   await pipeline(stream, response.type(contentType));
