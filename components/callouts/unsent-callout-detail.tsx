@@ -40,6 +40,7 @@ export function UnsentCalloutDetail({ callout }: { callout: LocalCallout }) {
                 icon="refresh"
                 variant={isEditable(callout) ? 'secondary' : 'primary'}
                 isFlexible
+                isDisabled={callout.isPickerOpen}
                 onPress={() => void queue.submitCallout(id)}
               />
             )}

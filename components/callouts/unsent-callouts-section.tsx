@@ -77,7 +77,16 @@ function UnsentCalloutItem({ callout, hidesSite }: { callout: LocalCallout; hide
       }
       description={progress?.label ?? summary}
       onPress={() => router.push(syncState === 'draft' ? `/callouts/${id}/edit` : `/callouts/${id}`)}
-      action={hasFailed && <AppButton variant="text" label="Retry" onPress={() => void queue.submitCallout(id)} />}
+      action={
+        hasFailed && (
+          <AppButton
+            variant="text"
+            label="Retry"
+            isDisabled={callout.isPickerOpen}
+            onPress={() => void queue.submitCallout(id)}
+          />
+        )
+      }
     >
       <Row gap="xs" canWrap style={styles.tags}>
         <StatusTag status={progress ? 'pending' : syncState} />

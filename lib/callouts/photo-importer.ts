@@ -34,22 +34,20 @@ interface RecoveryResult {
  * both are moved rather than copied, which is atomic and needs no free space.
  */
 export class PhotoImporter {
+  private lastTask: Promise<unknown> = Promise.resolve();
+
   constructor(private readonly options: PhotoImporterOptions) {}
 
   /** A photo that cannot be resized or stored stays in `pickedPhotos`, and does not stop the others. */
   async importPhotos(id: string, uris: string[]): Promise<void> {
-    const { drafts, createId } = this.options;
-    await drafts.appendPickedPhotos(
-      id,
-      uris.map((uri) => ({ id: createId(), uri })),
-    );
-    await this.processPickedPhotos(id);
+    await this.recordPickedPhotos(id, uris);
+    await this.runSerially(() => this.processPickedPhotos(id));
   }
 
   /** Resolves to whether every picked photo was added. */
   async retryPickedPhotos(id: string): Promise<boolean> {
     await this.options.drafts.openPicker(id);
-    await this.processPickedPhotos(id);
+    await this.runSerially(() => this.processPickedPhotos(id));
     await this.options.drafts.closePicker(id);
     return this.listPickedPhotos(id).length === 0;
   }
@@ -61,12 +59,25 @@ export class PhotoImporter {
 
     const result: RecoveryResult = { calloutId: null, lostCount: 0 };
     for (const callout of repository.listCallouts().filter(isEditable)) {
-      result.lostCount += await this.recoverCallout(callout);
+      result.lostCount += await this.runSerially(() => this.recoverCallout(callout));
       const { photos = [], pickedPhotos = [] } = repository.findCallout(callout.id) ?? {};
       if (photos.length > callout.photos.length || (callout.isPickerOpen && pickedPhotos.length > 0))
         result.calloutId = callout.id;
     }
     return result;
+  }
+
+  /** A move deletes its destination first, so two overlapping moves of one original would delete its only copy. */
+  private runSerially<Result>(runTask: () => Promise<Result>): Promise<Result> {
+    const task = this.lastTask.then(runTask);
+    this.lastTask = task.catch(() => undefined);
+    return task;
+  }
+
+  private async recordPickedPhotos(id: string, uris: string[]): Promise<void> {
+    const { drafts, createId } = this.options;
+    const pickedPhotos = uris.map((uri) => ({ id: createId(), uri }));
+    await drafts.appendPickedPhotos(id, pickedPhotos);
   }
 
   /** Resolves to the number of lost photos. */
@@ -76,8 +87,10 @@ export class PhotoImporter {
     if (!isPickerOpen && this.listPickedPhotos(id).length === 0) return 0;
 
     await drafts.openPicker(id);
-    await this.importPhotos(id, isPickerOpen ? await getPendingPhotos().catch(() => []) : []);
-    const lostIds = await this.listLostPhotoIds(id);
+    if (isPickerOpen) await this.recordPickedPhotos(id, await getPendingPhotos().catch(() => []));
+    await this.processPickedPhotos(id);
+    const lostIds = [];
+    for (const photo of this.listPickedPhotos(id)) if (!(await this.hasOriginal(id, photo))) lostIds.push(photo.id);
     await drafts.removePickedPhotos(id, lostIds);
     await drafts.closePicker(id);
     return lostIds.length;
@@ -110,26 +123,26 @@ export class PhotoImporter {
   private async addUnlistedFiles(id: string): Promise<void> {
     const { repository, files, drafts } = this.options;
     const isStored = (photoId: string) => repository.findCallout(id)?.photos.some((photo) => photo.id === photoId);
+    const findPickedPhoto = (photoId: string) => this.listPickedPhotos(id).find((photo) => photo.id === photoId);
 
     for (const photoId of await this.listFileIds(getPhotoDirectory(id))) {
-      if (!isStored(photoId)) await drafts.appendPhoto(id, photoId).catch(() => undefined);
+      // Version 1.0.0 copied the file, which may be truncated. A photo that still has its original is resized again.
+      const pickedPhoto = findPickedPhoto(photoId);
+      if (isStored(photoId) || (pickedPhoto && (await this.hasOriginal(id, pickedPhoto)))) continue;
+      await drafts.appendPhoto(id, photoId).catch(() => undefined);
     }
     for (const photoId of await this.listFileIds(getOriginalDirectory(id))) {
       const originalName = getOriginalFileName(id, photoId);
       if (isStored(photoId)) await files.deleteFile(originalName).catch(() => undefined);
-      else if (!this.listPickedPhotos(id).some((photo) => photo.id === photoId))
+      else if (!findPickedPhoto(photoId))
         await drafts.appendPickedPhotos(id, [{ id: photoId, uri: await files.getUri(originalName) }]);
     }
   }
 
-  private async listLostPhotoIds(id: string): Promise<string[]> {
+  private async hasOriginal(id: string, photo: PickedPhoto): Promise<boolean> {
     const { files } = this.options;
-    const lostIds = [];
-    for (const photo of this.listPickedPhotos(id)) {
-      const isMoved = await files.hasFile(getOriginalFileName(id, photo.id));
-      if (!isMoved && !(await files.getByteSize(photo.uri).catch(() => 0))) lostIds.push(photo.id);
-    }
-    return lostIds;
+    if (await files.hasFile(getOriginalFileName(id, photo.id))) return true;
+    return (await files.getByteSize(photo.uri).catch(() => 0)) > 0;
   }
 
   private async listFileIds(directory: string): Promise<string[]> {

@@ -44,6 +44,9 @@ export class CalloutQueue {
   /** Queues a draft, or a failed callout again. Resolves to whether that was stored, without waiting for the server. */
   async submitCallout(id: string): Promise<boolean> {
     const { repository, getNow } = this.options;
+    // A queued callout is not editable, so it could neither take the remaining photos nor clear `isPickerOpen`.
+    if (repository.findCallout(id)?.isPickerOpen) return false;
+
     const isSaved = await repository.updateCallout(id, (callout) => ({
       ...callout,
       syncState: 'pending',

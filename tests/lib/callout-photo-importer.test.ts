@@ -1,4 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals';
+import * as fc from 'fast-check';
 import { FAULTS, SimulatedPhone } from '../support/callout-simulation';
 
 /** Storing the URIs is 1 operation, and each photo takes 7. Each operation can be interrupted before and after. */
@@ -85,6 +86,21 @@ describe('a photo that cannot be resized', () => {
   });
 });
 
+describe('a rejected callout that is retried during an import', () => {
+  it('gains the photos and can be submitted', async () => {
+    const phone = new SimulatedPhone();
+    phone.selectFault = () => FAULTS.rejection;
+    const id = await phone.submitCallout();
+    // The queue is busy with another callout, so it cannot reject this one at once.
+    phone.selectFault = () => () => new Promise(() => {});
+    await phone.queue.submitCallout(await phone.createDraft());
+    await phone.drafts.openPicker(id);
+    await Promise.all([phone.addPhotos(id, ['ridge']), phone.queue.submitCallout(id)]);
+    await phone.drafts.closePicker(id);
+    expect([phone.listPhotoContents(id), phone.repository.findCallout(id).isPickerOpen]).toEqual([['ridge'], false]);
+  });
+});
+
 describe('a photo that cannot be moved', () => {
   it('is added from the cache directory by a retry', async () => {
     const { phone, id } = await openPicker();
@@ -112,6 +128,19 @@ describe('recoverPhotos', () => {
     await hasRestarted;
     await phone.photoImporter.recoverPhotos();
     expect([phone.listPhotoContents(id), phone.listStoredPhotoUris().length]).toEqual([['ridge', 'valley'], 2]);
+  });
+
+  // Android can recreate the activity behind the camera while the process, and its import, go on.
+  it('keeps each photo once when it overlaps an import, in any order of operations', async () => {
+    const property = fc.asyncProperty(fc.scheduler(), async (scheduler) => {
+      const { phone, id } = await openPicker();
+      phone.beforeOperation = () => scheduler.schedule(Promise.resolve());
+      await scheduler.waitFor(
+        Promise.all([phone.addPhotos(id, ['ridge', 'valley']), phone.photoImporter.recoverPhotos()]),
+      );
+      expect([phone.listPhotoContents(id), phone.listStoredPhotoUris().length]).toEqual([['ridge', 'valley'], 2]);
+    });
+    await fc.assert(property, { numRuns: 200, seed: 1 });
   });
 
   it.each([

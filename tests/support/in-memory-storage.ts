@@ -24,6 +24,8 @@ export function createInMemoryFileStorage() {
     files,
     importFile: async (sourceUri, name) => void files.set(toUri(name), readUri(sourceUri)),
     async moveFile(sourceUri, name) {
+      // As on iOS and Android, the destination is deleted even if the source is missing.
+      files.delete(toUri(name));
       files.set(toUri(name), readUri(sourceUri));
       files.delete(sourceUri);
     },
