@@ -120,7 +120,6 @@ export async function insertSampleJob(
       propertyId: database.selectFrom('properties').select('id').where('address', '=', address),
       startAt: toInstant(date, start, timeZone),
       endAt: toInstant(date, end, timeZone),
-      hasAssignees: true,
       createdById: employees.manager.id,
     })
     .returningAll()

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { toDateRange } from '../../src/modules/jobs/periods.ts';
-import { listMovedReservations, suggestPeriod } from '../../src/modules/planning/suggestion.ts';
 import { listCalendarDays } from '../../src/modules/jobs/work-periods.ts';
+import { listMovedReservations, suggestPeriod } from '../../src/modules/planning/suggestion.ts';
 import { buildForecast } from '../factories/forecasts.ts';
 import {
   buildLeave,

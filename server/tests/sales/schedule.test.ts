@@ -3,7 +3,7 @@ import { createEmployee } from '../factories/employees.ts';
 import { createJob } from '../factories/jobs.ts';
 import { createLeaveRequest } from '../factories/hours.ts';
 import { createAppointment } from '../factories/sales.ts';
-import { requestAs, setUpTestServer } from '../support/test-server.ts';
+import { requestAs, setUpTestServer, testServer } from '../support/test-server.ts';
 
 setUpTestServer();
 
@@ -120,6 +120,13 @@ describe('GET /schedule?scope=team', () => {
     const [employee, manager] = [await createEmployee({ team: 'South' }), await createEmployee({ role: 'manager' })];
     const job = await createJob(manager, { assignees: [employee] });
     await requestAs(manager).patch(`/jobs/${job.id}`).send({ assigneeIds: [] }).expect(200);
+    expect((await getSchedule(manager, { scope: 'team' })).jobs).toHaveLength(1);
+  });
+
+  it('includes a job whose assignments were deleted directly in the database', async () => {
+    const [employee, manager] = [await createEmployee({ team: 'South' }), await createEmployee({ role: 'manager' })];
+    await createJob(manager, { assignees: [employee] });
+    await testServer.context.database.deleteFrom('jobAssignees').execute();
     expect((await getSchedule(manager, { scope: 'team' })).jobs).toHaveLength(1);
   });
 

@@ -35,17 +35,7 @@ async function insertJob(context: RequestContext, id: string, input: CreateJobIn
   const unlistedClientName = callout?.clientId === null && site.clientId === null ? callout.clientName : null;
   await database
     .insertInto('jobs')
-    .values({
-      ...site,
-      id,
-      title,
-      notes,
-      unlistedClientName,
-      hasAssignees: assigneeIds.length > 0,
-      startAt: start,
-      endAt: end,
-      createdById: actor.id,
-    })
+    .values({ ...site, id, title, notes, unlistedClientName, startAt: start, endAt: end, createdById: actor.id })
     .execute();
   await setAssignees(context, { id, assigneeIds: [] }, assigneeIds);
   if (calloutId) await database.updateTable('callouts').set({ jobId: id }).where('id', '=', calloutId).execute();
@@ -77,15 +67,7 @@ function editJob(outerContext: RequestContext, id: string, getChanges: (job: Job
 
     await context.database
       .updateTable('jobs')
-      .set({
-        ...site,
-        title,
-        notes,
-        startAt: start,
-        endAt: end,
-        ...(hasNewClient && { unlistedClientName: null }),
-        ...(assigneeIds && { hasAssignees: assigneeIds.length > 0 }),
-      })
+      .set({ ...site, title, notes, startAt: start, endAt: end, ...(hasNewClient && { unlistedClientName: null }) })
       .where('id', '=', id)
       .execute();
     if (assigneeIds) await setAssignees(context, previousJob, assigneeIds);
@@ -114,13 +96,21 @@ async function moveCrewAndEquipment(context: RequestContext, job: Job, previousP
 /** A deactivated employee may stay on a job, but cannot be added to one. */
 async function setAssignees(context: Context, job: Pick<Job, 'id' | 'assigneeIds'>, assigneeIds: string[]) {
   const addedIds = assigneeIds.filter((employeeId) => !job.assigneeIds.includes(employeeId));
+  const removedIds = job.assigneeIds.filter((employeeId) => !assigneeIds.includes(employeeId));
   await assertEmployeesActive(context, addedIds, 'assigneeIds');
-  await context.database.deleteFrom('jobAssignees').where('jobId', '=', job.id).execute();
-  if (assigneeIds.length === 0) return;
-  await context.database
-    .insertInto('jobAssignees')
-    .values(assigneeIds.map((employeeId) => ({ jobId: job.id, employeeId })))
-    .execute();
+  if (addedIds.length > 0) {
+    await context.database
+      .insertInto('jobAssignees')
+      .values(addedIds.map((employeeId) => ({ jobId: job.id, employeeId })))
+      .execute();
+  }
+  if (removedIds.length > 0) {
+    await context.database
+      .deleteFrom('jobAssignees')
+      .where('jobId', '=', job.id)
+      .where('employeeId', 'in', removedIds)
+      .execute();
+  }
 }
 
 async function getUnlinkedCalloutForUpdate({ database }: Context, id: string) {

@@ -1,6 +1,6 @@
 import type { DateRange } from '../../time/calendar.ts';
-import { summarizeWeather } from '../weather/conditions.ts';
 import type { WorkPeriod } from '../jobs/work-periods.ts';
+import { summarizeWeather } from '../weather/conditions.ts';
 import { findCrewConflicts } from './crew.ts';
 import { findEquipmentConflicts, type DetectedEquipmentConflict } from './equipment.ts';
 import { listRemainingWorkPeriods, type Plan, type PlannedJob } from './plan.ts';

@@ -1,9 +1,9 @@
 import type { EquipmentCondition } from '../../db/tables.ts';
 import type { Period } from '../../time/calendar.ts';
 import type { Job } from '../jobs/schemas.ts';
+import { listWorkPeriods, type CalendarDay, type WorkPeriod } from '../jobs/work-periods.ts';
 import type { ReservationState } from '../reservations/rules.ts';
 import type { ForecastLookup } from '../weather/site-forecasts.ts';
-import { listWorkPeriods, type CalendarDay, type WorkPeriod } from '../jobs/work-periods.ts';
 
 /** A job that is planned or in progress. */
 export type PlannedJob = Pick<Job, 'id' | 'title' | 'status' | 'start' | 'end' | 'lat' | 'lng' | 'assigneeIds'>;

@@ -6,10 +6,10 @@ import { isOwnOrManaged } from '../employees/access.ts';
 import { ACTIVE_JOB_STATUSES } from '../jobs/actions.ts';
 import { isJobWithinDates } from '../jobs/periods.ts';
 import { isJobAssignedTo } from '../jobs/queries.ts';
+import { listCalendarDays } from '../jobs/work-periods.ts';
 import { listApprovedLeave } from '../leave-requests/periods.ts';
 import { selectMediaUrl } from '../media/urls.ts';
 import { OPEN_STATUSES } from '../reservations/rules.ts';
-import { listCalendarDays } from '../jobs/work-periods.ts';
 
 export const NO_EQUIPMENT = { equipment: [], reservations: [] };
 

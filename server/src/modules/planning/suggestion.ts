@@ -1,7 +1,7 @@
 import type { DateRange, Period } from '../../time/calendar.ts';
+import { listWorkPeriods, type CalendarDay } from '../jobs/work-periods.ts';
 import { getMovedDates } from '../reservations/rules.ts';
 import { summarizeWeather } from '../weather/conditions.ts';
-import { listWorkPeriods, type CalendarDay } from '../jobs/work-periods.ts';
 import { findCrewConflicts } from './crew.ts';
 import { isEquipmentFree } from './equipment.ts';
 import type { Plan, PlannedJob } from './plan.ts';
