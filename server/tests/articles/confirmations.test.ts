@@ -88,6 +88,15 @@ describe('GET /articles/{id}/confirmations', () => {
     ]);
   });
 
+  it('returns each of two employees with the same name once across a page boundary', async () => {
+    const otherRoofer = await createEmployee({ name: roofer.name });
+    const getPage = async (query) => (await requestAs(manager).get(`${path}/confirmations`).query(query)).body;
+    const firstPage = await getPage({ limit: 1 });
+    const secondPage = await getPage({ limit: 1, cursor: firstPage.nextCursor });
+    const ids = [...firstPage.items, ...secondPage.items].map(({ id }) => id);
+    expect(ids).toEqual([roofer.id, otherRoofer.id].sort());
+  });
+
   it('returns 403 to a field employee', async () => {
     expect((await requestAs(roofer).get(`${path}/confirmations`)).status).toBe(403);
   });

@@ -137,6 +137,12 @@ describe('PATCH /jobs/{id}', () => {
     expect(await listNotificationTitles(employee)).toEqual(['Job address changed']);
   });
 
+  it('keeps a removed assignee on their other jobs', async () => {
+    const otherJob = await createJob(manager, { assignees: [manager] });
+    await patchJob(await createJob(manager, { assignees: [manager] }), { assigneeIds: [] });
+    expect(await listRows('jobAssignees')).toMatchObject([{ jobId: otherJob.id }]);
+  });
+
   it('keeps an assignee who was deactivated', async () => {
     const employee = await createEmployee({ active: false });
     const job = await createJob(manager, { assignees: [employee] });

@@ -8,6 +8,8 @@ describe('listWorkPeriods', () => {
   it.each([
     ['keeps the times of a one-day job', '02T06:00', '02T19:00', ['02T06:00/02T19:00']],
     ['pauses overnight and over the weekend', '04T10:00', '07T12:00', ['04T10:00/04T17:00', '07T08:00/07T12:00']],
+    ['keeps a first day that is a day off', '06T10:00', '07T12:00', ['06T10:00/06T17:00', '07T08:00/07T12:00']],
+    ['keeps a last day that is a day off', '04T10:00', '05T12:00', ['04T10:00/04T17:00', '05T08:00/05T12:00']],
     ['runs a night job through midnight', '02T22:00', '03T04:00', ['02T22:00/03T00:00', '03T00:00/03T04:00']],
     ['keeps a shift of 14 hours whole', '02T20:00', '03T10:00', ['02T20:00/03T00:00', '03T00:00/03T10:00']],
     ['pauses a job of more than 14 hours', '02T20:00', '03T10:01', ['02T20:00/03T00:00', '03T08:00/03T10:01']],

@@ -121,6 +121,15 @@ describe('equipment conflicts', () => {
     expect(listConflicts({ equipment, reservations: [RESERVATION, ...spareReservations] })[0].replacement).toBeNull();
   });
 
+  it('offers a replacement that is requested only for past days of the reservation', () => {
+    const equipment = [BROKEN_HOIST, buildPlannedEquipment('spare')];
+    const reservations = [
+      buildPlannedReservation('hoist', 'slate', 1, { lastDay: 8 }),
+      buildPlannedReservation('spare', null, 1, { status: 'pending' }),
+    ];
+    expect(listConflicts({ equipment, reservations })).toMatchObject([{ replacement: { id: 'spare' } }]);
+  });
+
   it('prefers a replacement with the same name', () => {
     const equipment = [BROKEN_HOIST, buildPlannedEquipment('crane', { name: 'Crane' }), buildPlannedEquipment('spare')];
     expect(listConflicts({ equipment, reservations: [RESERVATION] })[0].replacement.id).toBe('spare');

@@ -7,9 +7,9 @@ import { addDaysToDate, getNow, getToday } from '../../time/calendar.ts';
 import { getCompany } from '../company/service.ts';
 import { ACTIVE_JOB_STATUSES } from '../jobs/actions.ts';
 import { isJobWithinDates } from '../jobs/periods.ts';
+import { listCalendarDays, listWorkPeriods } from '../jobs/work-periods.ts';
 import { getSky, listHoursWithin, summarizeWeather } from './conditions.ts';
 import { findForecast, loadSiteForecasts } from './site-forecasts.ts';
-import { listCalendarDays, listWorkPeriods } from '../jobs/work-periods.ts';
 
 /** A whole day, also at the end of the 3 hours for which the app keeps a forecast. */
 const OUTLOOK_HOUR_COUNT = 27;
