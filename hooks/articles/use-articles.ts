@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { Schemas } from '@/lib/api/types';
 import type { ArticleSummary } from '@/lib/articles/library-files';
 import { sortArticles } from '@/lib/articles/sections';
 import { api } from '@/stores/api';
@@ -74,9 +75,19 @@ export function useArticleConfirmations(id: string) {
     staleTime: 0,
   });
   return {
-    query: { ...list, refetch: () => Promise.all([list.refetch(), summary.refetch()]) },
+    query: {
+      ...list,
+      data: list.data && omitOutdatedRows(list.data),
+      refetch: () => Promise.all([list.refetch(), summary.refetch()]),
+    },
     summary: summary.data,
   };
+}
+
+/** An employee who confirms between two page requests is on both pages. The later row is current. */
+function omitOutdatedRows(rows: Schemas['ArticleConfirmation'][]) {
+  const lastRowsById = new Map(rows.map((row) => [row.id, row]));
+  return rows.filter((row) => lastRowsById.get(row.id) === row);
 }
 
 export function useStoredImageUri(mediaUrl: string | undefined): string | undefined {

@@ -1,7 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Linking, Platform } from 'react-native';
+import { FlatList, Linking, Platform } from 'react-native';
 import { buildArticle, FIGURE_URL } from '../factories/articles';
 import {
   advanceTime,
@@ -143,6 +143,22 @@ it('counts the confirmations of all employees while only a page of them is loade
   testApp.server.setResponse('get', '/articles/{id}/confirmation-summary', { employeeCount: 80, confirmedCount: 60 });
   await renderApp('/articles/article-1/confirmations', MANAGER);
   expect(await screen.findByText('60 of 80 confirmed')).toBeOnTheScreen();
+});
+
+it('lists an employee once who confirms between two pages', async () => {
+  addArticles(buildArticle(UNCONFIRMED));
+  const employee = { id: 'employee-2', name: 'Léa Martin', team: 'North', photoUrl: null, confirmedAt: null };
+  testApp.server.setResponse('get', '/articles/{id}/confirmations', ({ query }) =>
+    query.cursor
+      ? { items: [{ ...employee, confirmedAt: '2027-06-02T07:00:00.000Z' }], nextCursor: null }
+      : { items: [employee], nextCursor: 'page-2' },
+  );
+  testApp.server.setResponse('get', '/articles/{id}/confirmation-summary', { employeeCount: 1, confirmedCount: 0 });
+  await renderApp('/articles/article-1/confirmations', MANAGER);
+  await screen.findByText('Léa Martin');
+  await act(async () => fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached'));
+  await screen.findByRole('heading', { name: 'Confirmed' });
+  expect(screen.getAllByText('Léa Martin')).toHaveLength(1);
 });
 
 describe('editor', () => {
