@@ -1,11 +1,12 @@
 import { useCalloutForm } from '@/hooks/callouts/use-callout-form';
 import { useIsCalloutUnsaved } from '@/hooks/callouts/use-unsent-callouts';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { CalloutFields, LocalCallout } from '@/lib/callouts/local-callout';
+import type { CalloutFields } from '@/lib/callouts/local-callout';
 import { ClientPickerField } from '../clients/client-picker-field';
 import { SwitchField } from '../fields/switch-field';
 import { TextField } from '../fields/text-field';
 import { JobPickerField } from '../jobs/job-picker-field';
+import { describePhotoBlocker } from '../photos/failed-photos-notice';
 import { FormScreen } from '../screens/form-screen';
 import { goBack } from '../screens/navigation-header';
 import { IconButton } from '../ui/icon-button';
@@ -24,7 +25,7 @@ export function CalloutForm({ id, title, initialFields }: CalloutFormProps) {
   const { form, callout, photoOptions, ...actions } = useCalloutForm(id, initialFields, goBack);
   const { control } = form;
   const [isOnline, isUnsaved] = [useIsOnline(), useIsCalloutUnsaved(id)];
-  const submitBlocker = describeSubmitBlocker(callout);
+  const submitBlocker = callout && describePhotoBlocker(callout.isPickerOpen, callout.pickedPhotos.length);
   const savedNote = callout && !isUnsaved ? 'Draft saved on this phone' : undefined;
 
   return (
@@ -72,10 +73,4 @@ export function CalloutForm({ id, title, initialFields }: CalloutFormProps) {
       <CalloutPhotoEditor calloutId={id} {...photoOptions} />
     </FormScreen>
   );
-}
-
-/** Why the callout cannot be submitted yet. */
-function describeSubmitBlocker(callout: LocalCallout | undefined): string | undefined {
-  if (callout?.isPickerOpen) return 'Adding photos…';
-  return callout?.pickedPhotos.length ? 'A photo is waiting for Retry or Discard.' : undefined;
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { AppForm } from '@/hooks/forms/use-app-form';
+import { useSubmitBlocker } from '@/hooks/forms/use-submit-blocker';
 import type { FormPhoto } from '@/hooks/photos/form-photos';
 import { usePhotoPicker } from '@/hooks/photos/use-photo-picker';
-import { FailedPhotosNotice } from '../photos/failed-photos-notice';
+import { describePhotoBlocker, FailedPhotosNotice } from '../photos/failed-photos-notice';
 import { PhotoGrid } from '../photos/photo-grid';
 import { PhotoSourceButtons } from '../photos/photo-source-buttons';
 import { SectionLabel } from '../ui/list-section';
@@ -38,6 +39,7 @@ export function PhotoField<Values extends FieldValues, Output extends FieldValue
 
   const remainingCount = isSingle ? 1 : maxCount - photos.length;
   const { failedPhotos, ...source } = usePhotoPicker({ remainingCount, onPhoto: addPhoto });
+  useSubmitBlocker(describePhotoBlocker(source.activeSource !== null, failedPhotos.count));
 
   return (
     <>

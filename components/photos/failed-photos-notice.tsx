@@ -6,6 +6,12 @@ import { Card } from '../ui/card';
 import { Notice } from '../ui/notice';
 import { Row } from '../ui/stack';
 
+/** Why a form cannot be submitted yet, if its photos are the reason. */
+export function describePhotoBlocker(isAdding: boolean, failedCount: number): string | undefined {
+  if (isAdding) return 'Adding photos…';
+  return failedCount > 0 ? 'A photo is waiting for Retry or Discard.' : undefined;
+}
+
 /** Renders nothing unless a photo has failed. */
 export function FailedPhotosNotice({ failedPhotos }: { failedPhotos: FailedPhotos }) {
   const { count, isRetrying, retry, discard } = failedPhotos;

@@ -7,6 +7,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import type { AppForm } from '@/hooks/forms/use-app-form';
+import { SubmitBlockerContext } from '@/hooks/forms/use-submit-blocker';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { requestConfirmation } from '@/stores/feedback-store';
@@ -40,14 +41,17 @@ export function FormScreen<Values extends FieldValues, Output extends FieldValue
     props;
   const [styles, insets, isOnline] = [useStyles(), useSafeAreaInsets(), useIsOnline()];
   const [footerHeight, setFooterHeight] = useState(0);
+  const [submitBlocker, setSubmitBlocker] = useState<string>();
+  const isBlocked = submitBlocker !== undefined;
   const { isDirty, isSubmitting, isSubmitSuccessful, errors } = useFormState({ control: form.control });
-  useDiscardConfirmation(!savesDraft && isDirty && !isSubmitting && !isSubmitSuccessful);
+  useDiscardConfirmation(!savesDraft && (isDirty || isBlocked) && !isSubmitting && !isSubmitSuccessful);
 
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
   const note = getNote();
 
   function getNote(): string | undefined {
     if (hasFieldErrors) return 'Check the fields marked in red.';
+    if (isBlocked) return submitBlocker;
     if (!isOnline && !savesDraft && !errors.root) return 'You are offline. Saving needs a connection.';
     return footerNote;
   }
@@ -60,7 +64,7 @@ export function FormScreen<Values extends FieldValues, Output extends FieldValue
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {children}
+        <SubmitBlockerContext value={setSubmitBlocker}>{children}</SubmitBlockerContext>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <View
@@ -73,7 +77,7 @@ export function FormScreen<Values extends FieldValues, Output extends FieldValue
               {note}
             </AppText>
           )}
-          <SubmitButton form={form} label={submitLabel} isDisabled={isSubmitDisabled} />
+          <SubmitButton form={form} label={submitLabel} isDisabled={isSubmitDisabled || isBlocked} />
         </View>
       </KeyboardStickyView>
     </ScreenBackground>
