@@ -3,9 +3,8 @@ import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { getDate } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
+import { test as emptyCompanyTest } from '../support/empty-company';
 import { expect, test } from '../support/fixtures';
-import { openApp, signInThroughApi } from '../support/sessions';
-import { startSystem } from '../support/system';
 
 // The states that every route shares. A new file in app/ is captured without a change here.
 
@@ -70,18 +69,11 @@ for (const { name, href, isGuarded } of routes) {
   }
 }
 
-test('each route of a company without records', async ({ page }) => {
+emptyCompanyTest('each route of a company without records', async ({ page, openAsOwner }) => {
   test.slow();
-  const system = await startSystem({ isSeeded: false });
-  try {
-    await system.runScript('src/cli/create-admin.ts', '--email', 'owner@roofers.example', '--name', 'Odile Roux');
-    const admin = await signInThroughApi(system, 'owner@roofers.example');
-    for (const { name, href } of routes.filter((route) => !route.href.includes(MISSING_ID))) {
-      await openApp(system, page, admin, href);
-      await waitForScreen(page);
-      await captureScreen(page, `routes/${name}.empty`);
-    }
-  } finally {
-    await system.stop();
+  for (const { name, href } of routes.filter((route) => !route.href.includes(MISSING_ID))) {
+    await openAsOwner(href);
+    await waitForScreen(page);
+    await captureScreen(page, `routes/${name}.empty`);
   }
 });

@@ -14,11 +14,8 @@ export async function captureScreen(page, name, { isLoading = false } = {}) {
 
   for (const [sizeName, viewport] of Object.entries(VIEWPORTS).reverse()) {
     await page.setViewportSize(viewport);
-    // A component that renders for the resize can miss a theme change in the same frame.
-    await waitForRendering(page);
     for (const colorScheme of ['dark', 'light']) {
       await setColorScheme(page, colorScheme);
-      await waitForRendering(page);
       await page.screenshot({ path: `screenshots/${name}.${colorScheme}-${sizeName}.png` });
     }
   }
@@ -37,12 +34,22 @@ export async function captureScreen(page, name, { isLoading = false } = {}) {
   await waitForRendering(page);
 }
 
-async function setColorScheme(page, colorScheme) {
-  await page.emulateMedia({ colorScheme });
-  await page.waitForFunction((color) => {
+/** The preview sometimes misses a media query change that coincides with a render, so the switch is repeated. */
+function setColorScheme(page, colorScheme) {
+  return expect(async () => {
+    for (const scheme of [colorScheme === 'dark' ? 'light' : 'dark', colorScheme]) {
+      await page.emulateMedia({ colorScheme: scheme });
+      await waitForRendering(page);
+    }
+    expect(await hasBackgroundColor(page, PALETTES[colorScheme].background)).toBe(true);
+  }).toPass({ timeout: 20_000 });
+}
+
+function hasBackgroundColor(page, color) {
+  return page.evaluate((color) => {
     const { backgroundColor } = Object.assign(document.createElement('div').style, { backgroundColor: color });
     return [...document.querySelectorAll('div')].some((div) => div.style.backgroundColor === backgroundColor);
-  }, PALETTES[colorScheme].background);
+  }, color);
 }
 
 function waitForRendering(page) {
