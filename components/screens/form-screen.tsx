@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
@@ -7,10 +5,10 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import type { AppForm } from '@/hooks/forms/use-app-form';
+import { useDiscardConfirmation } from '@/hooks/forms/use-discard-confirmation';
 import { SubmitBlockerContext } from '@/hooks/forms/use-submit-blocker';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { requestConfirmation } from '@/stores/feedback-store';
 import { FormError } from '../fields/form-error';
 import { SubmitButton } from '../fields/submit-button';
 import { AppText } from '../ui/app-text';
@@ -82,20 +80,6 @@ export function FormScreen<Values extends FieldValues, Output extends FieldValue
       </KeyboardStickyView>
     </ScreenBackground>
   );
-}
-
-function useDiscardConfirmation(hasUnsavedInput: boolean): void {
-  const navigation = useNavigation();
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard your changes?',
-      message: 'What you entered has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -7,6 +7,7 @@ import { getPendingPhotos, resizePhoto, type ResizedPhoto } from '@/services/pho
 import { showSnackbar } from '@/stores/feedback-store';
 import { outbox, useMessageStore } from '@/stores/message-store';
 import { useActionMutation } from '../api/use-action-mutation';
+import { useDiscardConfirmation } from '../forms/use-discard-confirmation';
 import { usePhotoPicker } from '../photos/use-photo-picker';
 
 const MAX_ATTACHMENT_COUNT = 10;
@@ -24,6 +25,8 @@ export function useComposer(conversationId: string) {
     onAfterClose: () => outbox.setPickerConversation(undefined),
     onPhoto: (photo) => outbox.addAttachment(conversationId, toPickedFile(photo)),
   });
+  // A failed photo is the only input that the stored draft lacks.
+  useDiscardConfirmation(failedPhotos.count > 0);
   const documentPicking = useActionMutation({
     async mutationFn() {
       const file = await pickDocument();

@@ -180,6 +180,17 @@ describe('sending', () => {
     expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
   });
 
+  it('asks before leaving a thread with a camera photo whose resize failed', async () => {
+    jest.spyOn(photoService, 'pickPhotos').mockResolvedValueOnce(['file:///cache/original.jpg']);
+    jest.spyOn(photoService, 'resizePhoto').mockRejectedValueOnce(new Error('Out of memory'));
+    await openThread();
+    await pressButton('Attach');
+    await pressButton('Camera');
+    await screen.findByRole('button', { name: 'Retry' });
+    await pressButton('Back');
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('has no composer when the conversation does not allow sending', async () => {
     await openThread({ conversation: buildConversation({ allowedActions: [] }) });
     expect(screen.queryByLabelText('Message')).toBeNull();
