@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useFormatters, useTimeZone, useToday, useUses24HourClock } from '@/hooks/use-calendar';
 import type { Schemas } from '@/lib/api/types';
+import { APPOINTMENT_KINDS } from '@/lib/appointments/labels';
 import { getCalloutTitle } from '@/lib/callouts/title';
 import { countDaysBetween } from '@/lib/dates/calendar';
 import { toLocalDate } from '@/lib/dates/time-zone';
@@ -66,6 +67,7 @@ function CalloutRow({ callout }: { callout: Schemas['Callout'] }) {
 
 function AppointmentRow({ appointment }: { appointment: Schemas['Appointment'] }) {
   const { formatTime } = useFormatters();
+  const { label, tone } = APPOINTMENT_KINDS[appointment.kind];
   return (
     <TimedRow
       href={`/appointments/${appointment.id}`}
@@ -74,7 +76,7 @@ function AppointmentRow({ appointment }: { appointment: Schemas['Appointment'] }
       title={appointment.title}
       description={appointment.location || (appointment.clientName ?? '')}
     >
-      <StatusTag label={appointment.kind === 'meeting' ? 'Meeting' : 'Appointment'} tone="info" />
+      <StatusTag label={label} tone={tone} />
     </TimedRow>
   );
 }
