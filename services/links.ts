@@ -3,13 +3,9 @@ import { showSnackbar } from '@/stores/feedback-store';
 
 /** Resolves to false, after telling the user, when no app handles the link. */
 export async function openLink(url: string): Promise<boolean> {
-  try {
-    await Linking.openURL(url);
-    return true;
-  } catch {
-    showSnackbar('No app on this phone can open that.', 'danger');
-    return false;
-  }
+  const isOpened = await tryOpenUrl(url);
+  if (!isOpened) showSnackbar('No app on this phone can open that.', 'danger');
+  return isOpened;
 }
 
 export function openMaps(address: string): Promise<boolean> {
@@ -20,14 +16,19 @@ export function openMaps(address: string): Promise<boolean> {
 export function dialPhoneNumber(phone: string): Promise<boolean> {
   // The `(0)` of `+33 (0)6 …` is not dialled.
   const url = `tel:${phone.replace('(0)', '').replace(/[^\d+]/g, '')}`;
-  if (Platform.OS !== 'ios') return openLink(url);
   // iOS asks before it dials and rejects on Cancel, which is no error to report.
-  return Linking.openURL(url).then(
-    () => true,
-    () => false,
-  );
+  return Platform.OS === 'ios' ? tryOpenUrl(url) : openLink(url);
 }
 
 export function composeEmail(email: string): Promise<boolean> {
   return openLink(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`);
+}
+
+async function tryOpenUrl(url: string): Promise<boolean> {
+  try {
+    await Linking.openURL(url);
+    return true;
+  } catch {
+    return false;
+  }
 }
