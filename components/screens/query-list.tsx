@@ -11,7 +11,7 @@ import { getVisibleData, QueryPlaceholder, type ScreenQuery } from './query-cont
 import { useRefreshControl } from './use-refresh-control';
 
 /** The rows stay mounted within this many screen heights, centred on the visible one. */
-const WINDOW_SIZE = 7;
+const WINDOW_SIZE = 5;
 
 export interface ListQuery<Item> extends ScreenQuery<readonly Item[]> {
   hasNextPage?: boolean;
