@@ -57,6 +57,10 @@ export function toInstantRange({ from, to }: DateRange, timeZone: string): Perio
   return { start: toInstant(from, '00:00', timeZone), end: toInstant(to, '24:00', timeZone) };
 }
 
+export function arePeriodsOverlapping(first: Period, second: Period): boolean {
+  return first.start < second.end && second.start < first.end;
+}
+
 export function addDaysToDate(date: string, dayCount: number): string {
   return formatUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }

@@ -1,4 +1,11 @@
-import { getIsoWeekday, listDates, toInstant, type DateRange, type Period } from '../../time/calendar.ts';
+import {
+  arePeriodsOverlapping,
+  getIsoWeekday,
+  listDates,
+  toInstant,
+  type DateRange,
+  type Period,
+} from '../../time/calendar.ts';
 import type { Company } from '../company/schemas.ts';
 import { MAX_WORKED_MINUTES } from '../time-entries/arithmetic.ts';
 
@@ -37,7 +44,7 @@ export function listCalendarDays(
 /** When the crew is on site on each of `days`. A job of several days pauses outside the company's working hours. */
 export function listWorkPeriods(job: Period, days: CalendarDay[]): WorkPeriod[] {
   const isOneShift = Date.parse(job.end) - Date.parse(job.start) <= MAX_SHIFT_MS;
-  const jobDays = days.filter(({ wholeDay }) => job.start < wholeDay.end && wholeDay.start < job.end);
+  const jobDays = days.filter(({ wholeDay }) => arePeriodsOverlapping(job, wholeDay));
   return jobDays.flatMap(({ date, isWorkingDay, wholeDay, workingHours }) => {
     const isFirstDay = job.start >= wholeDay.start;
     const isLastDay = job.end <= wholeDay.end;

@@ -1,3 +1,4 @@
+import { arePeriodsOverlapping } from '../../time/calendar.ts';
 import type { WorkPeriod } from '../jobs/work-periods.ts';
 import type { Plan, PlannedEmployee, PlannedJob } from './plan.ts';
 import type { CrewConflict, Unavailability } from './schemas.ts';
@@ -22,11 +23,11 @@ export function findOtherAssignment(
   isCompetingJob: JobPredicate,
 ): Unavailability | null {
   const assignments = plan.assignmentsByEmployeeId.get(employee.id) ?? [];
-  for (const { date, start, end } of periods) {
+  for (const workPeriod of periods) {
     const overlap = assignments.find(
-      ({ job, period }) => period.start < end && start < period.end && isCompetingJob(job),
+      ({ job, period }) => arePeriodsOverlapping(period, workPeriod) && isCompetingJob(job),
     );
-    if (overlap) return { reason: 'other_job', date, otherJobTitle: overlap.job.title };
+    if (overlap) return { reason: 'other_job', date: workPeriod.date, otherJobTitle: overlap.job.title };
   }
   return null;
 }

@@ -4,7 +4,7 @@ import { createConflictError } from '../../http/errors.ts';
 import { createDateRangeSchema } from '../../http/fields.ts';
 import { parseInput } from '../../http/validation.ts';
 import { FORECAST_DAY_COUNT } from '../../integrations/weather-provider.ts';
-import { addDaysToDate, getToday, toInstantRange, type DateRange } from '../../time/calendar.ts';
+import { addDaysToDate, arePeriodsOverlapping, getToday, toInstantRange, type DateRange } from '../../time/calendar.ts';
 import { formatDate } from '../../time/format.ts';
 import { isJobActive } from '../jobs/actions.ts';
 import { assertValidPeriod, toDateRange } from '../jobs/periods.ts';
@@ -37,8 +37,8 @@ export async function listConflicts(context: RequestContext, query: ListConflict
     loadReservedEquipment(context),
   ]);
   // The jobs outside `dateRange` only occupy their crews, so they need no forecast.
-  const { start, end } = toInstantRange(dateRange, context.timeZone);
-  const checkedJobs = crewRecords.jobs.filter((job) => job.start < end && start < job.end);
+  const checkedPeriod = toInstantRange(dateRange, context.timeZone);
+  const checkedJobs = crewRecords.jobs.filter((job) => arePeriodsOverlapping(job, checkedPeriod));
   const getSiteForecast = await loadSiteForecasts(context, checkedJobs);
   const plan = buildPlan({ ...crewRecords, ...equipmentRecords, getSiteForecast });
   const { items, jobsWithoutForecast } = detectConflicts(plan, dateRange);
